@@ -1,0 +1,7 @@
+import type { Story } from './Story';
+import { tellCustomers } from './tellCustomers';
+import { tellNotes } from './tellNotes';
+import { tellRequests } from './tellRequests';
+
+/** Each may build on what those before it told. */
+export const CHAPTERS: ((story: Story) => void)[] = [tellCustomers, tellRequests, tellNotes];

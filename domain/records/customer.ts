@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { anyone, isLead, leadOr, wholeTeam } from '../access';
+import {
+  id,
+  listOf,
+  optional,
+  optionalEmail,
+  personName,
+  phone,
+  requiredText,
+  trackedFields,
+} from '../fields';
+import { LIMITS } from '../limits';
+import { fieldNames, type RecordRules } from './RecordRules';
+
+export const customerFields = {
+  name: personName,
+  phones: listOf(phone, LIMITS.phones),
+  email: optionalEmail,
+  tags: listOf(requiredText(LIMITS.tag, 'A tag needs a name'), LIMITS.tags),
+  ownerId: id,
+  doNotContact: z.boolean().default(false),
+};
+
+const schema = z.object({
+  ...trackedFields,
+  ...customerFields,
+  creatorId: optional(id),
+  importId: optional(id),
+});
+export type Customer = z.infer<typeof schema>;
+
+export const customerRules: RecordRules<Customer> = {
+  noun: 'customer',
+  schema,
+  links: [{ field: 'ownerId', to: 'user' }],
+  audience: wholeTeam,
+  writes: {
+    editable: fieldNames(customerFields),
+    lists: ['phones', 'tags'],
+    mayCreate: anyone,
+    mayEdit: anyone,
+    // A customer's requests go with them, so a colleague's request makes it a lead's decision.
+    mayDelete: (actor, customer, records) =>
+      isLead(actor) ||
+      (customer.ownerId === actor.id &&
+        records
+          .where('request', 'customerId', customer.id)
+          .every((request) => request.deletedAt || request.assigneeId === actor.id)),
+    guarded: { ownerId: leadOr('ownerId') },
+    imposed: (actor) => ({ ownerId: actor.id, creatorId: actor.id }),
+  },
+};

@@ -1,0 +1,83 @@
+import type { AnyRecord, RecordOf, RecordType } from '../records';
+import { RecordSet } from './RecordSet';
+import { recordKey, type RecordSource, type Stamps } from './RecordSource';
+
+/** The net change to one record. No `before`: it is new. No `after`: it is purged. */
+export type Write<Types extends RecordType = RecordType> = {
+  [Type in Types]: {
+    type: Type;
+    id: string;
+    before: RecordOf<Type> | undefined;
+    after: RecordOf<Type> | undefined;
+    stamps: Stamps;
+  };
+}[Types];
+
+/** Unsaved writes on top of other records, which stay untouched. */
+export class Draft implements RecordSource {
+  readonly writes = new Map<string, Write>();
+  private readonly written = new RecordSet();
+  private undoSteps: (() => void)[] | undefined;
+
+  constructor(private readonly base: RecordSource) {}
+
+  get<Type extends RecordType>(type: Type, id: string) {
+    const write = this.writes.size > 0 ? this.writes.get(recordKey(type, id)) : undefined;
+    return write ? (write.after as RecordOf<Type> | undefined) : this.base.get(type, id);
+  }
+
+  where<Type extends RecordType>(type: Type, field: keyof RecordOf<Type> & string, value: string) {
+    return this.base
+      .where(type, field, value)
+      .filter(({ id }) => !this.writes.has(recordKey(type, id)))
+      .concat(this.written.where(type, field, value));
+  }
+
+  stamps(type: RecordType, id: string): Stamps {
+    return this.writes.get(recordKey(type, id))?.stamps ?? this.base.stamps?.(type, id) ?? {};
+  }
+
+  put(type: RecordType, record: AnyRecord, newStamps?: Stamps) {
+    this.write(type, record.id, record, newStamps);
+  }
+
+  drop(type: RecordType, id: string) {
+    this.write(type, id, undefined);
+  }
+
+  /** Runs `work`, and takes back all that it wrote if it throws. */
+  attempt(work: () => void) {
+    const outer = this.undoSteps;
+    const steps: (() => void)[] = (this.undoSteps = []);
+    const undo = () => steps.reverse().forEach((step) => step());
+    try {
+      work();
+      outer?.push(undo);
+    } catch (error) {
+      undo();
+      throw error;
+    } finally {
+      this.undoSteps = outer;
+    }
+  }
+
+  private write(type: RecordType, id: string, after: AnyRecord | undefined, newStamps?: Stamps) {
+    const earlier = this.writes.get(recordKey(type, id));
+    const before = earlier ? earlier.before : this.stored(type, id);
+    const stamps = { ...this.stamps(type, id), ...newStamps };
+    this.undoSteps?.push(() => this.place(type, id, earlier));
+    this.place(type, id, { type, id, before, after, stamps } as Write);
+  }
+
+  // A record that is replaced was read first, so there is no need to go looking for it.
+  private stored(type: RecordType, id: string) {
+    return this.base.peek ? this.base.peek(type, id) : this.base.get(type, id);
+  }
+
+  private place(type: RecordType, id: string, write: Write | undefined) {
+    if (write) this.writes.set(recordKey(type, id), write);
+    else this.writes.delete(recordKey(type, id));
+    if (write?.after) this.written.put(type, write.after);
+    else this.written.drop(type, id);
+  }
+}

@@ -1,0 +1,5 @@
+import { writeNoteHistory, writeRequestHistory } from '../history/writeHistory';
+import type { Effect } from './Effect';
+
+/** Run by the server, and by a device so that a queued change shows whole at once. */
+export const SHARED_EFFECTS: readonly Effect[] = [writeRequestHistory, writeNoteHistory];

@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+import { deviceServices } from '@/services/deviceServices';
+import { startApp } from '@/startApp';
+
+startApp(deviceServices());

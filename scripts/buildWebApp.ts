@@ -1,0 +1,24 @@
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { runExpo } from './expo';
+
+const OUTPUT = 'dist/web';
+const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
+
+async function precompress(file: string) {
+  const bytes = await readFile(file);
+  for (const [extension, compress] of Object.entries(COMPRESSORS)) {
+    await writeFile(`${file}.${extension}`, await compress(bytes));
+  }
+}
+
+await runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT]);
+
+const files = await readdir(OUTPUT, { recursive: true });
+await Promise.all(
+  files
+    .filter((file) => /\.(js|css|ttf)$/.test(file))
+    .map((file) => precompress(join(OUTPUT, file))),
+);

@@ -1,0 +1,64 @@
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import cors from '@fastify/cors';
+import websocket from '@fastify/websocket';
+import Fastify, { type FastifyServerOptions } from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Context } from './Context';
+import { listenForSignals } from './db/signals';
+import { requireSignIn } from './features/accounts/caller';
+import { answerWithError } from './http/errors';
+import { addSecurityHeaders } from './http/securityHeaders';
+import { serveWebApp } from './http/webApp';
+
+interface Options {
+  /** The folder that holds the built web app, if this server is to serve it. */
+  webRoot?: string;
+  logger?: FastifyServerOptions['logger'];
+}
+
+const MAX_SOCKET_MESSAGE_BYTES = 4096;
+
+export async function buildServer(context: Context, { webRoot, logger }: Options = {}) {
+  const { settings, features } = context;
+  const site = Fastify({ logger }).withTypeProvider<ZodTypeProvider>();
+  site.setValidatorCompiler(validatorCompiler);
+  site.setErrorHandler(answerWithError);
+
+  const signals = await listenForSignals(settings.databaseUrl, site.log);
+  site.addHook('onClose', () => signals.close());
+
+  await addSecurityHeaders(site, settings);
+  await site.register(cookie);
+  await site.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  await site.register(cors, { origin: settings.appUrl, credentials: true, maxAge: 3600 });
+
+  await site.register(
+    async (api) => {
+      // The lowest level: a first sync is held up more by compressing than by the extra bytes.
+      await api.register(compress, {
+        encodings: ['gzip'],
+        zlibOptions: { level: 1 },
+        threshold: 4096,
+        globalDecompression: false,
+      });
+      api.addHook(
+        'onRequest',
+        async (_request, reply) => void reply.header('cache-control', 'no-store'),
+      );
+      for (const feature of features) {
+        await api.register(async (scope) => feature.publicRoutes?.(scope, context, signals));
+        await api.register(async (scope) => {
+          requireSignIn(scope, context);
+          await feature.routes?.(scope, context);
+        });
+      }
+    },
+    { prefix: '/api' },
+  );
+
+  for (const feature of features)
+    await site.register(async (scope) => feature.pages?.(scope, context));
+  await serveWebApp(site, webRoot);
+  return site;
+}

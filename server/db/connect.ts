@@ -1,0 +1,27 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Tables } from './Tables';
+
+export type Database = Kysely<Tables>;
+
+// Versions and counts stay far below 2^53.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+const ignore = () => {};
+
+export function openPool(connectionString: string, max: number) {
+  const pool = new pg.Pool({
+    connectionString,
+    max,
+    connectionTimeoutMillis: 10_000,
+    options: '-c jit=off',
+  });
+  // A broken connection fails its query and is replaced. Unheard, its event would end the process.
+  return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+}
+
+export const connect = (connectionString: string): Database =>
+  new Kysely({
+    dialect: new PostgresDialect({ pool: openPool(connectionString, 10) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });

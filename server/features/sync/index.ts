@@ -1,0 +1,47 @@
+import { LIMITS } from '@domain/limits';
+import { rememberLostAccess } from '@domain/sync/permissions';
+import type { Feature } from '@server/Context';
+import { z } from 'zod';
+import { memberOf } from '../accounts/caller';
+import { serveLiveSocket } from './live';
+import { pushChanges } from './pushChanges';
+import { readPage } from './readPage';
+
+const MAX_PUSH_BYTES = 16 * 1024 * 1024;
+
+const pageRequest = z.object({
+  cursor: z.string().max(200).nullish(),
+  limit: z.coerce.number().int().min(1).max(LIMITS.recordsPerPage).default(LIMITS.recordsPerPage),
+});
+
+const pushBody = pageRequest.extend({
+  changes: z
+    .array(z.unknown())
+    .max(LIMITS.changesPerPush, `Send at most ${LIMITS.changesPerPush} changes at a time`),
+});
+
+export const sync: Feature = {
+  effects: [rememberLostAccess],
+
+  routes(api, context) {
+    api.get('/sync', { schema: { querystring: pageRequest } }, async (request, reply) => {
+      const page = await readPage(context, memberOf(request), request.query);
+      return reply.type('application/json').send(page.json);
+    });
+
+    api.post(
+      '/sync',
+      { schema: { body: pushBody }, bodyLimit: MAX_PUSH_BYTES },
+      async (request, reply) =>
+        reply
+          .type('application/json')
+          .send(await pushChanges(context, memberOf(request), request.body)),
+    );
+  },
+
+  publicRoutes(api, context, signals) {
+    api.get('/live', { websocket: true }, (socket, { log }) =>
+      serveLiveSocket(context, signals, socket, log),
+    );
+  },
+};

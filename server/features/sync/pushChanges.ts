@@ -1,0 +1,61 @@
+import type { Actor } from '@domain/access';
+import { Refusal } from '@domain/Refusal';
+import type { RecordSource } from '@domain/store/RecordSource';
+import { applyBatch, readBatch, type Received } from '@domain/sync/applyBatch';
+import type { Context } from '@server/Context';
+import { sql } from 'kysely';
+import { CursorExpired, parseCursor, readStanding } from './cursor';
+import { readPage, type PageRequest } from './readPage';
+import { insertRows } from './saveRecords';
+import { currentMember, writeTeam, type TeamTransaction } from './writeTeam';
+
+/** Applies a device's changes in one transaction, and answers in JSON text. */
+export async function pushChanges(
+  context: Context,
+  member: Actor,
+  { changes, ...next }: PageRequest & { changes: unknown[] },
+) {
+  // After a restore, a device has older changes to send first, so it must hear of it beforehand.
+  if (next.cursor) parseCursor(next.cursor, await readStanding(context.db, member));
+
+  const batch = readBatch(changes);
+  const results = await writeTeam(context, member.teamId, (transaction) =>
+    applyOnce(transaction, member, batch),
+  );
+
+  // The batch itself ends the cursor if it changes the sender's role.
+  const page = next.cursor ? await readPage(context, member, next).catch(unlessExpired) : undefined;
+  return `{"results":${JSON.stringify(results)}${page ? `,"page":${page.json}` : ''}}`;
+}
+
+function unlessExpired(error: unknown): undefined {
+  if (!(error instanceof CursorExpired)) throw error;
+}
+
+async function applyOnce(transaction: TeamTransaction, member: Actor, batch: Received[]) {
+  const { db, teamId } = transaction;
+  const answered = await db
+    .selectFrom('changeReceipts')
+    .select(['id', 'refusal'])
+    .where('teamId', '=', teamId)
+    .where('id', '=', sql<string>`any(${batch.flatMap(({ receiptId }) => receiptId ?? [])})`)
+    .execute();
+  const earlier = new Map(answered.map(({ id, refusal }) => [id, refusal]));
+
+  function readTargets(records: RecordSource) {
+    records.get('team', teamId);
+    records.get('user', member.id);
+    for (const { change } of batch)
+      if (!(change instanceof Refusal)) records.get(change.type, change.recordId);
+  }
+
+  const { results, receipts } = await transaction.edit(
+    (workspace) => applyBatch(workspace, currentMember(workspace.records, member), batch, earlier),
+    readTargets,
+  );
+  await insertRows(
+    'change_receipts',
+    [...receipts].map(([id, refusal]) => ({ team_id: teamId, id, refusal })),
+  ).execute(db);
+  return results;
+}

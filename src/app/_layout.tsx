@@ -1,0 +1,2 @@
+export { RootLayout as default } from '@/navigation/RootLayout';
+export { ErrorScreen as ErrorBoundary } from '@/navigation/ErrorScreen';

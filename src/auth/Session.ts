@@ -1,0 +1,170 @@
+import { accountCalls, signInCalls } from '@/api/accountCalls';
+import { ApiClient } from '@/api/ApiClient';
+import type { ApiError } from '@/api/ApiError';
+import { createHttp } from '@/api/http';
+import type { AppServices } from '@/services/AppServices';
+import { keysUnder, readValue, removeUnder } from '@/services/KeyValueStore';
+import { cachePrefix, ownerPrefix, userPrefix } from '@/sync/storageKeys';
+import { SyncClient } from '@/sync/SyncClient';
+import { inTurns } from '@/utils/inTurns';
+import { parseStored } from '@/utils/parseStored';
+import { accountUser, type AccountUser, type SignedIn } from '@domain/accounts';
+import isEqual from 'lodash/isEqual.js';
+import { createStore } from 'zustand/vanilla';
+
+const USER_KEY = 'session/user';
+const UNFINISHED_SIGN_OUT_KEY = 'session/signing-out';
+
+export type SessionNotice = 'signedOut' | 'expired' | 'removed' | 'erased' | 'passwordEnded';
+
+export interface SessionState {
+  restored: boolean;
+  account: { user: AccountUser; api: ApiClient; sync: SyncClient | null } | null;
+  /** What last happened to the sign-in, for the screen that follows to explain. */
+  notice: SessionNotice | null;
+}
+
+/** Who is signed in on this device, and the opening and clearing of their local data. */
+export class Session {
+  readonly state = createStore<SessionState>(() => ({
+    restored: false,
+    account: null,
+    notice: null,
+  }));
+  readonly calls;
+  private readonly inTurn = inTurns();
+  private channel: { post(message: null): void; close(): void } | undefined;
+
+  constructor(private readonly services: AppServices) {
+    this.calls = signInCalls(createHttp(services));
+  }
+
+  /** Opens from the disk alone, so it needs no connection. */
+  async restore() {
+    this.channel = this.services.tabs.openChannel<null>(
+      'keyturn/session',
+      () => void this.followDisk(),
+    );
+    await this.followDisk().finally(() => this.state.setState({ restored: true }));
+    if (await readValue(this.services.storage, UNFINISHED_SIGN_OUT_KEY))
+      await this.endServerSession();
+  }
+
+  enter({ accessToken, refreshToken, user, passwordEnded }: SignedIn) {
+    return this.inTurn(async () => {
+      await this.services.storage.removeMany([UNFINISHED_SIGN_OUT_KEY]);
+      await this.services.tokenStore.write({ accessToken, refreshToken });
+      this.state.setState({ notice: passwordEnded ? 'passwordEnded' : null });
+      await this.adopt(user);
+    });
+  }
+
+  /** Takes in the account as the server now describes it. */
+  update(user: AccountUser) {
+    return this.inTurn(async () => {
+      if (this.account && !isEqual(user, this.account.user)) await this.adopt(user);
+    });
+  }
+
+  /** Clears the device, unsent changes included. */
+  async signOut(notice: SessionNotice = 'signedOut') {
+    const { refreshToken } = await this.services.tokenStore.read();
+    await this.leave(notice);
+    await this.endServerSession(refreshToken);
+  }
+
+  close() {
+    this.channel?.close();
+    return this.inTurn(() => this.show(undefined));
+  }
+
+  private get account() {
+    return this.state.getState().account;
+  }
+
+  private followDisk() {
+    return this.inTurn(async () => {
+      const user = parseStored(accountUser, await readValue(this.services.storage, USER_KEY));
+      // Also drops tokens that the keychain kept through a reinstall.
+      if (!user || (this.account && this.account.user.id !== user.id))
+        await this.services.tokenStore.write({});
+      await this.show(user);
+    });
+  }
+
+  private async adopt(user: AccountUser) {
+    const { storage } = this.services;
+    await storage.setMany({ [USER_KEY]: JSON.stringify(user) });
+    await this.show(user);
+    this.channel?.post(null);
+    const current = user.teamId && ownerPrefix({ userId: user.id, teamId: user.teamId });
+    const held = await keysUnder(storage, userPrefix(user.id));
+    await storage.removeMany(held.filter((key) => !current || !key.startsWith(current)));
+  }
+
+  private async show(user: AccountUser | undefined) {
+    const previous = this.account;
+    if (user && previous?.user.id === user.id && previous.user.teamId === user.teamId) {
+      return this.state.setState({ account: { ...previous, user } });
+    }
+    previous?.api.close();
+    await previous?.sync?.close();
+    if (!user) return this.state.setState({ account: null });
+
+    const api = new ApiClient(this.services, user, {
+      onUser: (refreshed) => void this.update(refreshed),
+      onAccessEnded: (error) => void this.accessEnded(user, error),
+    });
+    const sync = user.teamId
+      ? new SyncClient(this.services, api, { userId: user.id, teamId: user.teamId })
+      : null;
+    this.state.setState({ account: { user, api, sync } });
+    void sync?.open();
+  }
+
+  private async accessEnded(user: AccountUser, { code, status }: ApiError) {
+    if (status === 401) return this.leave(code === 'removed' ? 'erased' : 'expired');
+    this.state.setState({ notice: 'removed' });
+    await this.update({ ...user, teamId: null, role: null });
+    await this.recheck();
+  }
+
+  /** Asks the server for the account, which another device may have changed. Silent when offline. */
+  async recheck() {
+    const answer =
+      this.account &&
+      (await accountCalls(this.account.api)
+        .read()
+        .catch(() => null));
+    if (answer) await this.update(answer.user);
+  }
+
+  private leave(notice: SessionNotice) {
+    return this.inTurn(async () => {
+      if (!this.account) return;
+      const { user, sync } = this.account;
+      const { storage, tokenStore } = this.services;
+      this.state.setState({ notice });
+      await this.show(undefined);
+      await storage.removeMany([USER_KEY]);
+      await tokenStore.write({});
+      this.channel?.post(null);
+      if (!sync) return;
+      // A sign-in that merely ran out keeps its queue for the next one.
+      const prefix = notice === 'expired' ? cachePrefix(sync.owner) : userPrefix(user.id);
+      // The lock comes free once every tab has stopped writing.
+      await this.services.tabs.withLock(ownerPrefix(sync.owner), () =>
+        removeUnder(storage, prefix),
+      );
+    });
+  }
+
+  /** Only the server can end its cookie, so a sign-out made offline is finished at the next start. */
+  private async endServerSession(refreshToken?: string) {
+    const { storage } = this.services;
+    await this.calls.signOut(refreshToken).then(
+      () => storage.removeMany([UNFINISHED_SIGN_OUT_KEY]),
+      () => (this.account ? undefined : storage.setMany({ [UNFINISHED_SIGN_OUT_KEY]: 'true' })),
+    );
+  }
+}

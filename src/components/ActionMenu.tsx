@@ -1,0 +1,31 @@
+import { ChoiceMenu } from './ChoiceMenu';
+import type { IconName } from './Icon';
+import { IconButtonFace } from './IconButton';
+
+export interface MenuAction {
+  label: string;
+  icon: IconName;
+  destructive?: boolean;
+  onPress(): unknown;
+}
+
+interface Props {
+  label?: string;
+  /** Falsy entries are left out; with none left there is no button. */
+  actions: readonly (MenuAction | false | null | undefined)[];
+  variant?: 'outlined' | 'plain';
+}
+
+export function ActionMenu({ label = 'More actions', actions, variant }: Props) {
+  const choices = actions.flatMap((action) => (action ? { ...action, value: action.label } : []));
+  if (choices.length === 0) return null;
+  return (
+    <ChoiceMenu
+      label={label}
+      choices={choices}
+      onChoose={(value) => choices.find((choice) => choice.value === value)?.onPress()}
+    >
+      <IconButtonFace icon="ellipsis-vertical" variant={variant} />
+    </ChoiceMenu>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconBadge } from './Avatar';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { Text } from './Text';
+
+export function EmptyState({
+  icon,
+  title,
+  hint,
+  action,
+}: {
+  icon: IconName;
+  title: string;
+  hint?: string;
+  action?: ReactNode;
+}) {
+  return (
+    <Card style={styles.card}>
+      <IconBadge icon={icon} size={56} round />
+      <Text variant="section" style={styles.centred}>
+        {title}
+      </Text>
+      {hint !== undefined && (
+        <Text ink="supporting" style={styles.centred}>
+          {hint}
+        </Text>
+      )}
+      {action}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 32, alignItems: 'center' },
+  centred: { maxWidth: 380, textAlign: 'center' },
+});

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { Column } from './layout';
+import { Text } from './Text';
+
+export type Fact = [caption: string, value: string | null | undefined | false];
+
+/** Two columns of values under small captions. Those with no value are left out. */
+export function Facts({ facts }: { facts: readonly Fact[] }) {
+  return (
+    <View style={styles.grid}>
+      {facts
+        .filter(([, value]) => value)
+        .map(([caption, value]) => (
+          <Column key={caption} gap={3} style={styles.fact}>
+            <Text variant="overline" ink="faint">
+              {caption}
+            </Text>
+            <Text selectable>{value}</Text>
+          </Column>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 14 },
+  fact: { width: '50%', paddingRight: 10 },
+});

@@ -1,0 +1,105 @@
+import { CONTENT_WIDTH, GAP, GUTTER } from '@/theme/metrics';
+import { themedStyles } from '@/theme/useTheme';
+import { router } from 'expo-router';
+import { createContext, use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { IconButton } from './IconButton';
+import { Column, Inline } from './layout';
+import { Text } from './Text';
+
+/** How much of a screen's foot the floating bottom bar covers. */
+export const BottomClearance = createContext(0);
+
+export const useBottomClearance = () => use(BottomClearance) + GUTTER;
+
+/** Goes back or, on a screen opened by its address, to `fallback`. */
+export const goBack = (fallback: string) =>
+  router.canGoBack() ? router.back() : router.replace(fallback);
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Shows a Back button, which leads here when there is no screen to go back to. */
+  backTo?: string;
+  actions?: ReactNode;
+}
+
+export function HeaderBar({ children }: { children: ReactNode }) {
+  return <Inline style={useStyles().header}>{children}</Inline>;
+}
+
+export function Header({ title, subtitle, backTo, actions }: HeaderProps) {
+  return (
+    <HeaderBar>
+      {backTo !== undefined && (
+        <IconButton icon="arrow-back" label="Back" onPress={() => goBack(backTo)} />
+      )}
+      <Column gap={0} grow>
+        <Text variant="title" level={1} numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="label" ink="supporting" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {actions}
+    </HeaderBar>
+  );
+}
+
+/** The ground for a screen that scrolls by itself, such as a list. */
+export function Page({ children }: { children: ReactNode }) {
+  return <View style={useStyles().page}>{children}</View>;
+}
+
+export function PageScroll({ children }: { children: ReactNode }) {
+  const paddingBottom = useBottomClearance();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[useStyles().content, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A header over scrolling cards. */
+export function Screen({ children, ...header }: HeaderProps & { children: ReactNode }) {
+  return (
+    <Page>
+      <Header {...header} />
+      <PageScroll>{children}</PageScroll>
+    </Page>
+  );
+}
+
+/** Wraps the whole window, so that every screen inside ends above the keyboard. */
+export function AboveKeyboard({ children }: { children: ReactNode }) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={useStyles().page}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  page: { flex: 1, backgroundColor: theme.page },
+  header: {
+    minHeight: 64,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    borderBottomWidth: 1,
+    borderColor: theme.hairline,
+    backgroundColor: theme.bar,
+  },
+  content: {
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    alignSelf: 'center',
+    padding: GUTTER,
+    gap: GAP,
+  },
+}));

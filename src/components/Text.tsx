@@ -1,0 +1,25 @@
+import { TYPE } from '@/theme/metrics';
+import type { Theme, Tone } from '@/theme/palettes';
+import { useTheme } from '@/theme/useTheme';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+type PlainInk = 'text' | 'supporting' | 'faint' | Extract<keyof Theme, `on${string}`>;
+export type Ink = PlainInk | Tone;
+
+export const inkColor = (theme: Theme, ink: Ink) =>
+  ink in theme.tones ? theme.tones[ink as Tone].text : theme[ink as PlainInk];
+
+interface Props extends TextProps {
+  variant?: keyof typeof TYPE;
+  ink?: Ink;
+  /** Makes it a heading for screen readers. */
+  level?: 1 | 2 | 3;
+}
+
+export function Text({ variant = 'body', ink = 'text', level, style, ...rest }: Props) {
+  const color = inkColor(useTheme(), ink);
+  const heading = level && { role: 'heading' as const, 'aria-level': level };
+  return (
+    <NativeText {...heading} {...rest} style={[TYPE[variant], { color, flexShrink: 1 }, style]} />
+  );
+}

@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from 'react';
+import { IconButton } from '../IconButton';
+import { Column } from '../layout';
+import { Header, HeaderBar } from '../Screen';
+import { SearchBox } from '../SearchBox';
+
+interface Props {
+  title: string;
+  subtitle: string;
+  search: { label: string; query: string; onSearch(query: string): void };
+  add?: { label: string; onPress(): unknown };
+  filter?: { count: number; onPress(): unknown };
+  /** An `ActionMenu`. */
+  overflow?: ReactNode;
+}
+
+/** A list's title and buttons. Search takes over the row. */
+export function ListHeader({ title, subtitle, search, add, filter, overflow }: Props) {
+  const [isSearching, setSearching] = useState(search.query !== '');
+
+  const filterButton = filter && (
+    <IconButton
+      icon="funnel"
+      label={filter.count ? `Filters, ${filter.count} on` : 'Filters'}
+      variant={filter.count ? 'tinted' : 'outlined'}
+      {...filter}
+    />
+  );
+
+  function endSearch() {
+    setSearching(false);
+    search.onSearch('');
+  }
+
+  if (isSearching) {
+    return (
+      <HeaderBar>
+        <IconButton icon="arrow-back" label="End search" onPress={endSearch} />
+        <Column grow>
+          <SearchBox
+            label={search.label}
+            autoFocus={search.query === ''}
+            initialQuery={search.query}
+            onSearch={search.onSearch}
+          />
+        </Column>
+        {filterButton}
+      </HeaderBar>
+    );
+  }
+  return (
+    <Header
+      title={title}
+      subtitle={subtitle}
+      actions={
+        <>
+          {add && <IconButton icon="add" variant="filled" {...add} />}
+          {filterButton}
+          <IconButton icon="search" label={search.label} onPress={() => setSearching(true)} />
+          {overflow}
+        </>
+      }
+    />
+  );
+}

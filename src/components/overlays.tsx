@@ -1,0 +1,46 @@
+import { createContext, Fragment, use, useEffect, type ReactNode } from 'react';
+import { create } from 'zustand';
+
+interface Overlay {
+  id: number;
+  content: ReactNode;
+  dismiss(): void;
+}
+
+const useOverlays = create<{ open: Overlay[] }>(() => ({ open: [] }));
+let lastId = 0;
+
+export type Close<Result = void> = (result?: Result) => void;
+
+/** Shows a `Sheet` over everything. Resolves with what it closes with: nothing if dismissed. */
+export function openSheet<Result = void>(render: (close: Close<Result>) => ReactNode) {
+  return new Promise<Result | undefined>((resolve) => {
+    const id = ++lastId;
+    const close: Close<Result> = (result) => {
+      useOverlays.setState(({ open }) => ({ open: open.filter((overlay) => overlay.id !== id) }));
+      resolve(result);
+    };
+    useOverlays.setState(({ open }) => ({
+      open: [...open, { id, content: render(close), dismiss: close }],
+    }));
+  });
+}
+
+const DepthContext = createContext(0);
+
+/** Each sheet draws the next inside itself, as iOS stacks modals in no other way. */
+export function NextSheet() {
+  const depth = use(DepthContext);
+  const overlay = useOverlays(({ open }) => open[depth]);
+  return (
+    <DepthContext value={depth + 1}>
+      <Fragment key={overlay?.id}>{overlay?.content}</Fragment>
+    </DepthContext>
+  );
+}
+
+/** Draws the open sheets, and dismisses them when it leaves the screen. */
+export function SheetHost() {
+  useEffect(() => () => useOverlays.getState().open.forEach((overlay) => overlay.dismiss()), []);
+  return <NextSheet />;
+}

@@ -1,0 +1,104 @@
+import { Button } from '@/components/Button';
+import { MultipleChoice } from '@/components/Chip';
+import { Field } from '@/components/form/Field';
+import { FormScreen, FormSection } from '@/components/form/FormScreen';
+import { EmailField, PhoneField, TextField } from '@/components/form/TextField';
+import { IconButton } from '@/components/IconButton';
+import { Inline } from '@/components/layout';
+import { LIMITS } from '@domain/limits';
+import type { Customer } from '@domain/records/customer';
+import union from 'lodash/union.js';
+import { useController, useFieldArray } from 'react-hook-form';
+import { useTags } from '../hooks/useTags';
+import { useCustomerForm, type CustomerFormState } from './useCustomerForm';
+
+const TAGS_OFFERED = 12;
+
+export function CustomerForm({ customer }: { customer?: Customer }) {
+  const form = useCustomerForm(customer);
+  return (
+    <FormScreen
+      title={customer ? 'Edit customer' : 'New customer'}
+      backTo="/customers"
+      saveLabel="Save customer"
+      form={form}
+    >
+      <FormSection title="Contact">
+        <TextField
+          form={form}
+          name="name"
+          label="Name"
+          required
+          autoFocus={!customer}
+          autoComplete="off"
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <PhoneFields form={form} />
+        <EmailField form={form} name="email" label="E-mail" />
+      </FormSection>
+      <FormSection title="Tags">
+        <TagFields form={form} held={customer?.tags ?? []} />
+      </FormSection>
+    </FormScreen>
+  );
+}
+
+function PhoneFields({ form }: { form: CustomerFormState }) {
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'phoneBoxes' });
+  return (
+    <>
+      {fields.map(({ id }, index) => (
+        <PhoneField
+          key={id}
+          form={form}
+          name={`phoneBoxes.${index}.number`}
+          label={index === 0 ? 'Phone' : `Phone ${index + 1}`}
+          trailing={
+            fields.length > 1 && (
+              <IconButton
+                icon="close"
+                variant="plain"
+                label={`Remove number ${index + 1}`}
+                onPress={() => remove(index)}
+              />
+            )
+          }
+        />
+      ))}
+      {fields.length < LIMITS.phones && (
+        <Inline>
+          <Button
+            variant="quiet"
+            icon="add"
+            label="Add another number"
+            onPress={() => append({ number: '' })}
+          />
+        </Inline>
+      )}
+    </>
+  );
+}
+
+function TagFields({ form, held }: { form: CustomerFormState; held: string[] }) {
+  const {
+    field: { value = [], onChange },
+    fieldState: { error },
+  } = useController({ control: form.control, name: 'tags' });
+  const offered = union(held, useTags().slice(0, TAGS_OFFERED));
+  return (
+    <>
+      {(offered.length > 0 || error) && (
+        <Field label="Tags in use" error={error?.message}>
+          <MultipleChoice
+            label="Tags in use"
+            options={offered.map((tag) => ({ value: tag, label: tag }))}
+            value={value}
+            onChange={onChange}
+          />
+        </Field>
+      )}
+      <TextField form={form} name="newTags" label="New tags" hint="Put a comma between tags" />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { useZodForm } from '@/components/form/useZodForm';
+import { goBack } from '@/components/Screen';
+import { useServices } from '@/services/AppServices';
+import { haptics } from '@/services/haptics';
+import { useReadRecords, useSave, useTeam } from '@/sync/hooks';
+import { customerFields, type Customer } from '@domain/records/customer';
+import { Refusal } from '@domain/Refusal';
+import { edits } from '@domain/sync/edits';
+import { formatPhone } from '@domain/text/phone';
+import { typedPhone } from '@domain/text/typedFields';
+import { router } from 'expo-router';
+import compact from 'lodash/compact.js';
+import difference from 'lodash/difference.js';
+import { useMemo, useState } from 'react';
+import { z } from 'zod';
+import { askAboutDuplicate } from '../components/DuplicateSheet';
+
+const schemaFor = (country: string) =>
+  z.object({
+    name: customerFields.name,
+    phoneBoxes: z.array(z.object({ number: typedPhone(country) })),
+    email: customerFields.email,
+    tags: customerFields.tags,
+    newTags: z.string().transform((typed) => compact(typed.split(',').map((tag) => tag.trim()))),
+  });
+
+export type CustomerFormState = ReturnType<typeof useCustomerForm>;
+
+export function useCustomerForm(customer: Customer | undefined) {
+  const { country } = useTeam();
+  const save = useSave();
+  const readRecords = useReadRecords();
+  const { newId } = useServices();
+  const [opened] = useState(customer);
+
+  const numbers = opened?.phones.length ? opened.phones.map(formatPhone) : [''];
+  const defaults = {
+    name: opened?.name ?? '',
+    phoneBoxes: numbers.map((number) => ({ number })),
+    email: opened?.email ?? '',
+    tags: opened?.tags ?? [],
+    newTags: '',
+  };
+
+  const schema = useMemo(() => schemaFor(country), [country]);
+  return useZodForm(schema, defaults, async ({ phoneBoxes, newTags, tags, ...fields }) => {
+    const values = {
+      ...fields,
+      phones: compact(phoneBoxes.map(({ number }) => number)),
+      tags: [...tags, ...newTags],
+    };
+    if (await askAboutDuplicate(readRecords(), difference(values.phones, opened?.phones ?? []))) {
+      throw new Refusal('conflict', 'Not saved: another customer has this number');
+    }
+    const id = opened?.id ?? newId();
+    await save(
+      ...(opened
+        ? edits.changedSince('customer', opened, values)
+        : [edits.create('customer', id, values)]),
+    );
+    haptics.success();
+    if (opened) goBack(`/customers/${id}`);
+    else router.replace(`/customers/${id}`);
+  });
+}

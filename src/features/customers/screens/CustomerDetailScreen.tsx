@@ -1,0 +1,125 @@
+import { ActionMenu } from '@/components/ActionMenu';
+import { Button } from '@/components/Button';
+import { confirm } from '@/components/confirm';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Pill } from '@/components/Pill';
+import { goBack, Screen } from '@/components/Screen';
+import { TabbedPanels } from '@/components/TabbedPanels';
+import { HistoryTimeline } from '@/features/history/components/HistoryTimeline';
+import { NotesCard } from '@/features/notes/components/NotesCard';
+import { RequestCard } from '@/features/requests/components/RequestCard';
+import { WithRecord } from '@/navigation/WithRecord';
+import { useLinked, useMemberName, usePermissions } from '@/sync/hooks';
+import { useDelete } from '@/sync/useDelete';
+import { WaitingMark } from '@/sync/WaitingMark';
+import { LIMITS } from '@domain/limits';
+import type { Customer } from '@domain/records/customer';
+import { countOf } from '@domain/text/plural';
+import { router } from 'expo-router';
+import { CustomerSummary } from '../components/CustomerSummary';
+import { QuickAction } from '../components/QuickAction';
+
+export function CustomerDetailScreen() {
+  return (
+    <WithRecord type="customer" listPath="/customers">
+      {(customer) => <CustomerDetail customer={customer} />}
+    </WithRecord>
+  );
+}
+
+function CustomerDetail({ customer }: { customer: Customer }) {
+  const { id, tags } = customer;
+  const owner = useMemberName(customer.ownerId);
+  const requests = useLinked('request', 'customerId', id);
+  const notes = useLinked('note', 'parentId', id);
+  const addRequest = () => router.push(`/requests/new?customerId=${id}`);
+
+  const requestCards =
+    requests.length > 0 ? (
+      requests.map((request) => <RequestCard key={request.id} request={request} />)
+    ) : (
+      <EmptyState
+        icon="file-tray"
+        title="No requests to show"
+        action={<Button icon="add" label="Add a request" onPress={addRequest} />}
+      />
+    );
+
+  return (
+    <Screen
+      title="Customer"
+      backTo="/customers"
+      actions={<CustomerActions customer={customer} requestCount={requests.length} />}
+    >
+      <CustomerSummary
+        customer={customer}
+        action={<QuickAction icon="add-circle" label="New request" onPress={addRequest} />}
+      >
+        <Pill icon="person" tone="green" label={`Owner: ${owner}`} />
+        {tags.map((tag) => (
+          <Pill key={tag} label={tag} />
+        ))}
+        <WaitingMark recordId={id} />
+      </CustomerSummary>
+      <TabbedPanels
+        panels={[
+          { key: 'requests', label: 'Requests', count: requests.length, content: requestCards },
+          {
+            key: 'notes',
+            label: 'Notes',
+            count: notes.length,
+            content: <NotesCard parentType="customer" parentId={id} />,
+          },
+          {
+            key: 'history',
+            label: 'History',
+            content: <HistoryTimeline requests={requests} customer={customer} />,
+          },
+        ]}
+      />
+    </Screen>
+  );
+}
+
+function CustomerActions({ customer, requestCount }: { customer: Customer; requestCount: number }) {
+  const { mayDelete } = usePermissions('customer', customer);
+  const remove = useDelete();
+
+  async function deleteCustomer() {
+    const message = `Their ${countOf(requestCount, 'request')} will go too. All can be restored for ${LIMITS.restorableDays} days.`;
+    if (
+      requestCount > 0 &&
+      !(await confirm({
+        title: `Delete ${customer.name}?`,
+        message,
+        confirmLabel: 'Delete',
+        destructive: true,
+      }))
+    )
+      return;
+    await remove('customer', customer.id);
+    goBack('/customers');
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="create"
+        label="Edit customer"
+        onPress={() => router.push(`/customers/${customer.id}/edit`)}
+      />
+      <ActionMenu
+        label="Customer actions"
+        actions={[
+          mayDelete && {
+            label: 'Delete',
+            icon: 'trash',
+            destructive: true,
+            onPress: deleteCustomer,
+          },
+        ]}
+      />
+    </>
+  );
+}

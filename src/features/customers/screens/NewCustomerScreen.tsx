@@ -1,0 +1,5 @@
+import { CustomerForm } from '../form/CustomerForm';
+
+export function NewCustomerScreen() {
+  return <CustomerForm />;
+}

@@ -1,0 +1,40 @@
+import { FilterSheet } from '@/components/list/FilterSheet';
+import { openSheet } from '@/components/overlays';
+import { useList, useMembers } from '@/sync/hooks';
+import { namedOptions, optionsFrom } from '@/utils/options';
+import { PROPERTY_LABELS, SOURCE_LABELS, STATUS_LABELS, TRANSACTION_LABELS } from '@domain/labels';
+import { useRequestFilters } from '../hooks/useRequestFilters';
+
+export const openRequestFilters = () =>
+  openSheet((close) => <RequestFilterSheet onClose={close} />);
+
+function RequestFilterSheet({ onClose }: { onClose(): void }) {
+  const filters = useRequestFilters();
+  const members = useMembers();
+  const campaigns = useList('campaign');
+  const sources = useList('source');
+  return (
+    <FilterSheet
+      title="Filter requests"
+      filters={filters}
+      onClose={onClose}
+      facets={[
+        { facet: 'status', label: 'Status', options: optionsFrom(STATUS_LABELS) },
+        {
+          facet: 'transactionType',
+          label: 'Transaction type',
+          options: optionsFrom(TRANSACTION_LABELS),
+        },
+        {
+          facet: 'assigneeId',
+          label: 'Agent',
+          options: members.length > 1 ? namedOptions(members) : [],
+        },
+        { facet: 'campaignId', label: 'Campaign', options: namedOptions(campaigns) },
+        { facet: 'propertyType', label: 'Property type', options: optionsFrom(PROPERTY_LABELS) },
+        { facet: 'source', label: 'Source', options: optionsFrom(SOURCE_LABELS) },
+        { facet: 'sourceId', label: 'Named source', options: namedOptions(sources) },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { CardList } from '@/components/list/CardList';
+import { countChosen } from '@/components/list/listFilters';
+import { ListHeader } from '@/components/list/ListHeader';
+import { NoMatches } from '@/components/list/NoMatches';
+import { Page } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { useIsFilling } from '@/sync/hooks';
+import { countOf } from '@domain/text/plural';
+import { router } from 'expo-router';
+import { useFilteredRequests } from '../hooks/useFilteredRequests';
+import { useRequestFilters } from '../hooks/useRequestFilters';
+import { RequestCard } from './RequestCard';
+import { openRequestFilters } from './RequestFilterSheet';
+import { StatusCounters } from './StatusCounters';
+
+const addRequest = () => router.push('/requests/new');
+
+export function RequestList({ openId }: { openId?: string }) {
+  const filters = useRequestFilters();
+  const { requests, total, countByStatus } = useFilteredRequests();
+  return (
+    <Page>
+      <ListHeader
+        title="Requests"
+        subtitle={countOf(requests.length, 'request')}
+        add={{ label: 'New request', onPress: addRequest }}
+        filter={{ count: countChosen(filters.chosen), onPress: openRequestFilters }}
+        search={{ label: 'Search requests', query: filters.query, onSearch: filters.setQuery }}
+      />
+      <CardList
+        items={requests}
+        renderCard={(request) => <RequestCard request={request} isOpen={request.id === openId} />}
+        header={total > 0 && <StatusCounters counts={countByStatus} />}
+        empty={total > 0 ? <NoMatches nouns="requests" filters={filters} /> : <NoRequestsYet />}
+      />
+    </Page>
+  );
+}
+
+function NoRequestsYet() {
+  if (useIsFilling()) return <Skeleton />;
+  return (
+    <EmptyState
+      icon="file-tray"
+      title="No requests yet — add your first"
+      hint="A name and what they are after is enough, with or without a signal."
+      action={<Button icon="add" label="Add a request" onPress={addRequest} />}
+    />
+  );
+}

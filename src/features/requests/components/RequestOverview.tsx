@@ -1,0 +1,49 @@
+import { Card } from '@/components/Card';
+import { Facts, type Fact } from '@/components/Facts';
+import { Text } from '@/components/Text';
+import { useSelect } from '@/sync/hooks';
+import { formatDayAndTime } from '@/utils/dates';
+import { REQUEST_FIELD_LABELS } from '@domain/labels';
+import type { CustomerRequest } from '@domain/records/request';
+import { describeField, type RequestField } from '../describeField';
+
+const NEED: RequestField[] = [
+  'transactionType',
+  'propertyType',
+  'side',
+  'targetArea',
+  'budgetMin',
+  'budgetMax',
+  'minRooms',
+  'minAreaM2',
+];
+const HANDLING: RequestField[] = [
+  'assigneeId',
+  'sharedWith',
+  'source',
+  'sourceId',
+  'campaignId',
+  'listingId',
+  'lostReason',
+];
+
+export function RequestOverview({ request }: { request: CustomerRequest }) {
+  const records = useSelect((view) => view);
+  const factOf = (field: RequestField): Fact => [
+    REQUEST_FIELD_LABELS[field],
+    describeField(records, request, field, request[field]),
+  ];
+  return (
+    <>
+      <Card title={request.side === 'seeking' ? 'Looking for' : 'Offering'}>
+        <Facts facts={NEED.map(factOf)} />
+        {request.description !== '' && <Text selectable>{request.description}</Text>}
+      </Card>
+      <Card title="Handling">
+        <Facts
+          facts={[...HANDLING.map(factOf), ['Received', formatDayAndTime(request.createdAt)]]}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { ActionMenu } from '@/components/ActionMenu';
+import { IconButton } from '@/components/IconButton';
+import { goBack, Screen } from '@/components/Screen';
+import { TabbedPanels } from '@/components/TabbedPanels';
+import { HistoryTimeline } from '@/features/history/components/HistoryTimeline';
+import { NotesCard } from '@/features/notes/components/NotesCard';
+import { WithRecord } from '@/navigation/WithRecord';
+import { useLinked, usePermissions } from '@/sync/hooks';
+import { useDelete } from '@/sync/useDelete';
+import type { CustomerRequest } from '@domain/records/request';
+import { describeNeed } from '@domain/requests/describeRequest';
+import { router } from 'expo-router';
+import { RequestOverview } from '../components/RequestOverview';
+import { RequestSummary } from '../components/RequestSummary';
+
+export function RequestDetailScreen() {
+  return (
+    <WithRecord type="request" listPath="/requests">
+      {(request) => <RequestDetail request={request} />}
+    </WithRecord>
+  );
+}
+
+function RequestDetail({ request }: { request: CustomerRequest }) {
+  const { id } = request;
+  const notes = useLinked('note', 'parentId', id);
+  return (
+    <Screen
+      title={describeNeed(request)}
+      subtitle={request.targetArea ?? undefined}
+      backTo="/requests"
+      actions={<RequestActions request={request} />}
+    >
+      <RequestSummary request={request} />
+      <TabbedPanels
+        panels={[
+          { key: 'overview', label: 'Overview', content: <RequestOverview request={request} /> },
+          {
+            key: 'notes',
+            label: 'Notes',
+            count: notes.length,
+            content: <NotesCard parentType="request" parentId={id} />,
+          },
+          { key: 'history', label: 'History', content: <HistoryTimeline requests={[request]} /> },
+        ]}
+      />
+    </Screen>
+  );
+}
+
+function RequestActions({ request }: { request: CustomerRequest }) {
+  const { mayDelete } = usePermissions('request', request);
+  const remove = useDelete();
+  async function deleteRequest() {
+    await remove('request', request.id);
+    goBack('/requests');
+  }
+  return (
+    <>
+      <IconButton
+        icon="create"
+        label="Edit request"
+        onPress={() => router.push(`/requests/${request.id}/edit`)}
+      />
+      <ActionMenu
+        label="Request actions"
+        actions={[
+          mayDelete && {
+            label: 'Delete',
+            icon: 'trash',
+            destructive: true,
+            onPress: deleteRequest,
+          },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { ConfirmEmailNotice } from '@/auth/components/ConfirmEmailNotice';
+import { useSignOut } from '@/auth/useSignOut';
+import { Row, RowGroup } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { ProfileCard } from '../components/ProfileCard';
+import { SyncStatusRow } from '../components/SyncStatusRow';
+import { ThemeRow } from '../components/ThemeRow';
+
+export function SettingsScreen() {
+  const signOut = useSignOut();
+  return (
+    <Screen title="Settings">
+      <ConfirmEmailNotice />
+      <ProfileCard />
+      <RowGroup title="This device">
+        <ThemeRow />
+        <SyncStatusRow />
+      </RowGroup>
+      <RowGroup title="Account">
+        <Row
+          icon="log-out"
+          tone="grey"
+          title="Sign out"
+          detail="Clears your team’s records from this device"
+          onPress={signOut}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useSessionState } from '@/auth/useSession';
+import { AboveKeyboard } from '@/components/Screen';
+import { ToastHost } from '@/components/ToastHost';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+import { useTheme } from '@/theme/useTheme';
+import { Slot, SplashScreen } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout() {
+  const restored = useSessionState((session) => session.restored);
+  useEffect(() => {
+    if (restored) void SplashScreen.hideAsync();
+  }, [restored]);
+
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider>
+        <ThemedStatusBar />
+        <AboveKeyboard>
+          <Slot />
+        </AboveKeyboard>
+        <ToastHost />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function ThemedStatusBar() {
+  return <StatusBar style={useTheme().isDark ? 'light' : 'dark'} />;
+}

@@ -1,0 +1,65 @@
+import { FirstSyncScreen } from '@/auth/screens/FirstSyncScreen';
+import { NewPasswordScreen } from '@/auth/screens/NewPasswordScreen';
+import { TeamSetupScreen } from '@/auth/screens/TeamSetupScreen';
+import { AccountContext, useSessionState } from '@/auth/useSession';
+import { resetListFilters } from '@/components/list/listFilters';
+import { SheetHost } from '@/components/overlays';
+import { useSelect, useSync } from '@/sync/hooks';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Shell } from './Shell';
+
+/** Lets through someone who is signed in, has a team, and holds its first records. */
+export function TeamLayout() {
+  const { restored, account, notice } = useSessionState((session) => session);
+  if (!restored) return null;
+  if (!account) return <ToSignIn returnsHere={notice === null || notice === 'expired'} />;
+
+  const screen = account.sync ? <OpenTeam /> : <TeamSetupScreen />;
+  return (
+    <AccountContext value={account}>
+      <AccountScope key={`${account.user.id} ${account.user.teamId}`}>
+        {notice === 'passwordEnded' ? <NewPasswordScreen /> : screen}
+      </AccountScope>
+    </AccountContext>
+  );
+}
+
+function ToSignIn({ returnsHere }: { returnsHere: boolean }) {
+  const [next] = useState(useUnstableGlobalHref());
+  return (
+    <Redirect
+      href={{ pathname: '/sign-in', params: returnsHere && next !== '/' ? { next } : {} }}
+    />
+  );
+}
+
+/** What is held in memory for one user goes when they do. */
+function AccountScope({ children }: { children: ReactNode }) {
+  // Offline, a call should fail and say so, not wait unseen.
+  const [queries] = useState(
+    () =>
+      new QueryClient({
+        defaultOptions: {
+          queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+          mutations: { networkMode: 'always', gcTime: 0 },
+        },
+      }),
+  );
+  useEffect(() => resetListFilters, []);
+  return (
+    <QueryClientProvider client={queries}>
+      {children}
+      <SheetHost />
+    </QueryClientProvider>
+  );
+}
+
+function OpenTeam() {
+  const { userId, teamId } = useSync().owner;
+  const isReady = useSelect((records) =>
+    Boolean(records.get('user', userId) && records.get('team', teamId)),
+  );
+  return isReady ? <Shell /> : <FirstSyncScreen />;
+}

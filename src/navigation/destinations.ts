@@ -1,0 +1,40 @@
+import type { IconName } from '@/components/Icon';
+import { useMe, useTeam } from '@/sync/hooks';
+import type { Tone } from '@/theme/palettes';
+import type { Team } from '@domain/records/team';
+import type { Member } from '@domain/records/user';
+import { usePathname } from 'expo-router';
+import maxBy from 'lodash/maxBy.js';
+
+export interface Destination {
+  path: string;
+  label: string;
+  icon: IconName;
+  tone: Tone;
+  isOffered?(me: Member, team: Team): boolean;
+}
+
+export const TABS: readonly Destination[] = [
+  { path: '/', label: 'Home', icon: 'home', tone: 'green' },
+  { path: '/requests', label: 'Requests', icon: 'file-tray-full', tone: 'blue' },
+  { path: '/customers', label: 'Customers', icon: 'people', tone: 'purple' },
+];
+
+const OTHERS: readonly Destination[] = [
+  { path: '/settings', label: 'Settings', icon: 'settings', tone: 'grey' },
+];
+
+export const isTabPath = (path: string) => TABS.some((tab) => tab.path === path);
+export const isFormPath = (path: string) => /\/(new|edit)$/.test(path);
+
+/** The places that this user can go besides the tabs, and the one they are in. */
+export function useDestinations() {
+  const me = useMe();
+  const team = useTeam();
+  const pathname = usePathname();
+  const others = OTHERS.filter(({ isOffered }) => isOffered?.(me, team) ?? true);
+  const enclosing = [...TABS, ...others].filter(
+    ({ path }) => pathname === path || pathname.startsWith(`${path}/`),
+  );
+  return { others, current: maxBy(enclosing, ({ path }) => path.length) };
+}

@@ -1,0 +1,13 @@
+/// <reference types="expo/types" />
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { ServicesContext, type AppServices } from './services/AppServices';
+
+export function startApp(services: AppServices) {
+  const routes = require.context('./app');
+  registerRootComponent(() => (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routes} />
+    </ServicesContext>
+  ));
+}

@@ -1,0 +1,87 @@
+import { keysUnder, type KeyValueStore } from '@/services/KeyValueStore';
+import { parseStored } from '@/utils/parseStored';
+import { changeSchema, type Change } from '@domain/sync/change';
+import type { ChangeResult } from '@domain/sync/wire';
+import sortBy from 'lodash/sortBy.js';
+import { z } from 'zod';
+
+const entrySchema = z.object({
+  format: z.literal(1),
+  order: z.number(),
+  change: changeSchema,
+  refusal: z
+    .object({ code: z.string(), message: z.string(), field: z.string().optional() })
+    .optional(),
+});
+
+export type QueuedChange = z.infer<typeof entrySchema>;
+
+/** Changes that are waiting or were refused, one key each. Memory follows the disk, never leads it. */
+export class ChangeQueue {
+  entries: readonly QueuedChange[] = [];
+
+  constructor(
+    private readonly storage: KeyValueStore,
+    private readonly prefix: string,
+  ) {}
+
+  get waiting() {
+    return this.entries.filter(({ refusal }) => !refusal).map(({ change }) => change);
+  }
+
+  /** An entry that this version cannot read stays on disk for one that can. */
+  async load() {
+    const stored = await this.storage.getMany(await keysUnder(this.storage, this.prefix));
+    const entries = Object.values(stored).flatMap((text) => parseStored(entrySchema, text) ?? []);
+    this.entries = sortBy(entries, 'order', 'change.at');
+  }
+
+  async add(changes: readonly Change[]) {
+    const last = this.entries.at(-1)?.order ?? 0;
+    const added = changes.map((change, index): QueuedChange => ({
+      format: 1,
+      order: last + 1 + index,
+      change,
+    }));
+    try {
+      await this.write(added);
+    } catch (error) {
+      // Half of a save that was reported as failed must not turn up after a restart.
+      await this.remove(changes.map(({ id }) => id));
+      throw error;
+    }
+    this.entries = [...this.entries, ...added];
+  }
+
+  async remove(changeIds: readonly string[]) {
+    await this.storage.removeMany(changeIds.map((id) => this.prefix + id));
+    const gone = new Set(changeIds);
+    this.entries = this.entries.filter(({ change }) => !gone.has(change.id));
+  }
+
+  /** Drops what was applied, and keeps what was refused with its reason. */
+  async settle(results: ReadonlyMap<string, ChangeResult>) {
+    const marked = this.entries.map((entry) => {
+      const result = results.get(entry.change.id);
+      if (result?.status !== 'refused') return entry;
+      return {
+        ...entry,
+        refusal: { code: result.code, message: result.message, field: result.field },
+      };
+    });
+    const refused = marked.filter((entry, index) => entry !== this.entries[index]);
+    if (refused.length > 0) await this.write(refused);
+    this.entries = marked;
+    await this.remove(
+      [...results.values()].filter(({ status }) => status === 'applied').map(({ id }) => id),
+    );
+  }
+
+  private write(entries: readonly QueuedChange[]) {
+    return this.storage.setMany(
+      Object.fromEntries(
+        entries.map((entry) => [this.prefix + entry.change.id, JSON.stringify(entry)]),
+      ),
+    );
+  }
+}

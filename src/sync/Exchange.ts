@@ -1,0 +1,128 @@
+import { hasCode } from '@/api/ApiError';
+import type { SyncCalls } from '@/api/syncCalls';
+import { LIMITS } from '@domain/limits';
+import { oneAtATime } from '@domain/oneAtATime';
+import type { ChangeResult, Page } from '@domain/sync/wire';
+import type { LocalStore, ReceivedPage } from './LocalStore';
+
+const SMALLEST_SHARE = 1 / LIMITS.changesPerPush;
+
+/** Sends the queue and fetches what is new, one exchange at a time. */
+export class Exchange {
+  /** Answers to changes that stay in the queue until their effects are on disk. */
+  private readonly answered = new Map<string, ChangeResult>();
+  private readonly offers: (ReceivedPage & { from: string })[] = [];
+  private behind = true;
+  /** How much of a full batch or page to attempt. It shrinks on a weak signal. */
+  private share = 1;
+
+  constructor(
+    private readonly local: LocalStore,
+    private readonly calls: SyncCalls,
+    private readonly clock: () => number,
+  ) {}
+
+  /** Rejects if the server could not be reached. Nothing is lost by that. */
+  readonly run = oneAtATime(async () => {
+    try {
+      await this.sendAndFetch().catch(async (error) => {
+        if (!hasCode(error, 'cursor_expired')) throw error;
+        await this.fetchFreshCopy();
+        await this.sendAndFetch();
+      });
+      this.share = Math.min(1, this.share * 2);
+      this.local.state.setState({ unreachable: false });
+    } catch (error) {
+      this.behind = true;
+      if (hasCode(error, 'timeout', 'too_large'))
+        this.share = Math.max(SMALLEST_SHARE, this.share / 8);
+      this.local.state.setState({ unreachable: true });
+      throw error;
+    }
+  });
+
+  /** Makes the next run ask the server even if there is nothing to send. */
+  expectNews() {
+    this.behind = true;
+  }
+
+  /** A page that came by the socket, which saves a pull if it starts where this device stands. */
+  offer(from: string, page: Page) {
+    this.offers.push({ from, page, at: this.clock() });
+  }
+
+  private async sendAndFetch() {
+    for (const offer of this.offers.splice(0)) {
+      if (offer.from === this.local.cursor) this.local.take([offer]);
+      else if (offer.page.cursor !== this.local.cursor) this.behind = true;
+    }
+    do {
+      await this.sendBatch();
+      await this.catchUp();
+      await this.persist(this.answered);
+    } while (this.unanswered().length > 0);
+  }
+
+  private unanswered() {
+    return this.local.waiting.filter(({ id }) => !this.answered.has(id));
+  }
+
+  private async sendBatch() {
+    const batch = this.unanswered().slice(0, Math.ceil(LIMITS.changesPerPush * this.share));
+    if (batch.length === 0) return;
+    this.behind = false;
+    const { results, page } = await this.calls.push(batch, this.pageAfter(this.local.cursor));
+    for (const result of results) this.answered.set(result.id, result);
+    if (page) this.local.take([this.received(page)]);
+    if (!page || page.more) this.behind = true;
+  }
+
+  private async catchUp() {
+    for (let more = this.behind; more;) {
+      this.behind = false;
+      const page = await this.calls.pull(this.pageAfter(this.local.cursor));
+      this.local.take([this.received(page)]);
+      more = page.more;
+      // Written while the next page travels.
+      if (more) void this.persist();
+    }
+  }
+
+  /** The old copy stays on screen until the new one is whole. */
+  private async fetchFreshCopy() {
+    const pages: ReceivedPage[] = [];
+    let page: Page | undefined;
+    do {
+      page = await this.calls.pull(this.pageAfter(page?.cursor));
+      pages.push(this.received(page));
+    } while (page.more);
+    this.local.take(pages, { replacingAll: true });
+  }
+
+  /** A full disk is reported, but stops neither sending nor fetching. */
+  private async persist(answered?: Map<string, ChangeResult>) {
+    try {
+      await this.local.persist(answered);
+      answered?.clear();
+      this.local.state.setState({ storageFailed: false });
+    } catch {
+      this.local.state.setState({ storageFailed: true });
+    }
+  }
+
+  private pageAfter(cursor: string | undefined) {
+    return { cursor, limit: Math.ceil(LIMITS.recordsPerPage * this.share) };
+  }
+
+  private received(page: Page): ReceivedPage {
+    this.local.state.setState(({ progress }) => {
+      const sofar = page.total === undefined ? progress : { received: 0, total: page.total };
+      const count = Object.values(page.records).reduce((sum, records) => sum + records.length, 0);
+      return {
+        unreachable: false,
+        progress: page.more && sofar ? { ...sofar, received: sofar.received + count } : null,
+      };
+    });
+    return { page, at: this.clock() };
+  }
+}

@@ -1,0 +1,200 @@
+import type { AppServices } from '@/services/AppServices';
+import { inTurns } from '@/utils/inTurns';
+import { oneAtATime } from '@domain/oneAtATime';
+import { LOAD_GROUPS, RECORD_TYPES, type AnyRecord, type RecordType } from '@domain/records';
+import { parseOrRefuse, Refusal } from '@domain/Refusal';
+import { Draft } from '@domain/store/Draft';
+import { applyChange } from '@domain/sync/applyChange';
+import { changeSchema, type Change, type Edit } from '@domain/sync/change';
+import { SHARED_EFFECTS } from '@domain/sync/sharedEffects';
+import type { ChangeResult, Page } from '@domain/sync/wire';
+import { toInstant } from '@domain/time';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { ChangeQueue } from './ChangeQueue';
+import { RecordCache } from './RecordCache';
+import { SortedLists } from './SortedLists';
+import { cachePrefix, queuePrefix, type Owner } from './storageKeys';
+import type { RecordView, SyncState } from './SyncState';
+
+export class StorageFull extends Error {
+  constructor(cause: unknown) {
+    super('This device has no room to save. Free some storage and try again', { cause });
+  }
+}
+
+export interface ReceivedPage {
+  page: Page;
+  /** By this device's clock. */
+  at: number;
+}
+
+/** One user's records and queue on this device. It knows nothing of the network. */
+export class LocalStore {
+  readonly state: StoreApi<SyncState>;
+  private readonly queue: ChangeQueue;
+  private readonly cache: RecordCache;
+  private readonly lists = new SortedLists();
+  private readonly inTurn = inTurns();
+  private readonly flush = oneAtATime(async () => (this.closed ? undefined : this.cache.flush()));
+  private overlay: Draft;
+  private closed = false;
+
+  constructor(
+    private readonly device: Pick<AppServices, 'storage' | 'clock' | 'newId'>,
+    private readonly owner: Owner,
+    private readonly onWritten?: () => void,
+  ) {
+    this.queue = new ChangeQueue(device.storage, queuePrefix(owner));
+    this.cache = new RecordCache(device.storage, cachePrefix(owner), (type, id) =>
+      this.lists.markChanged(type, id),
+    );
+    this.overlay = new Draft(this.cache.records);
+    this.state = createStore<SyncState>(() => ({
+      ...this.snapshot(),
+      loaded: 'nothing',
+      unreachable: false,
+      storageFailed: false,
+      progress: null,
+    }));
+  }
+
+  get cursor() {
+    return this.cache.position?.cursor;
+  }
+
+  get waiting() {
+    return this.queue.waiting;
+  }
+
+  /** Reads the disk, first what Home needs. Later calls pick up what another tab wrote. */
+  async load() {
+    if (this.state.getState().loaded === 'nothing')
+      await this.loadTypes(LOAD_GROUPS.slice(0, -1).flat(), 'main');
+    await this.loadTypes(RECORD_TYPES, 'all');
+  }
+
+  loadQueue() {
+    return this.changeQueue(() => this.queue.load());
+  }
+
+  /** Resolves once the edits are on disk and on screen. If one breaks a rule, none is saved. */
+  save(edits: readonly Edit[]) {
+    return this.inTurn(async () => {
+      if (this.closed) throw new Refusal('forbidden', 'Sign in again to save this');
+      const at = this.stamp();
+      const changes = edits.map((edit) =>
+        parseOrRefuse(changeSchema, { ...edit, id: this.device.newId(), at }),
+      );
+      const trial = new Draft(this.overlay);
+      for (const change of changes) this.applyTo(trial, change);
+
+      await this.queue.add(changes).catch((cause) => Promise.reject(new StorageFull(cause)));
+      this.replay(changes);
+      this.onWritten?.();
+    });
+  }
+
+  /** Forgets refused changes. */
+  async discard(changeIds: readonly string[]) {
+    await this.changeQueue(() => this.queue.remove(changeIds));
+    this.onWritten?.();
+  }
+
+  take(received: readonly ReceivedPage[], { replacingAll = false } = {}) {
+    if (replacingAll) this.cache.clear();
+    for (const { page, at } of received) this.cache.apply(page, at);
+    this.rebuild();
+  }
+
+  /** Writes the records, and only then lets go of the changes whose effects they hold. */
+  async persist(answered?: ReadonlyMap<string, ChangeResult>) {
+    await this.flush();
+    if (answered?.size) await this.changeQueue(() => this.queue.settle(answered));
+    this.onWritten?.();
+  }
+
+  /** Resolves once nothing more will be written. */
+  async close() {
+    this.closed = true;
+    await Promise.all([this.flush(), this.inTurn(async () => {})]);
+  }
+
+  private loadTypes(types: readonly RecordType[], loaded: SyncState['loaded']) {
+    return this.inTurn(async () => {
+      // The queue first: a change that has left it by then is in the records.
+      await this.queue.load();
+      await this.cache.load(types);
+      this.rebuild();
+      this.state.setState({ loaded });
+    });
+  }
+
+  private changeQueue(work: () => Promise<void>) {
+    return this.inTurn(async () => {
+      if (this.closed) return;
+      await work();
+      this.rebuild();
+    });
+  }
+
+  /** Server time as well as it is known, and never before what this edit may be answering. */
+  private stamp() {
+    const { clockOffset = 0, heardAt } = this.cache.position ?? {};
+    const floors = [heardAt, this.waiting.at(-1)?.at].map((instant) =>
+      instant ? Date.parse(instant) : 0,
+    );
+    return toInstant(Math.max(this.device.clock() + clockOffset, ...floors));
+  }
+
+  private applyTo(records: Draft, change: Change) {
+    const { userId, teamId } = this.owner;
+    const actor = records.get('user', userId);
+    if (!actor) throw new Refusal('conflict', 'Wait for the first sync to start');
+    applyChange({ records, teamId, now: change.at, effects: SHARED_EFFECTS }, actor, change);
+  }
+
+  private rebuild() {
+    this.markOverlayChanged();
+    this.overlay = new Draft(this.cache.records);
+    this.replay(this.waiting);
+  }
+
+  private replay(changes: readonly Change[]) {
+    for (const change of changes) {
+      try {
+        this.applyTo(this.overlay, change);
+      } catch (error) {
+        // It no longer fits what the server sent, but the verdict is the server's to give.
+        if (!(error instanceof Refusal)) throw error;
+      }
+    }
+    this.markOverlayChanged();
+    this.state.setState(this.snapshot());
+  }
+
+  private markOverlayChanged() {
+    for (const { type, id } of this.overlay.writes.values()) this.lists.markChanged(type, id);
+  }
+
+  private everyRecord(type: RecordType): AnyRecord[] {
+    const queued = [...this.overlay.writes.values()].filter((write) => write.type === type);
+    const queuedIds = new Set(queued.map(({ id }) => id));
+    const confirmed = this.cache.records.all(type).filter(({ id }) => !queuedIds.has(id));
+    return confirmed.concat(queued.flatMap(({ after }): AnyRecord | [] => after ?? []));
+  }
+
+  private snapshot() {
+    const records: RecordView = {
+      get: (type, id) => this.overlay.get(type, id),
+      where: (type, field, value) => this.overlay.where(type, field, value),
+      list: (type) => this.lists.get(type, this.overlay, () => this.everyRecord(type)),
+    };
+    return {
+      records,
+      hasCopy: this.cache.position?.complete ?? false,
+      lastSyncAt: this.cache.position?.heardAt ?? null,
+      queue: this.queue.entries,
+      waitingIds: new Set(this.waiting.map(({ recordId }) => recordId)),
+    };
+  }
+}

@@ -1,0 +1,32 @@
+import type { RecordOf, RecordType } from '@domain/records';
+import type { RecordSource } from '@domain/store/RecordSource';
+import type { QueuedChange } from './ChangeQueue';
+
+/** What screens show: the server's last word with the queue replayed on top. */
+export interface RecordView extends RecordSource {
+  /** The type's live records, newest first. */
+  list<Type extends RecordType>(type: Type): readonly RecordOf<Type>[];
+}
+
+export interface LinkStatus {
+  /** The last attempt to reach the server failed. */
+  unreachable: boolean;
+  /** What the server sent could not be written to disk. */
+  storageFailed: boolean;
+  /** While a whole copy is being fetched. */
+  progress: { received: number; total: number } | null;
+}
+
+export interface SyncState extends LinkStatus {
+  /** A new object whenever any record changes. */
+  records: RecordView;
+  /** Read from disk so far: `main` is all but notes, answers and history. */
+  loaded: 'nothing' | 'main' | 'all';
+  /** A first sync has run to its end. */
+  hasCopy: boolean;
+  lastSyncAt: string | null;
+  /** Waiting and refused changes, oldest first. */
+  queue: readonly QueuedChange[];
+  /** Records with a change that the server has yet to take. */
+  waitingIds: ReadonlySet<string>;
+}

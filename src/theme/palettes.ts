@@ -1,0 +1,71 @@
+/** `hue` is for icons and charts, `wash` lies behind, and `text` is readable on the wash. */
+const tone = (hue: string, text: string) => ({ hue, text, wash: `${hue}1f` });
+
+export const light = {
+  isDark: false,
+  page: '#f8fafc',
+  bar: '#ffffff',
+  dock: '#ffffff',
+  card: '#ffffff',
+  inset: '#f1f5f9',
+  hairline: '#e2e8f0',
+  fieldOutline: '#858a93',
+  text: '#0f172a',
+  supporting: '#475569',
+  faint: '#617087',
+  primary: '#047857',
+  onPrimary: '#ffffff',
+  danger: '#dc2626',
+  onDanger: '#ffffff',
+  warningStrip: '#fbbf24',
+  onWarningStrip: '#451a03',
+  banner: ['#047857', '#047857', '#10b981'] as [string, string, string],
+  onBanner: '#ffffff',
+  onBannerButton: '#047857',
+  bannerGlass: '#ffffff1a',
+  scrim: '#00000066',
+  skeleton: '#e2e8f0',
+  tones: {
+    green: tone('#10b981', '#047857'),
+    blue: tone('#3b82f6', '#1d4ed8'),
+    purple: tone('#a855f7', '#7e22ce'),
+    yellow: tone('#eab308', '#854d0e'),
+    orange: tone('#f97316', '#9a3412'),
+    red: tone('#dc2626', '#b91c1c'),
+    teal: tone('#06b6d4', '#155e75'),
+    grey: tone('#64748b', '#475569'),
+  },
+};
+
+export type Theme = typeof light;
+export type Tone = keyof Theme['tones'];
+
+export const dark: Theme = {
+  ...light,
+  isDark: true,
+  page: '#000000',
+  bar: '#000000',
+  dock: '#1e1e24',
+  card: '#0c0c0c',
+  inset: '#18181b',
+  hairline: '#27272a',
+  fieldOutline: '#66666a',
+  text: '#ffffff',
+  supporting: '#a1a1aa',
+  faint: '#8b8b93',
+  primary: '#10b981',
+  onPrimary: '#0f172a',
+  banner: ['#000000', '#03271e', '#064e3b'],
+  scrim: '#000000a6',
+  skeleton: '#1e293b',
+  tones: {
+    green: tone('#10b981', '#34d399'),
+    blue: tone('#3b82f6', '#60a5fa'),
+    purple: tone('#a855f7', '#c084fc'),
+    yellow: tone('#eab308', '#facc15'),
+    orange: tone('#f97316', '#fb923c'),
+    red: tone('#dc2626', '#f87171'),
+    teal: tone('#06b6d4', '#22d3ee'),
+    grey: tone('#94a3b8', '#a1a1aa'),
+  },
+};

@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+import { tabs } from '@/services/tabs';
+import { MemoryStorage } from './MemoryStorage';
+
+/** The services of a device that keeps everything in memory. `link` says how it reaches a server. */
+export function memoryDevice(link) {
+  const watchers = new Set();
+  let tokens = {};
+  return {
+    storage: new MemoryStorage(),
+    tokenStore: {
+      usesCookie: false,
+      read: async () => tokens,
+      write: async (next) => void (tokens = next),
+    },
+    tabs,
+    watchConnectivity(report) {
+      watchers.add(report);
+      return () => watchers.delete(report);
+    },
+    reportConnected: (isConnected) => watchers.forEach((report) => report(isConnected)),
+    clock: () => Date.now(),
+    newId: () => randomUUID(),
+    ...link,
+  };
+}

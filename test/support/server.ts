@@ -1,0 +1,90 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { buildServer } from '@server/buildServer';
+import { startWorker, taskListOf } from '@server/jobs/worker';
+import { openContext } from '@server/openContext';
+import { realServices } from '@server/realServices';
+import { readSettings } from '@server/settings';
+import getPort from 'get-port';
+import { Logger, runOnce } from 'graphile-worker';
+import { sql } from 'kysely';
+import { createThrowawayDatabase } from '../../dev/database';
+import { startMailbox } from '../../dev/mailbox';
+
+/** A throwaway database, folder, mailbox and port, as the settings that a server reads. */
+export async function prepareHost() {
+  const [database, mailbox, folder, port] = await Promise.all([
+    createThrowawayDatabase(),
+    startMailbox(),
+    mkdtemp(join(tmpdir(), 'keyturn-')),
+    getPort({ host: '127.0.0.1' }),
+  ]);
+  const variables = {
+    DATABASE_URL: database.url,
+    APP_SECRET: 'a secret that only the tests ever use',
+    PUBLIC_URL: `http://127.0.0.1:${port}`,
+    PORT: String(port),
+    SMTP_URL: mailbox.url,
+    MAIL_FROM: 'keyturn@office.example',
+    DATA_DIR: join(folder, 'files'),
+    BACKUP_DIR: join(folder, 'backups'),
+  };
+  const dispose = () =>
+    Promise.all([database.drop(), mailbox.stop(), rm(folder, { recursive: true })]);
+  return { variables, mailbox, dispose };
+}
+
+/**
+ * The real server on such a host. Without `worker`, jobs wait for `runJobs`. `services` is given
+ * the settings and returns what to hand in instead of the real thing.
+ */
+export async function startServer({
+  webRoot = undefined,
+  worker = false,
+  variables = {},
+  services = (_settings) => ({}),
+  logger = { level: 'error' },
+} = {}) {
+  const host = await prepareHost();
+  const settings = readSettings({ ...host.variables, ...variables });
+  let skipped = 0;
+  const clock = () => new Date(Date.now() + skipped);
+
+  const context = await openContext({ ...realServices(settings), clock, ...services(settings) });
+  const site = await buildServer(context, { webRoot, logger });
+  const runner = worker ? await startWorker(context, site.log) : undefined;
+  await site.listen({ host: settings.host, port: settings.port });
+
+  return {
+    url: settings.publicUrl,
+    context,
+    site,
+    mailbox: host.mailbox,
+    clock,
+    skipAhead: (duration) => (skipped += duration),
+    resetClock: () => (skipped = 0),
+    /** Runs every job that is due by the server's clock. */
+    async runJobs() {
+      await sql`
+        select graphile_worker.reschedule_jobs(
+          array(select id from graphile_worker.jobs where run_at between now() and ${clock()}), run_at := now())`.execute(
+        context.db,
+      );
+      const quiet = new Logger(() => () => {});
+      await runOnce({
+        connectionString: settings.databaseUrl,
+        taskList: taskListOf(context),
+        noHandleSignals: true,
+        logger: quiet,
+      });
+    },
+    async stop() {
+      const closed = Promise.all([site.close(), runner?.stop()]);
+      site.server.closeAllConnections();
+      await closed;
+      await context.db.destroy();
+      await host.dispose();
+    },
+  };
+}
