@@ -13,7 +13,13 @@ export default defineConfig([
       'import/ignore': ['node_modules'],
     },
     rules: {
-      'no-restricted-syntax': ['error', { selector: 'ImportDeclaration[source.value=/^lodash[^.]*$/]', message: "Import one function, as 'lodash/name.js'." }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[source.value=/^lodash[^.]*$/]',
+          message: "Import one function, as 'lodash/name.js'.",
+        },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',

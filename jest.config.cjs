@@ -8,7 +8,7 @@ function projectFor(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(@shopify/flash-list|'),
+      pattern.replace('(?!(', '(?!(@shopify/flash-list|country-to-currency|'),
     ),
     moduleNameMapper: {
       ...preset.moduleNameMapper,

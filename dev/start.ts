@@ -45,6 +45,8 @@ await server.listen({ host: settings.host, port: settings.port });
 const bundler = spawnExpo(['start', 'dev/app', '--web', '--port', APP_PORT], {
   EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? settings.publicUrl,
   BROWSER: 'none',
+  // Or Expo downloads its DevTools and advertises itself on the network.
+  EXPO_UNSTABLE_HEADLESS: '1',
 });
 bundler.once('exit', (code) => process.exit(code ?? 0));
 for (const signal of ['SIGINT', 'SIGTERM'] as const)

@@ -12,7 +12,6 @@ export const spawnExpo = (args: string[], env: Record<string, string> = {}) =>
       ...process.env,
       EXPO_NO_TELEMETRY: '1',
       EXPO_OFFLINE: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
       ...env,
     },
   });

@@ -32,8 +32,8 @@ const FUNNEL: { status: RequestStatus; odds: number; within: number }[] = [
 export function tellRequests(story: Story) {
   const { dice, size, customers, memberIds, now } = story;
   for (let index = 0; index < size.requests; index++) {
-    const customer = customers[index] ?? dice.pick(customers);
-    const at = customers[index] ? customer.at + 1 : story.between(customer.at, now);
+    const { customer, at } =
+      index < customers.length ? firstVisit(story, index) : returnVisit(story);
     const fields = { ...describeNeed(dice), customerId: customer.id, assigneeId: customer.ownerId };
     const colleague = dice.pick(memberIds);
     const sharedWith = dice.chance(0.1) && colleague !== customer.ownerId ? [colleague] : [];
@@ -47,6 +47,18 @@ export function tellRequests(story: Story) {
     );
     if (now - at > 4 * DAY || dice.chance(0.4)) tellProgress(story, request);
   }
+}
+
+function firstVisit({ customers }: Story, index: number) {
+  const customer = customers[index] as Story['customers'][number];
+  return { customer, at: customer.at + 1 };
+}
+
+function returnVisit(story: Story) {
+  const latest = story.dice.int(0, story.customers.length - 1);
+  const { at } = firstVisit(story, latest);
+  const { customer } = firstVisit(story, story.dice.int(0, latest));
+  return { customer, at: story.between(at, Math.min(story.now, at + DAY)) };
 }
 
 function describeNeed(dice: Dice) {

@@ -75,7 +75,7 @@ export function SingleChoice<Value extends string>({
   onChange,
 }: GroupProps<Value, Value | null | undefined> & { onChange(value: Value): unknown }) {
   return (
-    <Inline wrap role="radiogroup" aria-label={label} style={useStyles().group}>
+    <View role="radiogroup" aria-label={label} style={useStyles().group}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -85,7 +85,7 @@ export function SingleChoice<Value extends string>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </Inline>
+    </View>
   );
 }
 
@@ -96,7 +96,7 @@ export function MultipleChoice<Value extends string>({
   onChange,
 }: GroupProps<Value, readonly Value[]> & { onChange(values: Value[]): unknown }) {
   return (
-    <Inline wrap role="group" aria-label={label} style={useStyles().group}>
+    <View role="group" aria-label={label} style={useStyles().group}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -106,12 +106,12 @@ export function MultipleChoice<Value extends string>({
           onPress={() => onChange(xor(value, [option.value]))}
         />
       ))}
-    </Inline>
+    </View>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
-  group: { rowGap: 0 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   // The padding makes a 36-high chip a 44-high target.
   target: { maxWidth: '100%', paddingVertical: 4, borderRadius: RADIUS.button },
   chip: {

@@ -21,9 +21,10 @@ export function DestinationLink({ path, isCurrent, onFollow, style, children }: 
     onFollow?.();
   }
   return (
-    <Link href={path} replace={leavesForm} onPress={follow} asChild>
+    <Link href={path} replace={leavesForm} asChild>
       <PressFeedback
         role="link"
+        onPress={follow}
         aria-current={isCurrent ? 'page' : undefined}
         accessibilityState={{ selected: isCurrent }}
         style={StyleSheet.flatten(style)}

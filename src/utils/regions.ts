@@ -27,7 +27,9 @@ export function deviceRegion() {
   });
   const nearby = zones[timeZone]?.countries ?? [];
   const country =
-    (nearby.includes(spoken) ? [spoken] : [...nearby, spoken]).find(isSupportedCountry) ?? 'US';
+    (nearby.includes(spoken) ? [spoken] : [...nearby, spoken]).find((code) =>
+      isSupportedCountry(code),
+    ) ?? 'US';
   return { ...regionFor(country, timeZone), timeZone };
 }
 

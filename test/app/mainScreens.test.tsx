@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { edits } from '@domain/sync/edits';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { MemoryServer } from '../standIns/MemoryServer';
-import { openApp } from './openApp';
-
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+import { chooseFromMenu, openApp, press, type } from './openApp';
 
 test('a new user signs up, creates a team and logs a request', async () => {
   const server = new MemoryServer();
@@ -70,9 +67,7 @@ describe('in an office with a request', () => {
 
   test('the native menu changes its status', async () => {
     const server = await open('/requests');
-    fireEvent(await screen.findByRole('button', { name: 'Status: New' }), 'pressAction', {
-      nativeEvent: { event: 'contacted' },
-    });
+    await chooseFromMenu('Status: New', 'contacted');
     expect(await screen.findByRole('button', { name: 'Status: Contacted' })).toBeOnTheScreen();
     await waitFor(() => expect(server.all('request')).toMatchObject([{ status: 'contacted' }]));
   });

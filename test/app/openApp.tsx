@@ -1,6 +1,6 @@
 import { sessionFor } from '@/auth/useSession';
 import { ServicesContext } from '@/services/AppServices';
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { memoryDevice } from '../standIns/memoryDevice';
 import { when } from '../support/when';
 
@@ -23,3 +23,16 @@ export async function openApp(server, signedIn, path = '/', overrides = {}) {
   await act(async () => {});
   return { services, session };
 }
+
+const fire = (element, event, payload = undefined) =>
+  act(async () => void fireEvent(element, event, payload));
+
+export const press = async (role, name) => fire(await screen.findByRole(role, { name }), 'press');
+
+export const type = async (label, text) =>
+  fire(await screen.findByLabelText(label), 'changeText', text);
+
+export const chooseFromMenu = async (name, value) =>
+  fire(await screen.findByRole('button', { name }), 'pressAction', {
+    nativeEvent: { event: value },
+  });

@@ -1,5 +1,5 @@
 import { openOffice } from '../support/Person';
-import { button, expect, field, goOffline, openTab, test, text } from './fixtures';
+import { button, expect, field, goOffline, goTo, openTab, test, text } from './fixtures';
 
 test('a customer and a note added offline reach a second browser on reconnecting @both', async ({
   openAs,
@@ -9,10 +9,11 @@ test('a customer and a note added offline reach a second browser on reconnecting
     lead,
     agents: [agent],
   } = await openOffice(server, ['Tom Agent']);
-  const page = await openAs(agent, '/customers');
+  const page = await openAs(agent);
   const watcher = await openAs(lead, '/customers');
   await goOffline(page);
 
+  await goTo(page, 'Customers');
   await button(page, 'New customer').click();
   await field(page, 'Name').fill('Ingrid Holt');
   await button(page, 'Save customer').click();

@@ -75,7 +75,7 @@ test('a budget in the wrong order is refused, and leaving the form asks first @b
   await button(page, 'Save request').click();
   await expect(text(page, 'Minimum budget cannot be above the maximum')).toBeVisible();
 
-  await page.goBack();
+  await page.evaluate(() => history.back());
   await button(page, 'Keep editing').click();
   await expect(field(page, 'Customer name')).toHaveValue('Sara Lind');
   await expect(page).toHaveURL(/\/requests\/new$/);

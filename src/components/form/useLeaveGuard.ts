@@ -1,8 +1,8 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation, usePathname } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
 import { confirm } from '../confirm';
+import { guardBrowserExits } from './guardBrowserExits';
 
 export const confirmDiscard = () =>
   confirm({
@@ -16,14 +16,13 @@ export const confirmDiscard = () =>
 /** Asks before the screen, or the browser's tab, is left with typed text unsaved. */
 export function useLeaveGuard(hasUnsaved: boolean) {
   const navigation = useNavigation();
+  const pathname = usePathname();
+  const formPath = useIsFocused() ? pathname : undefined;
   usePreventRemove(hasUnsaved, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
-
-  useEffect(() => {
-    if (!hasUnsaved || Platform.OS !== 'web') return;
-    const ask = (event: Event) => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [hasUnsaved]);
+  useEffect(
+    () => (hasUnsaved ? guardBrowserExits(formPath, confirmDiscard) : undefined),
+    [formPath, hasUnsaved],
+  );
 }

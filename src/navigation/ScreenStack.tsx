@@ -1,0 +1,60 @@
+import { BottomClearance } from '@/components/Screen';
+import { useIsWide } from '@/hooks/useIsWide';
+import { Stack } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
+import { memo, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useBottomBarHeight } from './BottomBar';
+import { isFormPath, isTabPath } from './destinations';
+
+const SCREENS_KEPT = 3;
+
+// A browser gives a covered card no size, and its list would lose its place and its row heights.
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
+const pathOf = (routeName: string) => `/${routeName.replace(/\/?index$/, '')}`;
+
+export const ScreenStack = memo(function ScreenStack() {
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        presentation: PRESENTATION,
+        animation: isTabPath(pathOf(route.name)) ? 'none' : 'default',
+      })}
+      screenLayout={({ route, children }) => (
+        <StackedScreen route={route}>{children}</StackedScreen>
+      )}
+    />
+  );
+});
+
+/** Back retraces every step, but only the last few screens, and any open form, stay drawn. */
+function StackedScreen({
+  route,
+  children,
+}: {
+  route: { key: string; name: string };
+  children: ReactNode;
+}) {
+  const isForm = isFormPath(route.name);
+  const isWide = useIsWide();
+  const barHeight = useBottomBarHeight();
+  const depth = useNavigationState(({ routes }) =>
+    Math.min(
+      SCREENS_KEPT,
+      [...routes].reverse().findIndex(({ key }) => key === route.key),
+    ),
+  );
+  if (depth === SCREENS_KEPT && !isForm) return null;
+  return (
+    <View style={[styles.screen, depth > 0 && styles.covered]}>
+      <BottomClearance value={isWide || isForm ? 0 : barHeight}>{children}</BottomClearance>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  covered: Platform.OS === 'web' ? { visibility: 'hidden' } : {},
+});
