@@ -1,7 +1,13 @@
 import type { Story } from './Story';
 import { tellCustomers } from './tellCustomers';
+import { tellFollowUps } from './tellFollowUps';
 import { tellNotes } from './tellNotes';
 import { tellRequests } from './tellRequests';
 
 /** Each may build on what those before it told. */
-export const CHAPTERS: ((story: Story) => void)[] = [tellCustomers, tellRequests, tellNotes];
+export const CHAPTERS: ((story: Story) => void)[] = [
+  tellCustomers,
+  tellRequests,
+  tellNotes,
+  tellFollowUps,
+];

@@ -15,6 +15,10 @@ export function addHistory<Kind extends HistoryKind>(
 ) {
   const event = { requestId, actorId: deed.actorId, at: deed.at, kind, payload };
   deed.create('historyEvent', event as Partial<HistoryEvent>);
+  // So that the request alone tells how long it has been quiet.
+  const request = deed.records.get('request', requestId);
+  if (request && request.updatedAt < deed.at)
+    deed.records.put('request', { ...request, updatedAt: deed.at });
 }
 
 export const writeRequestHistory: Effect = ({ type, op, before, after, lost }, deed) => {

@@ -8,6 +8,9 @@ import type { RecordRules } from './RecordRules';
 
 const MAX_CORRECTIONS = 50;
 
+export const CALL_OUTCOMES = ['reached', 'no_answer', 'call_back'] as const;
+export type CallOutcome = (typeof CALL_OUTCOMES)[number];
+
 export const noteText = requiredText(LIMITS.longText, 'Write a note first');
 
 const schema = z.object({
@@ -16,6 +19,8 @@ const schema = z.object({
   parentId: id,
   authorId: optional(id),
   text: noteText,
+  /** Set on a note that logs a call. */
+  callOutcome: optional(z.enum(CALL_OUTCOMES)),
   editedAt: optional(z.string()),
   /** Earlier wordings, oldest first. */
   revisions: z.array(z.object({ text: z.string(), at: z.string() })).default([]),
@@ -35,7 +40,7 @@ export const noteRules: RecordRules<Note> = {
     isOnRequest(note) ? requestAudience(records.get('request', note.parentId)) : null,
   writes: {
     editable: ['text'],
-    fixed: ['parentType', 'parentId'],
+    fixed: ['parentType', 'parentId', 'callOutcome'],
     mayCreate: anyone,
     mayEdit: (actor, note) => note.authorId === actor.id,
     mayDelete: leadOr('authorId'),

@@ -1,5 +1,10 @@
 import { writeNoteHistory, writeRequestHistory } from '../history/writeHistory';
+import { moveOnceReached } from '../requests/calls';
 import type { Effect } from './Effect';
 
 /** Run by the server, and by a device so that a queued change shows whole at once. */
-export const SHARED_EFFECTS: readonly Effect[] = [writeRequestHistory, writeNoteHistory];
+export const SHARED_EFFECTS: readonly Effect[] = [
+  writeRequestHistory,
+  writeNoteHistory,
+  moveOnceReached,
+];

@@ -236,6 +236,7 @@ create table notes (
   parent_id uuid not null,
   author_id uuid,
   text text not null check (text <> ''),
+  call_outcome text check (call_outcome in ('reached', 'no_answer', 'call_back')),
   edited_at timestamptz,
   revisions jsonb not null,
   foreign key (team_id, author_id) references users initially deferred

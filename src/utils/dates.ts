@@ -1,3 +1,4 @@
+import { DAY, HOUR, MINUTE } from '@domain/time';
 import { getCalendars } from 'expo-localization';
 import moment, { type MomentInput } from 'moment';
 
@@ -20,3 +21,11 @@ export function formatDay(when: MomentInput) {
 }
 
 export const formatDayAndTime = (when: MomentInput) => `${formatDay(when)}, ${formatTime(when)}`;
+
+/** How long ago, at a glance: `5 min`, `3 h`, `12 d`. */
+export function formatAge(since: string, now: number) {
+  const age = Math.max(0, now - Date.parse(since));
+  if (age < MINUTE) return 'Just now';
+  if (age < HOUR) return `${Math.floor(age / MINUTE)} min`;
+  return age < 2 * DAY ? `${Math.floor(age / HOUR)} h` : `${Math.floor(age / DAY)} d`;
+}

@@ -1,24 +1,37 @@
+import { confirm } from '@/components/confirm';
 import { pickOption } from '@/components/pickOption';
 import type { Customer } from '@domain/records/customer';
 import { formatPhone } from '@domain/text/phone';
 import { openURL } from 'expo-linking';
 
-async function open(url: string) {
+/** Hands over to the phone or mail app. False if the user backs out. */
+async function reach({ name, doNotContact }: Customer, url: string) {
+  const message = `${name} has asked not to be contacted.`;
+  if (
+    doNotContact &&
+    !(await confirm({
+      title: 'Do not contact',
+      message,
+      confirmLabel: 'Contact anyway',
+      destructive: true,
+    }))
+  )
+    return false;
   await openURL(url).catch(() => {
     throw new Error('This device has no app for that');
   });
+  return true;
 }
 
-/** Hands a number to the phone, asking which if there are several. False if the user backs out. */
-async function dial(scheme: 'tel' | 'sms', { phones }: Customer) {
+async function dial(scheme: 'tel' | 'sms', customer: Customer) {
+  const { phones } = customer;
   const options = phones.map((value) => ({ value, label: formatPhone(value) }));
   const phone =
     phones.length > 1 ? await pickOption({ title: 'Which number?', options }) : phones[0];
-  if (phone) await open(`${scheme}:${phone}`);
-  return Boolean(phone);
+  return phone !== undefined && reach(customer, `${scheme}:${phone}`);
 }
 
 export const callCustomer = (customer: Customer) => dial('tel', customer);
 export const messageCustomer = (customer: Customer) => dial('sms', customer);
-export const mailCustomer = ({ email }: Customer) =>
-  open(`mailto:${encodeURIComponent(email ?? '').replace('%40', '@')}`);
+export const mailCustomer = (customer: Customer) =>
+  reach(customer, `mailto:${encodeURIComponent(customer.email ?? '').replace('%40', '@')}`);

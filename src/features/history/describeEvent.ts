@@ -82,10 +82,11 @@ const DESCRIBERS: { [Kind in HistoryKind]: Describer<Kind> } = {
   },
   note: ({ noteId, action }, records) => {
     const note = records.get('note', noteId);
+    const isCall = action === 'added' && Boolean(note?.callOutcome);
     return {
-      icon: 'document-text',
+      icon: isCall ? 'call' : 'document-text',
       tone: 'blue',
-      title: `Note ${action}`,
+      title: isCall ? 'Call logged' : `Note ${action}`,
       lines: [!note?.deletedAt && note?.text],
     };
   },

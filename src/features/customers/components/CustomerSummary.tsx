@@ -1,15 +1,20 @@
 import { Avatar } from '@/components/Avatar';
 import { Card, Divider } from '@/components/Card';
 import { Column, Inline } from '@/components/layout';
+import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { callAndLog } from '@/features/followUps/callAndLog';
 import type { Customer } from '@domain/records/customer';
+import type { CustomerRequest } from '@domain/records/request';
 import { formatPhone } from '@domain/text/phone';
 import type { ReactNode } from 'react';
-import { callCustomer, mailCustomer, messageCustomer } from '../contactCustomer';
+import { mailCustomer, messageCustomer } from '../contactCustomer';
 import { QuickAction } from './QuickAction';
 
 interface Props {
   customer: Customer;
+  /** Those that a call from here may be about. */
+  requests: readonly CustomerRequest[];
   /** A `QuickAction` to follow the three ways of getting in touch. */
   action: ReactNode;
   /** Pills. */
@@ -17,7 +22,7 @@ interface Props {
 }
 
 /** The card that heads a customer's page and each of their requests. */
-export function CustomerSummary({ customer, action, children }: Props) {
+export function CustomerSummary({ customer, requests, action, children }: Props) {
   const { name, phones, email } = customer;
   return (
     <Card role="region" aria-label="Summary">
@@ -35,13 +40,17 @@ export function CustomerSummary({ customer, action, children }: Props) {
         </Column>
       </Inline>
       <Inline wrap>{children}</Inline>
-      <Divider />
+      {customer.doNotContact ? (
+        <Notice tone="orange" icon="hand-left" title="Do not contact" />
+      ) : (
+        <Divider />
+      )}
       <Inline gap={0} wrap>
         <QuickAction
           icon="call"
           label="Call"
           disabled={phones.length === 0}
-          onPress={() => callCustomer(customer)}
+          onPress={() => callAndLog(customer, requests)}
         />
         <QuickAction
           icon="chatbubble"

@@ -1,5 +1,6 @@
 import { Button } from '@/components/Button';
 import { MultipleChoice } from '@/components/Chip';
+import { SwitchField } from '@/components/form/ChoiceField';
 import { Field } from '@/components/form/Field';
 import { FormScreen, FormSection } from '@/components/form/FormScreen';
 import { EmailField, PhoneField, TextField } from '@/components/form/TextField';
@@ -36,6 +37,12 @@ export function CustomerForm({ customer }: { customer?: Customer }) {
         />
         <PhoneFields form={form} />
         <EmailField form={form} name="email" label="E-mail" />
+        <SwitchField
+          form={form}
+          name="doNotContact"
+          label="Do not contact"
+          hint="Warns before a call or message, and keeps them off the call list."
+        />
       </FormSection>
       <FormSection title="Tags">
         <TagFields form={form} held={customer?.tags ?? []} />

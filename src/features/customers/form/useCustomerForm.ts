@@ -20,6 +20,7 @@ const schemaFor = (country: string) =>
     name: customerFields.name,
     phoneBoxes: z.array(z.object({ number: typedPhone(country) })),
     email: customerFields.email,
+    doNotContact: customerFields.doNotContact,
     tags: customerFields.tags,
     newTags: z.string().transform((typed) => compact(typed.split(',').map((tag) => tag.trim()))),
   });
@@ -38,6 +39,7 @@ export function useCustomerForm(customer: Customer | undefined) {
     name: opened?.name ?? '',
     phoneBoxes: numbers.map((number) => ({ number })),
     email: opened?.email ?? '',
+    doNotContact: opened?.doNotContact ?? false,
     tags: opened?.tags ?? [],
     newTags: '',
   };

@@ -15,6 +15,7 @@ import { useDelete } from '@/sync/useDelete';
 import { WaitingMark } from '@/sync/WaitingMark';
 import { LIMITS } from '@domain/limits';
 import type { Customer } from '@domain/records/customer';
+import { isOpen } from '@domain/records/request';
 import { countOf } from '@domain/text/plural';
 import { router } from 'expo-router';
 import { CustomerSummary } from '../components/CustomerSummary';
@@ -54,6 +55,7 @@ function CustomerDetail({ customer }: { customer: Customer }) {
     >
       <CustomerSummary
         customer={customer}
+        requests={requests.filter(isOpen)}
         action={<QuickAction icon="add-circle" label="New request" onPress={addRequest} />}
       >
         <Pill icon="person" tone="green" label={`Owner: ${owner}`} />

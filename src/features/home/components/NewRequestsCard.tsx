@@ -1,41 +1,61 @@
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Row, Rows } from '@/components/Row';
-import { Skeleton } from '@/components/Skeleton';
+import { Column } from '@/components/layout';
+import { Rows } from '@/components/Row';
+import { Text } from '@/components/Text';
 import { RequestRow } from '@/features/requests/components/RequestRow';
 import { showRequests } from '@/features/requests/hooks/useRequestFilters';
-import { useIsFilling, useList } from '@/sync/hooks';
+import { useNow } from '@/hooks/useNow';
+import { useList, useMe, useMemberName } from '@/sync/hooks';
+import { formatAge } from '@/utils/dates';
+import type { CustomerRequest } from '@domain/records/request';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
-const SHOWN = 5;
+const SHOWN = 4;
 
+/** Colleagues' new requests, for a lead or whoever shares them. One's own are on the call list. */
 export function NewRequestsCard() {
+  const me = useMe();
   const requests = useList('request');
-  const isFilling = useIsFilling();
-  const fresh = useMemo(() => requests.filter(({ status }) => status === 'new'), [requests]);
-  if (isFilling && fresh.length === 0) return <Skeleton cards={2} />;
-
-  const seeAll = (
-    <Button
-      variant="quiet"
-      label={`See all ${fresh.length.toLocaleString()}`}
-      onPress={() => showRequests({ status: ['new'] })}
-    />
+  const fresh = useMemo(
+    () => requests.filter(({ status, assigneeId }) => status === 'new' && assigneeId !== me.id),
+    [me.id, requests],
   );
+  if (fresh.length === 0) return null;
+
   return (
-    <Card title="New requests" action={fresh.length > SHOWN && seeAll}>
+    <Card
+      title="New requests in the team"
+      action={
+        <Button variant="quiet" label="See all" onPress={() => showRequests({ status: ['new'] })} />
+      }
+    >
       <Rows>
         {fresh.slice(0, SHOWN).map((request) => (
-          <RequestRow key={request.id} request={request} />
-        ))}
-        {fresh.length === 0 && (
-          <Row
-            icon="sparkles"
-            title="No new requests"
-            detail="An inquiry waits here until someone makes contact."
+          <RequestRow
+            key={request.id}
+            request={request}
+            trailing={<WaitingFor request={request} />}
           />
-        )}
+        ))}
       </Rows>
     </Card>
   );
 }
+
+function WaitingFor({ request }: { request: CustomerRequest }) {
+  const [firstName] = useMemberName(request.assigneeId).split(' ');
+  return (
+    <Column gap={2} style={styles.waiting}>
+      <Text variant="label" numberOfLines={1}>
+        {firstName}
+      </Text>
+      <Text variant="secondary" ink="supporting">
+        {formatAge(request.createdAt, useNow())}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ waiting: { maxWidth: '28%', alignItems: 'flex-end' } });

@@ -1,5 +1,6 @@
 import { ConfirmEmailNotice } from '@/auth/components/ConfirmEmailNotice';
 import { Page, PageScroll } from '@/components/Screen';
+import { CallListCard } from '@/features/followUps/components/CallListCard';
 import { HomeBanner } from '../components/HomeBanner';
 import { HomeHeader } from '../components/HomeHeader';
 import { NewRequestsCard } from '../components/NewRequestsCard';
@@ -13,6 +14,7 @@ export function HomeScreen() {
         <HomeBanner />
         <ConfirmEmailNotice />
         <RequestTiles />
+        <CallListCard />
         <NewRequestsCard />
       </PageScroll>
     </Page>

@@ -1,5 +1,6 @@
 import { FilterSheet } from '@/components/list/FilterSheet';
 import { openSheet } from '@/components/overlays';
+import { URGENCY_LABELS } from '@/features/followUps/urgency';
 import { useList, useMembers } from '@/sync/hooks';
 import { namedOptions, optionsFrom } from '@/utils/options';
 import { PROPERTY_LABELS, SOURCE_LABELS, STATUS_LABELS, TRANSACTION_LABELS } from '@domain/labels';
@@ -19,6 +20,12 @@ function RequestFilterSheet({ onClose }: { onClose(): void }) {
       filters={filters}
       onClose={onClose}
       facets={[
+        { facet: 'urgency', label: 'Needs a call', options: optionsFrom(URGENCY_LABELS) },
+        {
+          facet: 'order',
+          label: 'Sort',
+          options: [{ value: 'urgency', label: 'Most urgent first' }],
+        },
         { facet: 'status', label: 'Status', options: optionsFrom(STATUS_LABELS) },
         {
           facet: 'transactionType',

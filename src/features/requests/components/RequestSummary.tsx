@@ -1,6 +1,7 @@
 import { Pill } from '@/components/Pill';
 import { CustomerSummary } from '@/features/customers/components/CustomerSummary';
 import { QuickAction } from '@/features/customers/components/QuickAction';
+import { FollowUpChip } from '@/features/followUps/components/FollowUpChip';
 import { useRecord } from '@/sync/hooks';
 import { WaitingMark } from '@/sync/WaitingMark';
 import type { CustomerRequest } from '@domain/records/request';
@@ -16,6 +17,7 @@ export function RequestSummary({ request }: { request: CustomerRequest }) {
   return (
     <CustomerSummary
       customer={customer}
+      requests={[request]}
       action={
         <QuickAction
           icon="person"
@@ -25,6 +27,7 @@ export function RequestSummary({ request }: { request: CustomerRequest }) {
       }
     >
       <StatusChip request={request} />
+      <FollowUpChip request={request} />
       {budget !== null && <Pill icon="wallet" label={budget} />}
       <WaitingMark recordId={request.id} />
     </CustomerSummary>

@@ -1,4 +1,6 @@
 import { allows } from '@/components/list/listFilters';
+import { groupByUrgency, urgencyAt } from '@/features/followUps/urgency';
+import { useNow } from '@/hooks/useNow';
 import { useList, useSelect } from '@/sync/hooks';
 import countBy from 'lodash/countBy.js';
 import { useMemo } from 'react';
@@ -7,18 +9,26 @@ import { FIELD_FACETS, useRequestFilters } from './useRequestFilters';
 
 export function useFilteredRequests() {
   const all = useList('request');
+  const now = useNow();
   const { query, chosen } = useRequestFilters();
-  // Only a search reads other records, so only then does a change to them matter.
-  const records = useSelect((view) => (query ? view : null));
+  // Only these read other records, so only then does a change to those matter.
+  const readsOthers = Boolean(query || chosen.urgency?.length || chosen.order?.length);
+  const records = useSelect((view) => (readsOthers ? view : null));
 
   const ofAnyStatus = useMemo(() => {
-    const active = FIELD_FACETS.filter((facet) => chosen[facet]?.length);
-    const narrowed =
-      active.length > 0
-        ? all.filter((request) => active.every((facet) => allows(chosen[facet], request[facet])))
-        : all;
-    return records ? searchRequests(narrowed, query, records) : narrowed;
-  }, [all, chosen, query, records]);
+    let found = all;
+    for (const facet of FIELD_FACETS) {
+      if (chosen[facet]?.length)
+        found = found.filter((request) => allows(chosen[facet], request[facet]));
+    }
+    if (!records) return found;
+    found = searchRequests(found, query, records);
+    if (chosen.urgency?.length) {
+      const urgencyOf = urgencyAt(records, now);
+      found = found.filter((request) => allows(chosen.urgency, urgencyOf(request)));
+    }
+    return chosen.order?.length ? Object.values(groupByUrgency(found, records, now)).flat() : found;
+  }, [all, chosen, now, query, records]);
 
   return useMemo(
     () => ({

@@ -11,7 +11,8 @@ export const FIELD_FACETS = [
   'campaignId',
 ] as const;
 
-export type RequestFacet = 'status' | (typeof FIELD_FACETS)[number];
+/** `order` is empty for the newest first, and holds `urgency` for the call list's order. */
+export type RequestFacet = 'status' | 'urgency' | 'order' | (typeof FIELD_FACETS)[number];
 
 export const useRequestFilters = createListFilters<RequestFacet>();
 

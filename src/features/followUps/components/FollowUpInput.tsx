@@ -1,0 +1,47 @@
+import { SingleChoice } from '@/components/Chip';
+import { DateInput } from '@/components/DateInput';
+import { Field } from '@/components/form/Field';
+import moment, { type MomentInput } from 'moment';
+
+const NONE = 'none';
+
+const QUICK_CHOICES = [
+  { value: '0', label: 'Today' },
+  { value: '1', label: 'Tomorrow' },
+  { value: '3', label: 'In 3 days' },
+  { value: '7', label: 'In a week' },
+  { value: NONE, label: 'None' },
+];
+
+// Noon, so that a colleague some zones away sees the same day.
+const onDay = (day: MomentInput) => moment(day).startOf('day').hour(12).toISOString();
+
+export const inDays = (days: number) => onDay(moment().add(days, 'days'));
+
+const dateOf = (choice: string) => (choice === NONE ? null : inDays(Number(choice)));
+
+export function FollowUpInput({
+  value,
+  onChange,
+}: {
+  value: string | null;
+  onChange(followUpAt: string | null): void;
+}) {
+  const chosen = QUICK_CHOICES.find((choice) => dateOf(choice.value) === (value && onDay(value)));
+  return (
+    <Field label="Next follow-up">
+      <SingleChoice
+        label="Next follow-up"
+        options={QUICK_CHOICES}
+        value={chosen?.value}
+        onChange={(choice) => onChange(dateOf(choice))}
+      />
+      <DateInput
+        label="Follow-up date"
+        mode="date"
+        value={value ? new Date(value) : null}
+        onChange={(day) => onChange(onDay(day))}
+      />
+    </Field>
+  );
+}
