@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { anyone, isLead, leadOr, wholeTeam } from '../access';
+import { followMerges } from '../duplicates/followMerges';
 import {
   id,
   listOf,
@@ -27,17 +28,29 @@ const schema = z.object({
   ...customerFields,
   creatorId: optional(id),
   importId: optional(id),
+  /** Setting it merges this customer into that one. They stay, deleted, to forward late changes. */
+  mergedIntoId: optional(id),
+  /** Customers who share a phone or e-mail with this one, but are other people. */
+  distinctFrom: listOf(id, LIMITS.sharedWith),
 });
 export type Customer = z.infer<typeof schema>;
 
 export const customerRules: RecordRules<Customer> = {
   noun: 'customer',
   schema,
-  links: [{ field: 'ownerId', to: 'user' }],
+  links: [
+    { field: 'ownerId', to: 'user' },
+    {
+      field: 'mergedIntoId',
+      to: 'customer',
+      parent: true,
+      when: ({ mergedIntoId }) => Boolean(mergedIntoId),
+    },
+  ],
   audience: wholeTeam,
   writes: {
-    editable: fieldNames(customerFields),
-    lists: ['phones', 'tags'],
+    editable: [...fieldNames(customerFields), 'mergedIntoId', 'distinctFrom'],
+    lists: ['phones', 'tags', 'distinctFrom'],
     mayCreate: anyone,
     mayEdit: anyone,
     // A customer's requests go with them, so a colleague's request makes it a lead's decision.
@@ -49,5 +62,6 @@ export const customerRules: RecordRules<Customer> = {
           .every((request) => request.deletedAt || request.assigneeId === actor.id)),
     guarded: { ownerId: leadOr('ownerId') },
     imposed: (actor) => ({ ownerId: actor.id, creatorId: actor.id }),
+    prepare: followMerges,
   },
 };

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { z } from 'zod';
 import { anyone, leadOr, requestAudience } from '../access';
+import { pointAtSurvivor } from '../duplicates/followMerges';
 import { id, optional, requiredText, trackedFields } from '../fields';
 import { LIMITS } from '../limits';
 import { Refusal } from '../Refusal';
@@ -46,6 +47,8 @@ export const noteRules: RecordRules<Note> = {
     mayDelete: leadOr('authorId'),
     outlivesAccess: true,
     imposed: (actor) => ({ authorId: actor.id }),
+    prepare: (change, deed) =>
+      change.set?.parentType === 'customer' ? pointAtSurvivor(change, deed, 'parentId') : change,
     settle(note, { before, lost, deed }) {
       if (!before || (lost.text ?? note.text) === before.text) return note;
       if (note.revisions.length >= MAX_CORRECTIONS) {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { anyone, leadOr, requestAudience } from '../access';
+import { pointAtSurvivor } from '../duplicates/followMerges';
 import {
   amount,
   area,
@@ -93,8 +94,10 @@ export const requestRules: RecordRules<CustomerRequest> = {
       currency: records.get('team', teamId)?.currency,
     }),
     imposed: (actor) => ({ creatorId: actor.id }),
-    prepare: (change) =>
-      change.set?.status ? { ...change, set: { lostReason: null, ...change.set } } : change,
+    prepare(sent, deed) {
+      const change = pointAtSurvivor(sent, deed, 'customerId');
+      return change.set?.status ? { ...change, set: { lostReason: null, ...change.set } } : change;
+    },
     settle(request, { before, deed }) {
       const { budgetMin, budgetMax, status, lostReason, customerId } = request;
       if (budgetMin !== null && budgetMax !== null && budgetMin > budgetMax) {

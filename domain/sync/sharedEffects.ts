@@ -1,3 +1,4 @@
+import { mergeCustomers } from '../duplicates/mergeCustomers';
 import { writeNoteHistory, writeRequestHistory } from '../history/writeHistory';
 import { moveOnceReached } from '../requests/calls';
 import type { Effect } from './Effect';
@@ -7,4 +8,5 @@ export const SHARED_EFFECTS: readonly Effect[] = [
   writeRequestHistory,
   writeNoteHistory,
   moveOnceReached,
+  mergeCustomers,
 ];
