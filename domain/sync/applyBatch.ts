@@ -54,7 +54,9 @@ export function applyBatch(
     const reason = outcome
       ? { code: outcome.code, message: outcome.message, field: outcome.field }
       : null;
-    if (receiptId) receipts.set(receiptId, reason);
+    // What a resent change needs may be on a colleague's device still, so it may try again.
+    const isFinal = !reason || change instanceof Refusal || !change.resent;
+    if (receiptId && isFinal) receipts.set(receiptId, reason);
     return reason;
   }
 

@@ -15,9 +15,11 @@ export const changeSchema = z.object({
   set: z.record(z.string(), z.unknown()).optional(),
   add: elements.optional(),
   remove: elements.optional(),
+  /** It was applied once, and is sent again in case a restore from backup has lost it. */
+  resent: z.boolean().optional(),
 });
 
 export type Change = z.infer<typeof changeSchema>;
 
 /** A change before the device gives it an id and a time. */
-export type Edit = Omit<Change, 'id' | 'at'>;
+export type Edit = Omit<Change, 'id' | 'at' | 'resent'>;

@@ -150,7 +150,7 @@ export class Session {
       await tokenStore.write({});
       this.channel?.post(null);
       if (!sync) return;
-      // A sign-in that merely ran out keeps its queue for the next one.
+      // A sign-in that merely ran out keeps its queue, and what it sent, for the next one.
       const prefix = notice === 'expired' ? cachePrefix(sync.owner) : userPrefix(user.id);
       // The lock comes free once every tab has stopped writing.
       await this.services.tabs.withLock(ownerPrefix(sync.owner), () =>

@@ -1,7 +1,7 @@
 import { keysUnder, type KeyValueStore } from '@/services/KeyValueStore';
 import { parseStored } from '@/utils/parseStored';
-import { changeSchema, type Change } from '@domain/sync/change';
-import type { ChangeResult } from '@domain/sync/wire';
+import { changeSchema } from '@domain/sync/change';
+import type { ChangeResult, RefusalReason } from '@domain/sync/wire';
 import sortBy from 'lodash/sortBy.js';
 import { z } from 'zod';
 
@@ -12,9 +12,13 @@ const entrySchema = z.object({
   refusal: z
     .object({ code: z.string(), message: z.string(), field: z.string().optional() })
     .optional(),
+  /** For a resent change that was refused: until when it is tried again unasked. */
+  retryUntil: z.string().optional(),
 });
 
 export type QueuedChange = z.infer<typeof entrySchema>;
+
+export const reasonOf = ({ code, message, field }: RefusalReason) => ({ code, message, field });
 
 /** Changes that are waiting or were refused, one key each. Memory follows the disk, never leads it. */
 export class ChangeQueue {
@@ -36,18 +40,18 @@ export class ChangeQueue {
     this.entries = sortBy(entries, 'order', 'change.at');
   }
 
-  async add(changes: readonly Change[]) {
+  async add(entries: readonly Omit<QueuedChange, 'format' | 'order'>[]) {
     const last = this.entries.at(-1)?.order ?? 0;
-    const added = changes.map((change, index): QueuedChange => ({
+    const added = entries.map((entry, index): QueuedChange => ({
       format: 1,
       order: last + 1 + index,
-      change,
+      ...entry,
     }));
     try {
       await this.write(added);
     } catch (error) {
       // Half of a save that was reported as failed must not turn up after a restart.
-      await this.remove(changes.map(({ id }) => id));
+      await this.remove(added.map(({ change }) => change.id));
       throw error;
     }
     this.entries = [...this.entries, ...added];
@@ -63,11 +67,8 @@ export class ChangeQueue {
   async settle(results: ReadonlyMap<string, ChangeResult>) {
     const marked = this.entries.map((entry) => {
       const result = results.get(entry.change.id);
-      if (result?.status !== 'refused') return entry;
-      return {
-        ...entry,
-        refusal: { code: result.code, message: result.message, field: result.field },
-      };
+      const isNews = result?.status === 'refused' && !entry.refusal;
+      return isNews ? { ...entry, refusal: reasonOf(result) } : entry;
     });
     const refused = marked.filter((entry, index) => entry !== this.entries[index]);
     if (refused.length > 0) await this.write(refused);

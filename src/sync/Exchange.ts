@@ -2,7 +2,9 @@ import { hasCode } from '@/api/ApiError';
 import type { SyncCalls } from '@/api/syncCalls';
 import { LIMITS } from '@domain/limits';
 import { oneAtATime } from '@domain/oneAtATime';
+import type { Change } from '@domain/sync/change';
 import type { ChangeResult, Page } from '@domain/sync/wire';
+import chunk from 'lodash/chunk.js';
 import type { LocalStore, ReceivedPage } from './LocalStore';
 
 const SMALLEST_SHARE = 1 / LIMITS.changesPerPush;
@@ -13,6 +15,8 @@ export class Exchange {
   private readonly answered = new Map<string, ChangeResult>();
   private readonly offers: (ReceivedPage & { from: string })[] = [];
   private behind = true;
+  /** Where this device stood when it last tried its refused resends again. */
+  private retriedAt: string | undefined;
   /** How much of a full batch or page to attempt. It shrinks on a weak signal. */
   private share = 1;
 
@@ -27,6 +31,7 @@ export class Exchange {
     try {
       await this.sendAndFetch().catch(async (error) => {
         if (!hasCode(error, 'cursor_expired')) throw error;
+        await this.resend();
         await this.fetchFreshCopy();
         await this.sendAndFetch();
       });
@@ -52,23 +57,49 @@ export class Exchange {
   }
 
   private async sendAndFetch() {
+    if (!this.local.cursor) await this.resend();
     for (const offer of this.offers.splice(0)) {
       if (offer.from === this.local.cursor) this.local.take([offer]);
       else if (offer.page.cursor !== this.local.cursor) this.behind = true;
     }
     do {
-      await this.sendBatch();
+      await this.send(this.unanswered().slice(0, this.batchSize));
       await this.catchUp();
+      await this.retryResent();
       await this.persist(this.answered);
     } while (this.unanswered().length > 0);
+  }
+
+  /**
+   * A lost cursor may mean that the server was restored from a backup. This comes before any new
+   * cursor, so a crash cannot skip it. If nothing was lost, the receipts make it a no-op.
+   */
+  private async resend() {
+    this.answered.clear();
+    const sent = (await this.local.readSent()).map((change) => ({ ...change, resent: true }));
+    for (const batch of chunk(sent, this.batchSize)) {
+      const { results } = await this.calls.push(batch, this.pageAfter(undefined));
+      await this.local.settleResent(batch, results);
+    }
+  }
+
+  private async retryResent() {
+    const { cursor, retriable } = this.local;
+    if (cursor === this.retriedAt) return;
+    for (const batch of chunk(retriable, this.batchSize)) await this.send(batch);
+    await this.catchUp();
+    this.retriedAt = cursor;
   }
 
   private unanswered() {
     return this.local.waiting.filter(({ id }) => !this.answered.has(id));
   }
 
-  private async sendBatch() {
-    const batch = this.unanswered().slice(0, Math.ceil(LIMITS.changesPerPush * this.share));
+  private get batchSize() {
+    return Math.ceil(LIMITS.changesPerPush * this.share);
+  }
+
+  private async send(batch: Change[]) {
     if (batch.length === 0) return;
     this.behind = false;
     const { results, page } = await this.calls.push(batch, this.pageAfter(this.local.cursor));

@@ -10,10 +10,11 @@ import { SHARED_EFFECTS } from '@domain/sync/sharedEffects';
 import type { ChangeResult, Page } from '@domain/sync/wire';
 import { toInstant } from '@domain/time';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { ChangeQueue } from './ChangeQueue';
+import { ChangeQueue, reasonOf } from './ChangeQueue';
 import { RecordCache } from './RecordCache';
+import { RESEND_TERM, SentLog } from './SentLog';
 import { SortedLists } from './SortedLists';
-import { cachePrefix, queuePrefix, type Owner } from './storageKeys';
+import { cachePrefix, queuePrefix, sentPrefix, type Owner } from './storageKeys';
 import type { RecordView, SyncState } from './SyncState';
 
 export class StorageFull extends Error {
@@ -32,6 +33,7 @@ export interface ReceivedPage {
 export class LocalStore {
   readonly state: StoreApi<SyncState>;
   private readonly queue: ChangeQueue;
+  private readonly sent: SentLog;
   private readonly cache: RecordCache;
   private readonly lists = new SortedLists();
   private readonly inTurn = inTurns();
@@ -45,6 +47,7 @@ export class LocalStore {
     private readonly onWritten?: () => void,
   ) {
     this.queue = new ChangeQueue(device.storage, queuePrefix(owner));
+    this.sent = new SentLog(device.storage, sentPrefix(owner));
     this.cache = new RecordCache(device.storage, cachePrefix(owner), (type, id) =>
       this.lists.markChanged(type, id),
     );
@@ -66,6 +69,14 @@ export class LocalStore {
     return this.queue.waiting;
   }
 
+  /** Resent changes that were refused, and may fit once colleagues have resent theirs. */
+  get retriable() {
+    const now = this.cache.position?.heardAt ?? '';
+    return this.queue.entries.flatMap(({ change, retryUntil = '' }) =>
+      retryUntil > now ? change : [],
+    );
+  }
+
   /** Reads the disk, first what Home needs. Later calls pick up what another tab wrote. */
   async load() {
     if (this.state.getState().loaded === 'nothing')
@@ -83,12 +94,14 @@ export class LocalStore {
       if (this.closed) throw new Refusal('forbidden', 'Sign in again to save this');
       const at = this.stamp();
       const changes = edits.map((edit) =>
-        parseOrRefuse(changeSchema, { ...edit, id: this.device.newId(), at }),
+        parseOrRefuse(changeSchema, { ...edit, id: this.device.newId(), at, resent: undefined }),
       );
       const trial = new Draft(this.overlay);
       for (const change of changes) this.applyTo(trial, change);
 
-      await this.queue.add(changes).catch((cause) => Promise.reject(new StorageFull(cause)));
+      await this.queue
+        .add(changes.map((change) => ({ change })))
+        .catch((cause) => Promise.reject(new StorageFull(cause)));
       this.replay(changes);
       this.onWritten?.();
     });
@@ -100,6 +113,26 @@ export class LocalStore {
     this.onWritten?.();
   }
 
+  readSent() {
+    return this.inTurn(() => this.sent.read());
+  }
+
+  /** Moves the resent changes that were refused back to the queue, where the user sees them. */
+  async settleResent(changes: readonly Change[], results: readonly ChangeResult[]) {
+    const retryUntil = toInstant(Date.parse(this.stamp()) + RESEND_TERM);
+    const refused = changes.flatMap((change, index) => {
+      const result = results[index];
+      return result?.status === 'refused' ? { change, refusal: reasonOf(result), retryUntil } : [];
+    });
+    if (refused.length === 0) return;
+    const refusedIds = new Set(refused.map(({ change }) => change.id));
+    await this.changeQueue(async () => {
+      const queuedIds = new Set(this.queue.entries.map(({ change }) => change.id));
+      await this.queue.add(refused.filter(({ change }) => !queuedIds.has(change.id)));
+      await this.sent.forget(({ changeId }) => refusedIds.has(changeId));
+    });
+  }
+
   take(received: readonly ReceivedPage[], { replacingAll = false } = {}) {
     if (replacingAll) this.cache.clear();
     for (const { page, at } of received) this.cache.apply(page, at);
@@ -109,7 +142,18 @@ export class LocalStore {
   /** Writes the records, and only then lets go of the changes whose effects they hold. */
   async persist(answered?: ReadonlyMap<string, ChangeResult>) {
     await this.flush();
-    if (answered?.size) await this.changeQueue(() => this.queue.settle(answered));
+    const now = Date.parse(this.cache.position?.heardAt ?? '');
+    if (answered?.size) {
+      await this.changeQueue(async () => {
+        const queued = this.queue.entries.map(({ change }) => change);
+        await this.sent.add(
+          queued.filter(({ id }) => answered.get(id)?.status === 'applied'),
+          now,
+        );
+        await this.queue.settle(answered);
+      });
+    }
+    await this.inTurn(() => this.sent.forget(({ sentAt }) => sentAt < now - RESEND_TERM));
     this.onWritten?.();
   }
 

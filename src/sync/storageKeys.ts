@@ -10,3 +10,5 @@ export const ownerPrefix = ({ userId, teamId }: Owner) => `${userPrefix(userId)}
 export const cachePrefix = (owner: Owner) => `${ownerPrefix(owner)}cache/`;
 
 export const queuePrefix = (owner: Owner) => `${ownerPrefix(owner)}queue/`;
+
+export const sentPrefix = (owner: Owner) => `${ownerPrefix(owner)}sent/`;

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Session } from '@/auth/Session';
+import { Draft } from '@domain/store/Draft';
+import { RecordSet } from '@domain/store/RecordSet';
 import { edits } from '@domain/sync/edits';
 import { DAY, SECOND } from '@domain/time';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
@@ -17,8 +19,8 @@ beforeEach(() => {
 });
 afterEach(() => void vi.useRealTimers());
 
-async function startApp(signedIn = undefined) {
-  const session = new Session(device);
+async function startApp(signedIn = undefined, services = device) {
+  const session = new Session(services);
   onTestFinished(() => session.close());
   await session.restore();
   if (signedIn) await session.enter(signedIn);
@@ -190,4 +192,78 @@ test('a damaged cache is fetched again, and signing out leaves nothing behind', 
   expect(names()).toEqual(['Ana']);
   await session.signOut();
   expect([...device.storage.values.keys()]).toEqual([]);
+});
+
+/** Gives the function that restores the server to this moment, which ends every sign-in. */
+function backUp() {
+  const records = new Draft(new RecordSet());
+  for (const { type, after, stamps } of server.records.writes.values())
+    records.put(type, after, stamps);
+  const { receipts } = server;
+  return () => {
+    Object.assign(server, { records, receipts });
+    server.expireCursors();
+    server.accounts.accessTokens.clear();
+    server.accounts.refreshTokens.clear();
+  };
+}
+
+async function signInAgain({ session, sync }, { user }, services = device) {
+  await sync.syncNow();
+  await when(session.state, ({ account }) => !account);
+  await session.close();
+  return startApp(server.accounts.issue(user), services);
+}
+
+test('after a restore the week’s changes are sent again, before the queue', async () => {
+  const app = await startApp(lena);
+  await app.sync.save(newCustomer('Ana'));
+  await emptied(app.sync);
+  const restore = backUp();
+  const bo = newCustomer('Bo');
+  await app.sync.save(bo);
+  await emptied(app.sync);
+
+  restore();
+  await app.sync.save(edits.update('customer', bo.recordId, { name: 'Bob' }));
+  const { sync } = await signInAgain(app, lena);
+  expect([namesOnServer(), sync.state.getState().queue]).toEqual([['Ana', 'Bob'], []]);
+});
+
+test('a resent note waits for the colleague who is to resend its customer', async () => {
+  const [tom, tomsDevice] = [server.addMember('Tom'), memoryDevice(server.link)];
+  const restore = backUp();
+  const lenas = await startApp(lena);
+  const ana = newCustomer('Ana');
+  await lenas.sync.save(ana);
+  await emptied(lenas.sync);
+  const toms = await startApp(tom, tomsDevice);
+  await toms.sync.save(
+    edits.create('note', randomUUID(), {
+      parentType: 'customer',
+      parentId: ana.recordId,
+      text: 'Rang',
+    }),
+  );
+  await emptied(toms.sync);
+
+  restore();
+  const { sync } = await signInAgain(toms, tom, tomsDevice);
+  expect(sync.state.getState().queue).toMatchObject([{ refusal: { code: 'not_found' } }]);
+  await signInAgain(lenas, lena);
+  await emptied(sync);
+  expect(server.all('note')).toMatchObject([{ text: 'Rang', authorId: tom.user.id }]);
+});
+
+test('a sent change is kept for a week and no longer', async () => {
+  const { sync } = await startApp(lena);
+  await sync.save(newCustomer('Ana'));
+  await emptied(sync);
+  vi.useFakeTimers({ toFake: ['Date'] });
+  async function keptAfter(days) {
+    vi.setSystemTime(Date.now() + days * DAY);
+    await sync.syncNow();
+    return [...device.storage.values.keys()].filter((key) => key.includes('/sent/')).length;
+  }
+  expect([await keptAfter(6), await keptAfter(2)]).toEqual([1, 0]);
 });

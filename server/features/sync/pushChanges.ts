@@ -3,10 +3,9 @@ import { Refusal } from '@domain/Refusal';
 import type { RecordSource } from '@domain/store/RecordSource';
 import { applyBatch, readBatch, type Received } from '@domain/sync/applyBatch';
 import type { Context } from '@server/Context';
-import { sql } from 'kysely';
 import { CursorExpired, parseCursor, readStanding } from './cursor';
 import { readPage, type PageRequest } from './readPage';
-import { insertRows } from './saveRecords';
+import { readReceipts, saveReceipts } from './receipts';
 import { currentMember, writeTeam, type TeamTransaction } from './writeTeam';
 
 /** Applies a device's changes in one transaction, and answers in JSON text. */
@@ -33,17 +32,10 @@ function unlessExpired(error: unknown): undefined {
 }
 
 async function applyOnce(transaction: TeamTransaction, member: Actor, batch: Received[]) {
-  const { db, teamId } = transaction;
-  const answered = await db
-    .selectFrom('changeReceipts')
-    .select(['id', 'refusal'])
-    .where('teamId', '=', teamId)
-    .where('id', '=', sql<string>`any(${batch.flatMap(({ receiptId }) => receiptId ?? [])})`)
-    .execute();
-  const earlier = new Map(answered.map(({ id, refusal }) => [id, refusal]));
+  const earlier = await readReceipts(transaction, batch);
 
   function readTargets(records: RecordSource) {
-    records.get('team', teamId);
+    records.get('team', member.teamId);
     records.get('user', member.id);
     for (const { change } of batch)
       if (!(change instanceof Refusal)) records.get(change.type, change.recordId);
@@ -53,9 +45,6 @@ async function applyOnce(transaction: TeamTransaction, member: Actor, batch: Rec
     (workspace) => applyBatch(workspace, currentMember(workspace.records, member), batch, earlier),
     readTargets,
   );
-  await insertRows(
-    'change_receipts',
-    [...receipts].map(([id, refusal]) => ({ team_id: teamId, id, refusal })),
-  ).execute(db);
+  await saveReceipts(transaction, receipts);
   return results;
 }
