@@ -11,6 +11,8 @@ export interface HistoryPayloads {
   shared: { added: string[]; removed: string[] };
   /** The text stays in the note alone, so that deleting the note hides it everywhere. */
   note: { noteId: string; action: 'added' | 'corrected' | 'deleted' | 'restored' };
+  /** `value` is null once its author has been erased. */
+  answer: { answerId: string; value: string | null; superseded?: true };
   edited: {
     changes?: Record<string, { from: unknown; to: unknown }>;
     /** Values that lost to a later edit. */

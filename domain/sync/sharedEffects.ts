@@ -1,5 +1,6 @@
 import { mergeCustomers } from '../duplicates/mergeCustomers';
 import { writeNoteHistory, writeRequestHistory } from '../history/writeHistory';
+import { stampFirstAnswer, writeAnswerHistory } from '../questions/answerEffects';
 import { moveOnceReached } from '../requests/calls';
 import type { Effect } from './Effect';
 
@@ -9,4 +10,6 @@ export const SHARED_EFFECTS: readonly Effect[] = [
   writeNoteHistory,
   moveOnceReached,
   mergeCustomers,
+  stampFirstAnswer,
+  writeAnswerHistory,
 ];

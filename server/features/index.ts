@@ -3,5 +3,7 @@ import { accounts } from './accounts';
 import { health } from './health';
 import { sync } from './sync';
 import { teams } from './teams';
+import { league } from './league';
+import { questions } from './questions';
 
-export const FEATURES: readonly Feature[] = [health, accounts, teams, sync];
+export const FEATURES: readonly Feature[] = [health, accounts, teams, sync, questions, league];

@@ -1,4 +1,5 @@
 import type { IconName } from '@/components/Icon';
+import { describeAnswerEvent } from '@/features/questions/describeAnswerEvent';
 import { describeField, type RequestField } from '@/features/requests/describeField';
 import { STATUS_LOOK } from '@/features/requests/statusLook';
 import { memberName } from '@/sync/hooks';
@@ -90,6 +91,7 @@ const DESCRIBERS: { [Kind in HistoryKind]: Describer<Kind> } = {
       lines: [!note?.deletedAt && note?.text],
     };
   },
+  answer: describeAnswerEvent,
   edited: describeEdit,
 };
 
