@@ -1,9 +1,16 @@
 import { z } from 'zod';
 import { anyone, audienceOfItsRequest, leadOr } from '../access';
+import { calendarStateOf } from '../appointments/calendarState';
 import { id, instant, optional, optionalText, trackedFields } from '../fields';
 import { LIMITS } from '../limits';
-import { Refusal } from '../Refusal';
+import { parseOrRefuse, Refusal } from '../Refusal';
+import type { Change } from '../sync/change';
+import type { Deed } from '../sync/Deed';
+import { HOUR, toInstant } from '../time';
 import { fieldNames, type RecordRules } from './RecordRules';
+
+export const DEFAULT_LENGTH = HOUR;
+export const END_BEFORE_START = 'The end must be after the start';
 
 export const appointmentFields = {
   startAt: instant,
@@ -25,6 +32,10 @@ const schema = z.object({
   syncError: optional(z.string()),
 });
 export type Appointment = z.infer<typeof schema>;
+export type Outcome = Appointment['outcome'];
+
+/** Outcomes that cannot be known before the start. */
+export const needsStart = (outcome: Outcome) => outcome === 'held' || outcome === 'no_show';
 
 export const appointmentRules: RecordRules<Appointment> = {
   noun: 'appointment',
@@ -41,11 +52,42 @@ export const appointmentRules: RecordRules<Appointment> = {
     mayEdit: anyone,
     mayDelete: leadOr('ownerId'),
     imposed: (actor) => ({ ownerId: actor.id }),
-    settle(appointment) {
+    prepare: pairTimes,
+    settle(appointment, { before, deed }) {
       if (appointment.endAt <= appointment.startAt) {
-        throw new Refusal('invalid', 'The end must be after the start', 'endAt');
+        throw new Refusal('invalid', END_BEFORE_START, 'endAt');
       }
-      return appointment;
+      checkOutcome(appointment, before, deed);
+      return { ...appointment, ...calendarStateOf(appointment, before, deed) };
     },
   },
 };
+
+/** Sent apart, one person's start could merge with another's end. */
+function pairTimes(change: Change): Change {
+  const { startAt, endAt } = change.set ?? {};
+  if (change.op === 'create' && endAt === undefined) {
+    const start = Date.parse(parseOrRefuse(instant, startAt, 'startAt'));
+    return { ...change, set: { ...change.set, endAt: toInstant(start + DEFAULT_LENGTH) } };
+  }
+  if (change.op === 'update' && (startAt === undefined) !== (endAt === undefined)) {
+    throw new Refusal('invalid', 'Change the start and the end together', 'endAt');
+  }
+  return change;
+}
+
+function checkOutcome(
+  { outcome, startAt }: Appointment,
+  before: Appointment | undefined,
+  deed: Deed,
+) {
+  const isMarkedNow = outcome !== before?.outcome;
+  if (!needsStart(outcome) || (!isMarkedNow && startAt === before?.startAt)) return;
+  if (startAt > (isMarkedNow ? deed.at : deed.now)) {
+    throw new Refusal(
+      'invalid',
+      'An appointment is held or missed only once it has started',
+      'outcome',
+    );
+  }
+}

@@ -1,0 +1,46 @@
+import { Pill } from '@/components/Pill';
+import { Row } from '@/components/Row';
+import { useNow } from '@/hooks/useNow';
+import { useMe, useMemberName, useSelect } from '@/sync/hooks';
+import { appointmentPath, customerNameOn } from '@domain/appointments/describeAppointment';
+import type { Appointment } from '@domain/records/appointment';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { lookOf, OUTCOME_LOOK } from '../outcomeLook';
+import { formatDayAndTimes, formatTimes } from '../times';
+import { DateBadge } from './DateBadge';
+
+interface Props {
+  appointment: Appointment;
+  /** For a list that is all of one day. */
+  timeOnly?: boolean;
+  /** In place of its state. */
+  trailing?: ReactNode;
+}
+
+/** An appointment as one line in a card of other things. It opens its request. */
+export function AppointmentRow({ appointment, timeOnly, ...row }: Props) {
+  const { startAt, place, ownerId, feedback, syncState } = appointment;
+  const customer = useSelect((records) => customerNameOn(records, appointment));
+  const owner = useMemberName(ownerId);
+  const isMine = useMe().id === ownerId;
+  const look = lookOf(appointment, useNow());
+
+  const when = (timeOnly ? formatTimes : formatDayAndTimes)(appointment);
+  const state =
+    look === OUTCOME_LOOK.planned ? (
+      syncState === 'failed' && <Pill label="Sync failed" tone="red" />
+    ) : (
+      <Pill label={look.label} tone={look.tone} />
+    );
+  return (
+    <Row
+      leading={<DateBadge at={startAt} tone={look.tone} />}
+      title={customer}
+      detail={[isMine ? when : `${when} · ${owner}`, feedback ?? place].filter(Boolean).join('\n')}
+      {...(state && { trailing: state })}
+      {...row}
+      onPress={() => router.push(appointmentPath(appointment))}
+    />
+  );
+}

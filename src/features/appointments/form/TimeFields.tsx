@@ -1,0 +1,71 @@
+import { DateInput } from '@/components/DateInput';
+import { Field } from '@/components/form/Field';
+import { Inline } from '@/components/layout';
+import { DEFAULT_LENGTH } from '@domain/records/appointment';
+import { toInstant } from '@domain/time';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { formatLength } from '../times';
+import type { AppointmentFormState } from './useAppointmentForm';
+
+export function TimeFields({ form }: { form: AppointmentFormState }) {
+  const { field: start } = useController({ control: form.control, name: 'startAt' });
+  const { field: end, fieldState } = useController({ control: form.control, name: 'endAt' });
+  const length = Date.parse(end.value) - Date.parse(start.value);
+
+  function moveEnd(time: number) {
+    end.onChange(toInstant(time));
+    void form.trigger('endAt');
+  }
+
+  function moveStart(time: number) {
+    start.onChange(toInstant(time));
+    moveEnd(time + (length > 0 ? length : DEFAULT_LENGTH));
+  }
+
+  return (
+    <>
+      <Field label="Start" required>
+        <DayAndTime label="Start" value={start.value} onChange={moveStart} />
+      </Field>
+      <Field
+        label="End"
+        required
+        hint={length > 0 ? formatLength(length) : undefined}
+        error={fieldState.error?.message}
+      >
+        <DayAndTime label="End" value={end.value} onChange={moveEnd} invalid={fieldState.invalid} />
+      </Field>
+    </>
+  );
+}
+
+function DayAndTime({
+  label,
+  value,
+  onChange,
+  invalid,
+}: {
+  label: string;
+  value: string;
+  onChange(time: number): void;
+  invalid?: boolean;
+}) {
+  const input = {
+    value: new Date(value),
+    onChange: (date: Date) => onChange(date.getTime()),
+    invalid,
+  };
+  return (
+    <Inline>
+      <View style={styles.day}>
+        <DateInput {...input} label={`${label} date`} mode="date" />
+      </View>
+      <View style={styles.time}>
+        <DateInput {...input} label={`${label} time`} mode="time" />
+      </View>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ day: { flex: 5 }, time: { flex: 4 } });

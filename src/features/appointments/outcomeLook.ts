@@ -1,0 +1,29 @@
+import type { IconName } from '@/components/Icon';
+import type { Tone } from '@/theme/palettes';
+import type { Appointment, Outcome } from '@domain/records/appointment';
+import { toInstant } from '@domain/time';
+import { awaitsOutcome } from './schedule';
+
+interface Look {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+export const OUTCOME_LOOK: Record<Outcome, Look> = {
+  planned: { label: 'Planned', icon: 'calendar', tone: 'blue' },
+  held: { label: 'Held', icon: 'checkmark-circle', tone: 'green' },
+  no_show: { label: 'No-show', icon: 'person-remove', tone: 'red' },
+  cancelled: { label: 'Cancelled', icon: 'close-circle', tone: 'grey' },
+};
+
+const UNDER_WAY: Look = { label: 'Now', icon: 'time', tone: 'purple' };
+const UNMARKED: Look = { label: 'No outcome', icon: 'help-circle', tone: 'orange' };
+
+/** Its outcome or, while it has none, where it stands in time. */
+export function lookOf(appointment: Appointment, time: number) {
+  const now = toInstant(time);
+  if (awaitsOutcome(appointment, now)) return UNMARKED;
+  const isUnderWay = appointment.outcome === 'planned' && appointment.startAt <= now;
+  return isUnderWay ? UNDER_WAY : OUTCOME_LOOK[appointment.outcome];
+}
