@@ -1,8 +1,10 @@
 import type { Story } from './Story';
+import { tellAppointments } from './tellAppointments';
 import { tellCustomers } from './tellCustomers';
 import { tellFollowUps } from './tellFollowUps';
 import { tellNotes } from './tellNotes';
 import { tellRequests } from './tellRequests';
+import { tellTasks } from './tellTasks';
 
 /** Each may build on what those before it told. */
 export const CHAPTERS: ((story: Story) => void)[] = [
@@ -10,4 +12,6 @@ export const CHAPTERS: ((story: Story) => void)[] = [
   tellRequests,
   tellNotes,
   tellFollowUps,
+  tellAppointments,
+  tellTasks,
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { audienceOfItsRequest } from '../access';
+import type { AppointmentHistory } from '../appointments/AppointmentHistory';
 import { id, optional, teamRecordFields } from '../fields';
 import type { Fields, RecordRules } from './RecordRules';
 import type { RequestStatus } from './request';
@@ -13,6 +14,7 @@ export interface HistoryPayloads {
   note: { noteId: string; action: 'added' | 'corrected' | 'deleted' | 'restored' };
   /** `value` is null once its author has been erased. */
   answer: { answerId: string; value: string | null; superseded?: true };
+  appointment: AppointmentHistory;
   edited: {
     changes?: Record<string, { from: unknown; to: unknown }>;
     /** Values that lost to a later edit. */

@@ -5,7 +5,7 @@ export const linksOf = (type: RecordType, record: LooseRecord) =>
   rulesFor(type).links.filter((link) => link.when?.(record) ?? true);
 
 export function parentOf(records: RecordSource, type: RecordType, record: LooseRecord) {
-  const link = linksOf(type, record).find(({ parent }) => parent);
+  const link = linksOf(type, record).find(({ parent, field }) => parent && record[field]);
   const parent: LooseRecord | undefined = link && records.get(link.to, String(record[link.field]));
   return link && parent && { type: link.to, record: parent };
 }

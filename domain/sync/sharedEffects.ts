@@ -1,4 +1,5 @@
 import { mergeCustomers } from '../duplicates/mergeCustomers';
+import { APPOINTMENT_EFFECTS } from '../appointments/appointmentEffects';
 import { writeNoteHistory, writeRequestHistory } from '../history/writeHistory';
 import { stampFirstAnswer, writeAnswerHistory } from '../questions/answerEffects';
 import { moveOnceReached } from '../requests/calls';
@@ -12,4 +13,5 @@ export const SHARED_EFFECTS: readonly Effect[] = [
   mergeCustomers,
   stampFirstAnswer,
   writeAnswerHistory,
+  ...APPOINTMENT_EFFECTS,
 ];

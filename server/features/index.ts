@@ -1,9 +1,18 @@
 import type { Feature } from '../Context';
 import { accounts } from './accounts';
+import { agenda } from './agenda';
 import { health } from './health';
 import { sync } from './sync';
 import { teams } from './teams';
 import { league } from './league';
 import { questions } from './questions';
 
-export const FEATURES: readonly Feature[] = [health, accounts, teams, sync, questions, league];
+export const FEATURES: readonly Feature[] = [
+  health,
+  accounts,
+  teams,
+  sync,
+  questions,
+  league,
+  agenda,
+];

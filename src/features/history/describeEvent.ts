@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/Icon';
 import { describeAnswerEvent } from '@/features/questions/describeAnswerEvent';
+import { describeAppointmentEvent } from '@/features/appointments/describeAppointmentEvent';
 import { describeField, type RequestField } from '@/features/requests/describeField';
 import { STATUS_LOOK } from '@/features/requests/statusLook';
 import { memberName } from '@/sync/hooks';
@@ -92,6 +93,7 @@ const DESCRIBERS: { [Kind in HistoryKind]: Describer<Kind> } = {
     };
   },
   answer: describeAnswerEvent,
+  appointment: describeAppointmentEvent,
   edited: describeEdit,
 };
 
