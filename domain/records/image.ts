@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { isLead, wholeTeam, type Actor } from '../access';
 import { id, optional, trackedFields } from '../fields';
+import { LIMITS } from '../limits';
+import { holdsAPlace, PHOTO_REFUSALS, photosOf } from '../listings/photos';
+import { Refusal } from '../Refusal';
 import type { RecordSource } from '../store/RecordSource';
 import type { RecordRules } from './RecordRules';
 
@@ -20,7 +23,7 @@ const schema = z.object({
 });
 export type Photo = z.infer<typeof schema>;
 
-const managesItsOwner = (actor: Actor, photo: Photo, records: RecordSource) =>
+export const managesItsOwner = (actor: Actor, photo: Photo, records: RecordSource) =>
   isLead(actor) || records.get(photo.ownerType, photo.ownerId)?.ownerId === actor.id;
 
 export const imageRules: RecordRules<Photo> = {
@@ -48,5 +51,11 @@ export const imageRules: RecordRules<Photo> = {
     mayEdit: managesItsOwner,
     mayDelete: managesItsOwner,
     imposed: (actor) => ({ creatorId: actor.id }),
+    settle(photo, { before, deed }) {
+      const takesAPlace = holdsAPlace(photo) && !(before && holdsAPlace(before));
+      if (takesAPlace && photosOf(deed.records, photo.ownerId).length >= LIMITS.images)
+        throw new Refusal('invalid', PHOTO_REFUSALS.tooMany);
+      return photo;
+    },
   },
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { anyone, leadOr, wholeTeam } from '../access';
+import { pointAtSurvivor } from '../duplicates/followMerges';
 import {
   amount,
   area,
@@ -16,6 +17,7 @@ import { PROPERTY_TYPES, TRANSACTION_TYPES } from './property';
 import { fieldNames, type RecordRules } from './RecordRules';
 
 export const LISTING_STATUSES = ['active', 'reserved', 'sold', 'rented', 'archived'] as const;
+export type ListingStatus = (typeof LISTING_STATUSES)[number];
 
 export const listingFields = {
   title: requiredText(LIMITS.name, 'Title required'),
@@ -61,5 +63,6 @@ export const listingRules: RecordRules<Listing> = {
       currency: records.get('team', teamId)?.currency,
     }),
     imposed: (actor) => ({ ownerId: actor.id, creatorId: actor.id }),
+    prepare: (change, deed) => pointAtSurvivor(change, deed, 'customerId'),
   },
 };
