@@ -6,6 +6,7 @@ import type { TeamTransaction } from './features/sync/writeTeam';
 import type { Api } from './http/Api';
 import type { Job } from './jobs/Job';
 import type { KeyFor } from './keys';
+import type { FileStore } from './services/fileStore';
 import type { Mailer } from './services/mailer';
 import type { Settings } from './settings';
 
@@ -14,6 +15,7 @@ export interface Services {
   settings: Settings;
   clock: () => Date;
   mailer: Mailer;
+  files: FileStore;
 }
 
 export interface Context extends Services {

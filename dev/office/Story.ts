@@ -1,3 +1,4 @@
+import type { Listing } from '@domain/records/listing';
 import type { CustomerRequest, RequestStatus } from '@domain/records/request';
 import type { Change, Edit } from '@domain/sync/change';
 import { DAY, HOUR, MINUTE, toInstant } from '@domain/time';
@@ -18,6 +19,11 @@ export class Story {
   readonly deeds: { actorId: string; change: Change }[] = [];
   readonly customers: { id: string; ownerId: string; at: number }[] = [];
   readonly requests: StoryRequest[] = [];
+  readonly projects: { id: string; ownerId: string; at: number }[] = [];
+  readonly listings: (Pick<
+    Listing,
+    'id' | 'ownerId' | 'propertyType' | 'transactionType' | 'addressText'
+  > & { at: number })[] = [];
   readonly start: number;
 
   constructor(

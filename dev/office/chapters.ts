@@ -2,6 +2,7 @@ import type { Story } from './Story';
 import { tellAppointments } from './tellAppointments';
 import { tellCustomers } from './tellCustomers';
 import { tellFollowUps } from './tellFollowUps';
+import { tellListings } from './tellListings';
 import { tellNotes } from './tellNotes';
 import { tellRequests } from './tellRequests';
 import { tellTasks } from './tellTasks';
@@ -10,6 +11,7 @@ import { tellTasks } from './tellTasks';
 export const CHAPTERS: ((story: Story) => void)[] = [
   tellCustomers,
   tellRequests,
+  tellListings,
   tellNotes,
   tellFollowUps,
   tellAppointments,

@@ -1,6 +1,8 @@
 import { mergeCustomers } from '../duplicates/mergeCustomers';
 import { APPOINTMENT_EFFECTS } from '../appointments/appointmentEffects';
 import { writeNoteHistory, writeRequestHistory } from '../history/writeHistory';
+import { listImageIds } from '../listings/photos';
+import { unlinkDeletedProject } from '../listings/unlinkDeletedProject';
 import { stampFirstAnswer, writeAnswerHistory } from '../questions/answerEffects';
 import { moveOnceReached } from '../requests/calls';
 import type { Effect } from './Effect';
@@ -14,4 +16,6 @@ export const SHARED_EFFECTS: readonly Effect[] = [
   stampFirstAnswer,
   writeAnswerHistory,
   ...APPOINTMENT_EFFECTS,
+  listImageIds,
+  unlinkDeletedProject,
 ];

@@ -2,6 +2,8 @@ import type { Feature } from '../Context';
 import { accounts } from './accounts';
 import { agenda } from './agenda';
 import { health } from './health';
+import { images } from './images';
+import { matching } from './matching';
 import { sync } from './sync';
 import { teams } from './teams';
 import { league } from './league';
@@ -15,4 +17,6 @@ export const FEATURES: readonly Feature[] = [
   questions,
   league,
   agenda,
+  images,
+  matching,
 ];
