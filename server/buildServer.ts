@@ -1,27 +1,31 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import cors from '@fastify/cors';
 import websocket from '@fastify/websocket';
-import Fastify, { type FastifyServerOptions } from 'fastify';
+import Fastify from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from './Context';
 import { listenForSignals } from './db/signals';
 import { requireSignIn } from './features/accounts/caller';
 import { answerWithError } from './http/errors';
+import { discreetLogger, type LogOptions } from './http/logging';
+import { checkOrigins } from './http/origins';
 import { addSecurityHeaders } from './http/securityHeaders';
 import { serveWebApp } from './http/webApp';
 
 interface Options {
   /** The folder that holds the built web app, if this server is to serve it. */
   webRoot?: string;
-  logger?: FastifyServerOptions['logger'];
+  logger?: LogOptions;
 }
 
 const MAX_SOCKET_MESSAGE_BYTES = 4096;
 
 export async function buildServer(context: Context, { webRoot, logger }: Options = {}) {
   const { settings, features } = context;
-  const site = Fastify({ logger }).withTypeProvider<ZodTypeProvider>();
+  const site = Fastify({
+    logger: logger && discreetLogger(logger),
+    trustProxy: settings.trustedProxies,
+  }).withTypeProvider<ZodTypeProvider>();
   site.setValidatorCompiler(validatorCompiler);
   site.setErrorHandler(answerWithError);
 
@@ -31,7 +35,7 @@ export async function buildServer(context: Context, { webRoot, logger }: Options
   await addSecurityHeaders(site, settings);
   await site.register(cookie);
   await site.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
-  await site.register(cors, { origin: settings.appUrl, credentials: true, maxAge: 3600 });
+  await checkOrigins(site, settings);
 
   await site.register(
     async (api) => {

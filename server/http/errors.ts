@@ -2,6 +2,8 @@ import { Refusal, type RefusalCode } from '@domain/Refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 export class HttpError extends Error {
+  readonly headers: Record<string, string> = {};
+
   constructor(
     readonly statusCode: number,
     readonly code: string,
@@ -46,8 +48,8 @@ function asHttpError(error: FastifyError) {
 
 export function answerWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const known = asHttpError(error);
-  if (!known) request.log.error(error);
-  const { statusCode, code, message, field } =
+  if (!known) request.log.error({ req: request, err: error });
+  const { statusCode, code, message, field, headers } =
     known ?? new HttpError(500, 'server_error', 'The server had a problem. Try again shortly');
-  return reply.status(statusCode).send({ code, message, field });
+  return reply.status(statusCode).headers(headers).send({ code, message, field });
 }

@@ -1,10 +1,9 @@
 import { confirmEmailBody, setPasswordBody } from '@domain/accounts';
-import { Refusal } from '@domain/Refusal';
 import type { Context } from '@server/Context';
 import type { Api } from '@server/http/Api';
 import { findCaller } from './caller';
-import { redeemCode, WRONG_CODE } from './codes';
-import { hashPassword, passwordMatches } from './passwords';
+import { hashPassword } from './passwords';
+import { requireCode, requirePassword } from './proveIdentity';
 import { endSessions } from './sessions';
 
 export function accountRoutes(api: Api, context: Context) {
@@ -12,34 +11,22 @@ export function accountRoutes(api: Api, context: Context) {
 
   api.get('/me', ({ caller }) => ({ user: caller.user }));
 
-  api.post(
-    '/me/confirm-email',
-    { schema: { body: confirmEmailBody } },
-    async ({ caller, body }) => {
-      if (!(await redeemCode(context, caller.user.email, body.code)))
-        throw new Refusal('invalid', WRONG_CODE, 'code');
-      await db
-        .updateTable('accounts')
-        .set({ emailConfirmedAt: clock() })
-        .where('id', '=', caller.accountId)
-        .execute();
-      return { user: (await findCaller(context, caller)).user };
-    },
-  );
+  api.post('/me/confirm-email', { schema: { body: confirmEmailBody } }, async (request) => {
+    const { caller, body } = request;
+    await requireCode(context, request, body.code);
+    await db
+      .updateTable('accounts')
+      .set({ emailConfirmedAt: clock() })
+      .where('id', '=', caller.accountId)
+      .execute();
+    return { user: (await findCaller(context, caller)).user };
+  });
 
-  api.post('/me/password', { schema: { body: setPasswordBody } }, async ({ caller, body }) => {
+  api.post('/me/password', { schema: { body: setPasswordBody } }, async (request) => {
+    const { caller, body } = request;
     const { accountId, sessionId } = caller;
-    const current = await db
-      .selectFrom('accounts')
-      .select('passwordHash')
-      .where('id', '=', accountId)
-      .executeTakeFirstOrThrow();
-    if (
-      current.passwordHash &&
-      !(await passwordMatches(current.passwordHash, body.currentPassword ?? ''))
-    ) {
-      throw new Refusal('forbidden', 'This is not your current password', 'currentPassword');
-    }
+    if (caller.user.hasPassword)
+      await requirePassword(context, request, body.currentPassword ?? '', 'currentPassword');
     const passwordHash = await hashPassword(body.password);
     await db.transaction().execute(async (transaction) => {
       await transaction

@@ -8,9 +8,11 @@ import {
 import { SECOND } from '@domain/time';
 import type { Context } from '@server/Context';
 import type { Api } from '@server/http/Api';
+import { countFailure, countUse } from '@server/http/rateLimit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { issueCode } from './codes';
+import { addressMailLimit, clientMailLimit, codeLimits, passwordLimits } from './limits';
 import { endSessions, refreshSession, SESSION_LIFETIME, startSession } from './sessions';
 import { signInByCode, signInByPassword, signUp } from './signIn';
 import { readRefreshToken } from './tokens';
@@ -48,23 +50,27 @@ export function signInRoutes(api: Api, context: Context) {
     return deliver(reply, { ...tokens, ...news });
   }
 
-  api.post('/auth/sign-up', { schema: { body: signUpBody } }, async ({ body }, reply) =>
-    welcome(reply, await signUp(context, body)),
-  );
+  api.post('/auth/sign-up', { schema: { body: signUpBody } }, async (request, reply) => {
+    await countUse(context, clientMailLimit(request));
+    return welcome(reply, await signUp(context, request.body));
+  });
 
-  api.post('/auth/code', { schema: { body: codeRequestBody } }, async ({ body }) => {
-    await context.db.transaction().execute((db) => issueCode(context, db, body.email));
+  api.post('/auth/code', { schema: { body: codeRequestBody } }, async (request) => {
+    const { email } = request.body;
+    await countUse(context, clientMailLimit(request), addressMailLimit(email));
+    await context.db.transaction().execute((db) => issueCode(context, db, email));
     return {};
   });
 
-  api.post('/auth/sign-in', { schema: { body: signInBody } }, async ({ body }, reply) => {
-    const { email, code, password = '', newPassword } = body;
-    return welcome(
-      reply,
+  api.post('/auth/sign-in', { schema: { body: signInBody } }, async (request, reply) => {
+    const { email, code, password = '', newPassword } = request.body;
+    const limits = (code ? codeLimits : passwordLimits)(request, email);
+    const proved = await countFailure(context, limits, () =>
       code
-        ? await signInByCode(context, email, code, newPassword)
-        : await signInByPassword(context, email, password),
+        ? signInByCode(context, email, code, newPassword)
+        : signInByPassword(context, email, password),
     );
+    return welcome(reply, proved);
   });
 
   api.post('/auth/refresh', { schema: { body: refreshBody } }, async (request, reply) =>

@@ -1,0 +1,11 @@
+import type { Job } from '@server/jobs/Job';
+
+export const dropExpiredJob: Job = {
+  name: 'drop_expired',
+  schedule: '47 * * * *',
+  async run({ db, clock }) {
+    await db.deleteFrom('sessions').where('expiresAt', '<', clock()).execute();
+    await db.deleteFrom('mailedCodes').where('expiresAt', '<', clock()).execute();
+    await db.deleteFrom('rateLimits').where('resetsAt', '<', clock()).execute();
+  },
+};
