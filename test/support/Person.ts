@@ -15,12 +15,17 @@ export const TEAM = {
 export const newAddress = (name = 'someone') =>
   `${name.split(' ')[0].toLowerCase()}.${randomUUID().slice(0, 8)}@office.example`;
 
-/** A GET, or a POST if there is a body. */
+/** What a proxy adds for a client of its own, from the range kept for examples. */
+export const newClient = () => ({
+  'x-forwarded-for': `2001:db8:${randomUUID().slice(0, 4)}:${randomUUID().slice(0, 4)}::1`,
+});
+
+/** A GET, or a POST if there is a body. Each comes from a new client, so tests share no limit. */
 export async function call(server, path, body = undefined, headers = {}) {
   const isJson = body !== undefined && !(body instanceof FormData);
   const response = await fetch(`${server.url}/api${path}`, {
     method: body === undefined ? 'GET' : 'POST',
-    headers: isJson ? { 'content-type': 'application/json', ...headers } : headers,
+    headers: { ...newClient(), ...(isJson && { 'content-type': 'application/json' }), ...headers },
     body: isJson ? JSON.stringify(body) : body,
   });
   const answersJson = response.headers.get('content-type')?.includes('json');

@@ -25,6 +25,7 @@ export async function prepareHost() {
     APP_SECRET: 'a secret that only the tests ever use',
     PUBLIC_URL: `http://127.0.0.1:${port}`,
     PORT: String(port),
+    TRUSTED_PROXIES: 'loopback',
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'keyturn@office.example',
     DATA_DIR: join(folder, 'files'),
