@@ -6,7 +6,7 @@ export interface LogOptions {
 }
 
 // Libraries quote the value that they choked on, and name addresses and links in full.
-const VALUES = /".*"|'.*'|\S+@\S+|\w+:\/\/\S+|\/(api|intake)\/\S+/g;
+const VALUES = /".*"|'.*'|\S+@\S+|\w+:\/\/\S+|\/(api|inquiry)\/\S+/g;
 
 /** An error's message and stack with whatever may be a user's data taken out. */
 export const withoutValues = (text: string) =>

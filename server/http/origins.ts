@@ -7,7 +7,8 @@ import { HttpError } from './errors';
 const PREFLIGHT_SECONDS = 3600;
 
 /** The inquiry form and its call, which an office puts on its own website. */
-export const isOpenToOtherSites = ({ url }: FastifyRequest) => /^\/(api\/)?intake\//.test(url);
+export const isOpenToOtherSites = ({ url }: FastifyRequest) =>
+  /^\/(inquiry|api\/intake)\//.test(url);
 
 /** Refuses writes and sockets that another site's page asks a browser for. */
 export async function checkOrigins(site: Api, { publicUrl, appUrl }: Settings) {
