@@ -2,6 +2,7 @@ import type { Feature } from '../Context';
 import { accounts } from './accounts';
 import { agenda } from './agenda';
 import { health } from './health';
+import { intake } from './intake';
 import { images } from './images';
 import { matching } from './matching';
 import { sync } from './sync';
@@ -14,6 +15,7 @@ export const FEATURES: readonly Feature[] = [
   accounts,
   teams,
   sync,
+  intake,
   questions,
   league,
   agenda,

@@ -3,7 +3,6 @@ import { takeInquiry } from '@domain/intake/takeInquiry';
 import type { Team } from '@domain/records/team';
 import { MINUTE } from '@domain/time';
 import type { Context } from '@server/Context';
-import { HttpError } from '@server/http/errors';
 import { enqueue } from '@server/jobs/Job';
 import { readTeam, writeTeam } from '../sync/writeTeam';
 import { alertLeadsJob } from './alertLeadsJob';
@@ -23,9 +22,7 @@ export async function teamWithKey({ db }: Context, key: string) {
       .where('intakeKey', '=', key)
       .where('intakeEnabled', '=', true)
       .executeTakeFirst());
-  const team = found && (await readTeam(db, found.id, (records) => records.get('team', found.id)));
-  if (!team) throw new HttpError(404, 'not_found', 'This form is no longer open');
-  return team;
+  return found ? readTeam(db, found.id, (records) => records.get('team', found.id)) : undefined;
 }
 
 /** Under the team's lock, so that inquiries arriving together still take turns. */

@@ -1,6 +1,7 @@
 import { ConfirmEmailNotice } from '@/auth/components/ConfirmEmailNotice';
 import { Page, PageScroll } from '@/components/Screen';
 import { CallListCard } from '@/features/followUps/components/CallListCard';
+import { FirstStepsCard } from '../components/FirstStepsCard';
 import { HomeBanner } from '../components/HomeBanner';
 import { HomeHeader } from '../components/HomeHeader';
 import { NewRequestsCard } from '../components/NewRequestsCard';
@@ -13,6 +14,7 @@ export function HomeScreen() {
       <PageScroll>
         <HomeBanner />
         <ConfirmEmailNotice />
+        <FirstStepsCard />
         <RequestTiles />
         <CallListCard />
         <NewRequestsCard />

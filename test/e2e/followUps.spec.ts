@@ -1,0 +1,55 @@
+import { DAY } from '@domain/time';
+import { openOffice } from '../support/Person';
+import { button, expect, field, goOffline, goOnline, openTab, test, text } from './fixtures';
+
+test('a web inquiry reaches the next agent, whose call puts it on tomorrow’s list', async ({
+  page: visitor,
+  openAs,
+  server,
+}) => {
+  const {
+    lead,
+    agents: [agent],
+  } = await openOffice(server, ['Tom Agent']);
+  const office = await openAs(lead, '/team/intake');
+  await office.getByRole('switch', { name: 'Take inquiries from the web' }).click();
+  const link = await text(office, /\/inquiry\//).innerText();
+  await Promise.all([
+    office.waitForResponse('**/api/sync'),
+    office.getByRole('switch', { name: 'Lena Lead' }).click(),
+  ]);
+  const home = await openAs(agent);
+
+  const name = '<b>Ana</b> "Visitor"';
+  await visitor.goto(link);
+  await field(visitor, 'Your name').fill(name);
+  await field(visitor, 'Phone').fill('12');
+  await button(visitor, 'Send inquiry').click();
+  await expect(field(visitor, 'Phone')).toHaveAccessibleDescription('Enter a valid phone number');
+  await expect(field(visitor, 'Your name')).toHaveValue(name);
+  await field(visitor, 'Phone').fill('07700 900123');
+  await button(visitor, 'Send inquiry').click();
+  await expect(text(visitor, 'Thank you')).toBeVisible();
+
+  await expect(home.getByRole('group', { name: 'New requests' })).toContainText(name);
+  await goOffline(home);
+  await button(home, `Call ${name}`).click();
+  await home.getByRole('radio', { name: 'No answer' }).click();
+  await button(home, 'Log call').click();
+  await expect(text(home, 'nobody to call')).toBeVisible();
+
+  await goOnline(home);
+  await home.clock.setFixedTime(Date.now() + DAY);
+  await home.reload();
+  await home.getByRole('group', { name: 'Due today' }).getByText(name).click();
+  await openTab(home, 'History');
+  await expect(home.getByRole('article', { name: 'Call logged' })).toContainText('no answer');
+
+  await button(home, 'Customer').click();
+  await button(home, 'Edit customer').click();
+  await home.getByRole('switch', { name: 'Do not contact' }).click();
+  await button(home, 'Save customer').click();
+  await expect(home.getByRole('region', { name: 'Summary' })).toContainText('Do not contact');
+  await home.getByRole('link', { name: 'Home' }).click();
+  await expect(text(home, 'nobody to call')).toBeVisible();
+});
