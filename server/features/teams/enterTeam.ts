@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { createTeamBody, joinTeamBody, TeamEntered } from '@domain/accounts';
 import { LEAD_ONLY_TEAM_FIELDS } from '@domain/records/team';
-import type { Role } from '@domain/records/user';
+import { membersOf, type Role } from '@domain/records/user';
 import { Refusal } from '@domain/Refusal';
 import type { Deed } from '@domain/sync/Deed';
 import type { Context } from '@server/Context';
@@ -46,7 +46,9 @@ export async function joinTeam(
       const joined = deed.require('team', deed.teamId);
       // The code may have been replaced while this call waited for the team's lock.
       if (joined.inviteCode !== inviteCode) throw unknownCode;
-      addMember(deed, caller, 'agent', userName);
+      // A restore from backup can leave a team with nobody in it, and a team needs a lead.
+      const isEmpty = membersOf(deed.records, deed.teamId).length === 0;
+      addMember(deed, caller, isEmpty ? 'lead' : 'agent', userName);
       return joined;
     });
   });

@@ -1,0 +1,28 @@
+import { endMembership } from '@domain/team/removal';
+import { signal } from '@server/db/signals';
+import type { TeamTransaction } from '../sync/writeTeam';
+import { replaceInviteCode } from './inviteCode';
+
+interface Removal {
+  actorId: string | null;
+  memberId: string;
+  successorId: string;
+}
+
+/** Ends a member's access and hands their work over. Their account lives on without a team. */
+export async function removeMember(
+  transaction: TeamTransaction,
+  { actorId, memberId, successorId }: Removal,
+) {
+  const { db, context } = transaction;
+  const { name } = await transaction.act(actorId, (deed) =>
+    endMembership(deed, memberId, successorId),
+  );
+  await replaceInviteCode(transaction, actorId);
+  await db
+    .updateTable('accounts')
+    .set({ teamId: null, removedAt: context.clock(), name })
+    .where('id', '=', memberId)
+    .execute();
+  await signal(memberId).execute(db);
+}
