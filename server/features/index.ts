@@ -5,6 +5,7 @@ import { health } from './health';
 import { intake } from './intake';
 import { images } from './images';
 import { matching } from './matching';
+import { purge } from './purge';
 import { sync } from './sync';
 import { teams } from './teams';
 import { league } from './league';
@@ -15,6 +16,7 @@ export const FEATURES: readonly Feature[] = [
   accounts,
   teams,
   sync,
+  purge,
   intake,
   questions,
   league,
