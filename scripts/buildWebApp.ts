@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { runExpo } from './expo';
+import { writeServiceWorker } from './writeServiceWorker';
 
 const OUTPUT = 'dist/web';
 const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
@@ -22,3 +23,5 @@ await Promise.all(
     .filter((file) => /\.(js|css|ttf)$/.test(file))
     .map((file) => precompress(join(OUTPUT, file))),
 );
+
+await writeServiceWorker(OUTPUT);

@@ -16,6 +16,12 @@ const ICONS: [file: string, size: number, drawing: string][] = [
   ['assets/adaptive-icon.png', 1024, glyph(0.65)],
   ['assets/splash.png', 512, tile(16) + glyph(1)],
   ['assets/favicon.png', 96, tile(16) + glyph(1.1)],
+  ['assets/notification-icon.png', 96, glyph(1.4)],
+  ['public/icons/192.png', 192, tile(14) + glyph(1)],
+  ['public/icons/512.png', 512, tile(14) + glyph(1)],
+  ['public/icons/maskable.png', 512, tile(0) + glyph(0.85)],
+  ['public/icons/apple-touch.png', 180, tile(0) + glyph(0.95)],
+  ['public/icons/badge.png', 96, glyph(1.4)],
 ];
 
 for (const [file, size, drawing] of ICONS) {

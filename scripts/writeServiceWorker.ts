@@ -1,0 +1,28 @@
+import { join } from 'node:path';
+import { generateSW } from 'workbox-build';
+
+const ANSWERED_BY_SERVER = /^\/(api|inquiry|delete-account)([/?]|$)/;
+const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
+
+/** Lets the app built in `folder` open at any of its addresses with no network. */
+export async function writeServiceWorker(folder: string) {
+  const { warnings } = await generateSW({
+    swDest: join(folder, 'service-worker.js'),
+    globDirectory: folder,
+    globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
+    // The default leaves out node_modules, under which Expo puts the icon font.
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 32 * 2 ** 20,
+    dontCacheBustURLsMatching: HASHED_NAME,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [ANSWERED_BY_SERVER],
+    importScripts: ['/notification-taps.js'],
+    // Or a new version would wait until every tab had closed, which at an agent's desk is never.
+    skipWaiting: true,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    mode: 'production',
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
