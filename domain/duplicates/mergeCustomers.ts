@@ -3,10 +3,10 @@ import { LIMITS } from '../limits';
 import type { Customer } from '../records/customer';
 import { childrenOf, mentionsOf } from '../records/links';
 import type { Effect } from '../sync/Effect';
-import { noteOnCustomer } from './noteOnCustomer';
+import { leaveNote } from './leaveNote';
 
 /** What the survivor holds after a merge, and the lines of a note for what has no room. */
-export function combine(survivor: Customer, merged: Customer) {
+function combine(survivor: Customer, merged: Customer) {
   const phones = union(survivor.phones, merged.phones);
   const tags = union(survivor.tags, merged.tags);
   const email = survivor.email ?? merged.email;
@@ -40,6 +40,11 @@ export const mergeCustomers: Effect = ({ type, op, before, after }, deed) => {
   const { fields, lines } = combine(survivor, after);
   deed.update(type, survivor.id, fields);
   for (const link of linked) deed.update(link.type, link.record.id, { [link.field]: survivor.id });
-  noteOnCustomer(deed, survivor.id, ['Merged with a duplicate.', ...lines], after.id);
+  leaveNote(
+    deed,
+    { parentType: type, parentId: survivor.id },
+    ['Merged with a duplicate.', ...lines],
+    after.id,
+  );
   deed.delete(type, after.id);
 };

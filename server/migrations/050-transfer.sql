@@ -16,3 +16,11 @@ create table imports (
   kept integer,
   primary key (team_id, id)
 );
+
+-- Written outside an import's transaction, so that any server process can tell how far it is.
+create table import_progress (
+  team_id uuid not null references team_counters on delete cascade,
+  id uuid not null,
+  share real not null,
+  primary key (team_id, id)
+);
