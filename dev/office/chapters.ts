@@ -1,6 +1,7 @@
 import type { Story } from './Story';
 import { tellAppointments } from './tellAppointments';
 import { tellCustomers } from './tellCustomers';
+import { tellDuplicates } from './tellDuplicates';
 import { tellFollowUps } from './tellFollowUps';
 import { tellListings } from './tellListings';
 import { tellNotes } from './tellNotes';
@@ -16,4 +17,5 @@ export const CHAPTERS: ((story: Story) => void)[] = [
   tellFollowUps,
   tellAppointments,
   tellTasks,
+  tellDuplicates,
 ];

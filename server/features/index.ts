@@ -10,6 +10,7 @@ import { sync } from './sync';
 import { teams } from './teams';
 import { league } from './league';
 import { questions } from './questions';
+import { transfer } from './transfer';
 
 export const FEATURES: readonly Feature[] = [
   health,
@@ -23,4 +24,5 @@ export const FEATURES: readonly Feature[] = [
   agenda,
   images,
   matching,
+  transfer,
 ];

@@ -21,6 +21,7 @@ export const TABS: readonly Destination[] = [
 ];
 
 const OTHERS: readonly Destination[] = [
+  { path: '/import', label: 'Import', icon: 'cloud-upload', tone: 'teal' },
   { path: '/settings', label: 'Settings', icon: 'settings', tone: 'grey' },
 ];
 

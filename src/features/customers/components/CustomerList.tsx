@@ -1,3 +1,4 @@
+import { ActionMenu } from '@/components/ActionMenu';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { CardList } from '@/components/list/CardList';
@@ -8,6 +9,8 @@ import { NoMatches } from '@/components/list/NoMatches';
 import { openSheet } from '@/components/overlays';
 import { Page } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { ImportButton } from '@/features/transfer/components/ImportButton';
+import { transferActions } from '@/features/transfer/transferActions';
 import { useIsFilling, useMembers } from '@/sync/hooks';
 import { namedOptions } from '@/utils/options';
 import { countOf } from '@domain/text/plural';
@@ -34,6 +37,18 @@ export function CustomerList({ openId }: { openId?: string }) {
           onPress: () => openSheet((close) => <CustomerFilterSheet onClose={close} />),
         }}
         search={{ label: 'Search customers', query: filters.query, onSearch: filters.setQuery }}
+        overflow={
+          <ActionMenu
+            actions={[
+              ...transferActions('customer', customers),
+              {
+                label: 'Duplicates',
+                icon: 'git-merge',
+                onPress: () => router.push('/customers/duplicates'),
+              },
+            ]}
+          />
+        }
       />
       <CardList
         items={customers}
@@ -53,7 +68,12 @@ function NoCustomersYet() {
       icon="people"
       title="No customers yet"
       hint="Add one here, or while you log their first request."
-      action={<Button icon="add" label="Add a customer" onPress={addCustomer} />}
+      action={
+        <>
+          <Button icon="add" label="Add a customer" onPress={addCustomer} />
+          <ImportButton kind="customer" />
+        </>
+      }
     />
   );
 }

@@ -6,11 +6,13 @@ import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
 import { goBack, Screen } from '@/components/Screen';
 import { TabbedPanels } from '@/components/TabbedPanels';
+import { FollowMerge } from '@/features/duplicates/components/FollowMerge';
 import { HistoryTimeline } from '@/features/history/components/HistoryTimeline';
 import { NotesCard } from '@/features/notes/components/NotesCard';
 import { RequestCard } from '@/features/requests/components/RequestCard';
+import { vCardAction } from '@/features/transfer/vCardAction';
 import { WithRecord } from '@/navigation/WithRecord';
-import { useLinked, useMemberName, usePermissions } from '@/sync/hooks';
+import { useLinked, useMe, useMemberName, usePermissions } from '@/sync/hooks';
 import { useDelete } from '@/sync/useDelete';
 import { WaitingMark } from '@/sync/WaitingMark';
 import { LIMITS } from '@domain/limits';
@@ -23,9 +25,11 @@ import { QuickAction } from '../components/QuickAction';
 
 export function CustomerDetailScreen() {
   return (
-    <WithRecord type="customer" listPath="/customers">
-      {(customer) => <CustomerDetail customer={customer} />}
-    </WithRecord>
+    <FollowMerge>
+      <WithRecord type="customer" listPath="/customers">
+        {(customer) => <CustomerDetail customer={customer} />}
+      </WithRecord>
+    </FollowMerge>
   );
 }
 
@@ -86,6 +90,7 @@ function CustomerDetail({ customer }: { customer: Customer }) {
 
 function CustomerActions({ customer, requestCount }: { customer: Customer; requestCount: number }) {
   const { mayDelete } = usePermissions('customer', customer);
+  const me = useMe();
   const remove = useDelete();
 
   async function deleteCustomer() {
@@ -114,6 +119,7 @@ function CustomerActions({ customer, requestCount }: { customer: Customer; reque
       <ActionMenu
         label="Customer actions"
         actions={[
+          vCardAction(me, customer),
           mayDelete && {
             label: 'Delete',
             icon: 'trash',

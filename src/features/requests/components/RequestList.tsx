@@ -1,3 +1,4 @@
+import { ActionMenu } from '@/components/ActionMenu';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { CardList } from '@/components/list/CardList';
@@ -6,6 +7,8 @@ import { ListHeader } from '@/components/list/ListHeader';
 import { NoMatches } from '@/components/list/NoMatches';
 import { Page } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { ImportButton } from '@/features/transfer/components/ImportButton';
+import { transferActions } from '@/features/transfer/transferActions';
 import { useIsFilling } from '@/sync/hooks';
 import { countOf } from '@domain/text/plural';
 import { router } from 'expo-router';
@@ -28,6 +31,7 @@ export function RequestList({ openId }: { openId?: string }) {
         add={{ label: 'New request', onPress: addRequest }}
         filter={{ count: countChosen(filters.chosen), onPress: openRequestFilters }}
         search={{ label: 'Search requests', query: filters.query, onSearch: filters.setQuery }}
+        overflow={<ActionMenu actions={transferActions('request', requests)} />}
       />
       <CardList
         items={requests}
@@ -46,7 +50,12 @@ function NoRequestsYet() {
       icon="file-tray"
       title="No requests yet — add your first"
       hint="A name and what they are after is enough, with or without a signal."
-      action={<Button icon="add" label="Add a request" onPress={addRequest} />}
+      action={
+        <>
+          <Button icon="add" label="Add a request" onPress={addRequest} />
+          <ImportButton kind="request" />
+        </>
+      }
     />
   );
 }
