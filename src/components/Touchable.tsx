@@ -17,9 +17,16 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 }
 
 export function Touchable({ role = 'button', onPress, ...rest }: TouchableProps) {
-  return (
-    <PressFeedback {...rest} role={role} onPress={onPress && (() => reportingErrors(onPress))} />
-  );
+  const press = onPress && (() => reportingErrors(onPress));
+
+  // A browser lets Space press buttons only, and people expect it of switches and chips too.
+  function onKeyDown(event: KeyboardEvent) {
+    if (event.key !== ' ' || role === 'button' || event.target !== event.currentTarget) return;
+    event.preventDefault();
+    void press?.();
+  }
+
+  return <PressFeedback {...{ onKeyDown }} {...rest} role={role} onPress={press} />;
 }
 
 /** Shows hover and press. For a `Link` to wrap, which needs the press event itself. */

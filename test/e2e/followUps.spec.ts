@@ -2,6 +2,16 @@ import { DAY } from '@domain/time';
 import { openOffice } from '../support/Person';
 import { button, expect, field, goOffline, goOnline, openTab, test, text } from './fixtures';
 
+/** Chromium would ask which app to open, in a window that no test can answer. */
+const interceptDialling = (page) =>
+  page.evaluate(() => {
+    const note = (event) => {
+      event.preventDefault();
+      window.dialled = event.destination.url;
+    };
+    navigation.addEventListener('navigate', note, { once: true });
+  });
+
 test('a web inquiry reaches the next agent, whose call puts it on tomorrow’s list', async ({
   page: visitor,
   openAs,
@@ -33,7 +43,9 @@ test('a web inquiry reaches the next agent, whose call puts it on tomorrow’s l
 
   await expect(home.getByRole('group', { name: 'New requests' })).toContainText(name);
   await goOffline(home);
+  await interceptDialling(home);
   await button(home, `Call ${name}`).click();
+  expect(await home.evaluate('dialled')).toBe('tel:+447700900123');
   await home.getByRole('radio', { name: 'No answer' }).click();
   await button(home, 'Log call').click();
   await expect(text(home, 'nobody to call')).toBeVisible();
