@@ -44,15 +44,12 @@ export function tellAppointments(story: Story) {
 }
 
 function bookingsFor(story: Story) {
-  const { dice, now } = story;
-  const listings = story.deeds
-    .map(({ change }) => change)
-    .filter(({ type, op }) => type === 'listing' && op === 'create');
+  const { dice, listings, now } = story;
 
   function placeFor({ side, transactionType }: StoryRequest, bookedAt: number) {
     const listing = listings.length > 0 && side === 'seeking' ? dice.pick(listings) : undefined;
-    return listing?.set?.transactionType === transactionType && listing.at < toInstant(bookedAt)
-      ? { listingId: listing.recordId, place: String(listing.set.addressText ?? '') }
+    return listing?.transactionType === transactionType && listing.at < bookedAt
+      ? { listingId: listing.id, place: listing.addressText }
       : { place: `${dice.int(1, 90)} ${dice.pick(STREETS)}, ${dice.pick(AREAS)}` };
   }
 

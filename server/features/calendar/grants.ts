@@ -1,0 +1,58 @@
+import type { Context } from '@server/Context';
+import type { Database } from '@server/db/connect';
+import { ACCESS_ENDED, GoogleFault } from '@server/services/google/GoogleFault';
+import { googleClient, type GoogleClient } from '@server/services/google/oauth';
+import { EncryptJWT, jwtDecrypt } from 'jose';
+import pick from 'lodash/pick.js';
+import type { GoogleLink } from './tables';
+
+const KEY_PURPOSE = 'google grants';
+
+interface Grant {
+  email: string;
+  tokens: GoogleClient['credentials'];
+}
+
+/** A team's calls to Google take turns, so they stay in order and a slow one holds one worker. */
+export const googleQueue = (teamId: string) => `google:${teamId}`;
+
+export const linkOf = (db: Database, userId: string) =>
+  db.selectFrom('googleLinks').selectAll().where('userId', '=', userId).executeTakeFirst();
+
+export const sealGrant = ({ keyFor }: Context, { email, tokens }: Grant) =>
+  new EncryptJWT({ email, tokens: pick(tokens, 'refresh_token', 'access_token', 'expiry_date') })
+    .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+    .encrypt(keyFor(KEY_PURPOSE));
+
+/** Nothing, if it was sealed under an earlier APP_SECRET. */
+export const openGrant = ({ keyFor }: Context, { sealedGrant }: GoogleLink) =>
+  jwtDecrypt<Grant>(sealedGrant, keyFor(KEY_PURPOSE)).then(
+    ({ payload }) => payload,
+    () => undefined,
+  );
+
+/** Calls Google as the linked account, and keeps the access token if it was renewed on the way. */
+export async function withGrant<Result>(
+  context: Context,
+  link: GoogleLink,
+  work: (client: GoogleClient) => Promise<Result>,
+) {
+  const grant = await openGrant(context, link);
+  if (!grant) throw new GoogleFault('revoked', ACCESS_ENDED);
+  const client = googleClient(context, { ...grant.tokens });
+  try {
+    return await work(client);
+  } finally {
+    if (client.credentials.access_token !== grant.tokens.access_token) {
+      const sealedGrant = await sealGrant(context, {
+        email: grant.email,
+        tokens: client.credentials,
+      });
+      await context.db
+        .updateTable('googleLinks')
+        .set({ sealedGrant })
+        .where('id', '=', link.id)
+        .execute();
+    }
+  }
+}

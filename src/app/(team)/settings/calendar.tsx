@@ -1,0 +1,1 @@
+export { CalendarLinksScreen as default } from '@/features/calendarLinks/screens/CalendarLinksScreen';

@@ -1,0 +1,98 @@
+import { useBottomClearance } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { themedStyles } from '@/theme/useTheme';
+import { formatTime } from '@/utils/dates';
+import { memo, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { HOUR_HEIGHT, HOUR_LABEL_WIDTH } from '../gridMetrics';
+import type { Calendar } from '../hooks/useCalendar';
+import { DayColumn } from './DayColumn';
+
+const FIRST_WORKING_HOUR = 8;
+const LATEST_OPENING_HOUR = 14;
+
+// On a day when no clocks change. `9:00 AM` is cut to `9 AM` to fit.
+const HOUR_LABELS = Array.from({ length: 24 }, (_, hour) =>
+  formatTime(new Date(2001, 0, 15, hour)).replace(':00 ', ' '),
+);
+
+export function TimeGrid({
+  calendar: { view, day, days, today, appointments },
+}: {
+  calendar: Calendar;
+}) {
+  const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const hasOpened = useRef(false);
+  const shown = view === 'week' ? days : [day];
+
+  function openAtWorkingHours() {
+    if (hasOpened.current) return;
+    hasOpened.current = true;
+    const shortlyAgo = view === 'day' && day === today ? new Date().getHours() - 2 : 0;
+    const hour = Math.min(Math.max(shortlyAgo, FIRST_WORKING_HOUR), LATEST_OPENING_HOUR);
+    scroller.current?.scrollTo({ y: hour * HOUR_HEIGHT, animated: false });
+  }
+
+  return (
+    <ScrollView
+      ref={scroller}
+      // A scrollbar would push the columns out from under their days.
+      showsVerticalScrollIndicator={false}
+      onContentSizeChange={openAtWorkingHours}
+      style={styles.scroller}
+      contentContainerStyle={{ paddingBottom: useBottomClearance() }}
+    >
+      <View style={styles.grid}>
+        <HourLines />
+        {shown.map((each) => (
+          <DayColumn
+            key={each}
+            day={each}
+            isToday={each === today}
+            appointments={appointments}
+            isOneOfMany={view === 'week'}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const HourLines = memo(function HourLines() {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      {HOUR_LABELS.map((label) => (
+        <View key={label} style={styles.hour}>
+          <Text variant="caption" ink="faint" allowFontScaling={false} style={styles.label}>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((theme) => ({
+  scroller: { backgroundColor: theme.card },
+  grid: {
+    height: 24 * HOUR_HEIGHT,
+    marginTop: 12,
+    paddingLeft: HOUR_LABEL_WIDTH,
+    flexDirection: 'row',
+  },
+  hour: {
+    height: HOUR_HEIGHT,
+    marginLeft: HOUR_LABEL_WIDTH,
+    borderTopWidth: 1,
+    borderColor: theme.hairline,
+  },
+  label: {
+    position: 'absolute',
+    top: -8,
+    left: -HOUR_LABEL_WIDTH,
+    width: HOUR_LABEL_WIDTH - 5,
+    textAlign: 'right',
+  },
+}));

@@ -1,0 +1,3 @@
+export const HOUR_HEIGHT = 72;
+export const MINUTE_HEIGHT = HOUR_HEIGHT / 60;
+export const HOUR_LABEL_WIDTH = 48;

@@ -1,0 +1,56 @@
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Row, Rows } from '@/components/Row';
+import { Skeleton } from '@/components/Skeleton';
+import { useList, useMe, useSyncState } from '@/sync/hooks';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { byUrgency } from '../dueDates';
+import { openTaskSheet } from '../form/TaskSheet';
+import { TaskRow } from './TaskRow';
+
+const SHOWN = 4;
+
+export function OpenTasksCard() {
+  const { id: myId } = useMe();
+  const tasks = useList('task');
+  const hasCopy = useSyncState((state) => state.hasCopy);
+  const open = useMemo(
+    () => byUrgency(tasks.filter(({ assigneeId, done }) => assigneeId === myId && !done)),
+    [tasks, myId],
+  );
+  if (!hasCopy && open.length === 0) return <Skeleton cards={1} />;
+
+  const action =
+    open.length > SHOWN ? (
+      <Button
+        variant="quiet"
+        label={`See all ${open.length.toLocaleString()}`}
+        onPress={() => router.push('/tasks')}
+      />
+    ) : (
+      <Button
+        variant="quiet"
+        icon="add"
+        label="Add"
+        aria-label="Add a task"
+        onPress={() => openTaskSheet()}
+      />
+    );
+  return (
+    <Card title="Open tasks" action={action}>
+      <Rows>
+        {open.slice(0, SHOWN).map((task) => (
+          <TaskRow key={task.id} task={task} />
+        ))}
+        {open.length === 0 && (
+          <Row
+            icon="checkbox"
+            title="No open tasks"
+            detail="What you or a colleague note for you to do shows here."
+          />
+        )}
+      </Rows>
+    </Card>
+  );
+}
