@@ -4,6 +4,7 @@ import { openContext } from '@server/openContext';
 import { realServices } from '@server/realServices';
 import { readSettings } from '@server/settings';
 import { spawnExpo } from '../scripts/expo';
+import { startGoogle } from '../test/standIns/google/startGoogle';
 import { devDatabaseUrl, ensureDevDatabase } from './database';
 import { startMailbox } from './mailbox';
 import { loginOf, SAMPLE_PASSWORD } from './office/staff';
@@ -22,19 +23,22 @@ const mailbox = await startMailbox(({ to, subject, text }) =>
   console.log(`\nMail to ${to}: ${subject}\n${text}`),
 );
 
+const google = await startGoogle();
+
 const settings = {
   ...readSettings({
     APP_SECRET: 'for development only, never for real data',
     PUBLIC_URL: `http://localhost:${PORT}`,
     MAIL_FROM: 'Keyturn <keyturn@localhost>',
     ...process.env,
+    ...google.variables,
     DATABASE_URL: devDatabaseUrl,
     SMTP_URL: mailbox.url,
   }),
   appUrl: `http://localhost:${APP_PORT}`,
 };
 
-const context = await openContext(realServices(settings));
+const context = await openContext({ ...realServices(settings), googleEndpoints: google.endpoints });
 const isSeeded = await context.db.selectFrom('accounts').select('id').limit(1).executeTakeFirst();
 if (!isSeeded) await seedOffice(context, { size: SIZES.sample, seed: 1 });
 
@@ -59,5 +63,5 @@ Keyturn is at ${settings.appUrl}
   Agents    ${loginOf(1)}, ${loginOf(2)}
   Password  ${SAMPLE_PASSWORD}
 
-Mail is printed here.
+Mail is printed here. The Google stand-in shows its events at ${google.url}
 `);

@@ -7,6 +7,7 @@ import type { Api } from './http/Api';
 import type { Job } from './jobs/Job';
 import type { KeyFor } from './keys';
 import type { FileStore } from './services/fileStore';
+import type { GoogleEndpoints } from './services/google/oauth';
 import type { Mailer } from './services/mailer';
 import type { Settings } from './settings';
 
@@ -14,6 +15,7 @@ import type { Settings } from './settings';
 export interface Services {
   settings: Settings;
   clock: () => Date;
+  googleEndpoints: GoogleEndpoints;
   mailer: Mailer;
   files: FileStore;
 }

@@ -1,6 +1,7 @@
 import type { Feature } from '../Context';
 import { accounts } from './accounts';
 import { agenda } from './agenda';
+import { calendar } from './calendar';
 import { health } from './health';
 import { intake } from './intake';
 import { images } from './images';
@@ -22,6 +23,7 @@ export const FEATURES: readonly Feature[] = [
   questions,
   league,
   agenda,
+  calendar,
   images,
   matching,
   transfer,

@@ -18,9 +18,11 @@ export const TABS: readonly Destination[] = [
   { path: '/', label: 'Home', icon: 'home', tone: 'green' },
   { path: '/requests', label: 'Requests', icon: 'file-tray-full', tone: 'blue' },
   { path: '/customers', label: 'Customers', icon: 'people', tone: 'purple' },
+  { path: '/calendar', label: 'Calendar', icon: 'calendar', tone: 'orange' },
 ];
 
 const OTHERS: readonly Destination[] = [
+  { path: '/tasks', label: 'Tasks', icon: 'checkbox', tone: 'teal' },
   { path: '/import', label: 'Import', icon: 'cloud-upload', tone: 'teal' },
   { path: '/settings', label: 'Settings', icon: 'settings', tone: 'grey' },
 ];

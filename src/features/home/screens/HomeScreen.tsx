@@ -1,6 +1,9 @@
 import { ConfirmEmailNotice } from '@/auth/components/ConfirmEmailNotice';
 import { Page, PageScroll } from '@/components/Screen';
+import { AwaitingOutcomeCard } from '@/features/appointments/components/AwaitingOutcomeCard';
+import { TodaysAppointmentsCard } from '@/features/appointments/components/TodaysAppointmentsCard';
 import { CallListCard } from '@/features/followUps/components/CallListCard';
+import { OpenTasksCard } from '@/features/tasks/components/OpenTasksCard';
 import { FirstStepsCard } from '../components/FirstStepsCard';
 import { HomeBanner } from '../components/HomeBanner';
 import { HomeHeader } from '../components/HomeHeader';
@@ -16,8 +19,11 @@ export function HomeScreen() {
         <ConfirmEmailNotice />
         <FirstStepsCard />
         <RequestTiles />
+        <TodaysAppointmentsCard />
+        <OpenTasksCard />
         <CallListCard />
         <NewRequestsCard />
+        <AwaitingOutcomeCard />
       </PageScroll>
     </Page>
   );

@@ -2,8 +2,10 @@ import { ActionMenu } from '@/components/ActionMenu';
 import { IconButton } from '@/components/IconButton';
 import { goBack, Screen } from '@/components/Screen';
 import { TabbedPanels } from '@/components/TabbedPanels';
+import { AppointmentsCard } from '@/features/appointments/components/AppointmentsCard';
 import { HistoryTimeline } from '@/features/history/components/HistoryTimeline';
 import { NotesCard } from '@/features/notes/components/NotesCard';
+import { RequestTasksCard } from '@/features/tasks/components/RequestTasksCard';
 import { WithRecord } from '@/navigation/WithRecord';
 import { useLinked, usePermissions } from '@/sync/hooks';
 import { useDelete } from '@/sync/useDelete';
@@ -24,6 +26,8 @@ export function RequestDetailScreen() {
 function RequestDetail({ request }: { request: CustomerRequest }) {
   const { id } = request;
   const notes = useLinked('note', 'parentId', id);
+  const appointments = useLinked('appointment', 'requestId', id);
+  const openTasks = useLinked('task', 'requestId', id).filter(({ done }) => !done);
   return (
     <Screen
       title={describeNeed(request)}
@@ -40,6 +44,18 @@ function RequestDetail({ request }: { request: CustomerRequest }) {
             label: 'Notes',
             count: notes.length,
             content: <NotesCard parentType="request" parentId={id} />,
+          },
+          {
+            key: 'appointments',
+            label: 'Appointments',
+            count: appointments.length,
+            content: <AppointmentsCard requestId={id} />,
+          },
+          {
+            key: 'tasks',
+            label: 'Tasks',
+            count: openTasks.length,
+            content: <RequestTasksCard requestId={id} />,
           },
           { key: 'history', label: 'History', content: <HistoryTimeline requests={[request]} /> },
         ]}

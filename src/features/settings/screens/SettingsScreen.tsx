@@ -2,6 +2,7 @@ import { ConfirmEmailNotice } from '@/auth/components/ConfirmEmailNotice';
 import { useSignOut } from '@/auth/useSignOut';
 import { Row, RowGroup } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { CalendarLinksRow } from '@/features/calendarLinks/components/CalendarLinksRow';
 import { ProfileCard } from '../components/ProfileCard';
 import { SyncStatusRow } from '../components/SyncStatusRow';
 import { ThemeRow } from '../components/ThemeRow';
@@ -17,6 +18,7 @@ export function SettingsScreen() {
         <SyncStatusRow />
       </RowGroup>
       <RowGroup title="Account">
+        <CalendarLinksRow />
         <Row
           icon="log-out"
           tone="grey"
