@@ -63,10 +63,10 @@ async function fileAwards(
     at,
     month: monthIn(timeZone, at),
   }));
-  // History still names someone who was erased, and must not bring their score back.
+  // Someone erased has no address. History still names them, but must not bring their score back.
   const filed = await sql<MemberMonth>`
     ${insertRows('league_awards', rows)}
-    where user_id in (select id from users where team_id = ${teamId})
+    where user_id in (select id from users where team_id = ${teamId} and email <> '')
     on conflict (team_id, record_id, kind) do update set month = excluded.month
     returning user_id, month`.execute(db);
   return filed.rows;

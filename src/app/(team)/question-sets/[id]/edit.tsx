@@ -1,0 +1,1 @@
+export { EditQuestionSetScreen as default } from '@/features/questions/screens/EditQuestionSetScreen';

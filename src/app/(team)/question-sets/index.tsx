@@ -1,0 +1,1 @@
+export { QuestionSetsScreen as default } from '@/features/questions/screens/QuestionSetsScreen';

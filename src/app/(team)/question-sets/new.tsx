@@ -1,0 +1,1 @@
+export { NewQuestionSetScreen as default } from '@/features/questions/screens/NewQuestionSetScreen';

@@ -1,0 +1,41 @@
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { FigureTable } from '@/components/charts/FigureTable';
+import { memberName } from '@/sync/hooks';
+import { router } from 'expo-router';
+import groupBy from 'lodash/groupBy.js';
+import { useMemo } from 'react';
+import { activityOf } from '../activity';
+import { FIGURES } from '../figures';
+import type { Performance } from '../hooks/usePerformance';
+import { figureColumn, nameColumn } from './columns';
+
+export function MemberTable({ performance: { entries, records } }: { performance: Performance }) {
+  const rows = useMemo(() => {
+    const byMember = groupBy(entries, 'userId');
+    for (const { id } of records.list('user')) byMember[id] ??= [];
+    return Object.entries(byMember).map(([id, own]) => ({
+      id,
+      name: memberName(records, id),
+      activity: activityOf(own),
+    }));
+  }, [entries, records]);
+
+  return (
+    <Card>
+      <FigureTable
+        label="Figures by member"
+        items={rows}
+        sortedBy={FIGURES.wins.short}
+        columns={[
+          {
+            ...nameColumn('Member'),
+            leading: ({ name }) => <Avatar name={name} size={28} />,
+            onPress: ({ id }) => router.setParams({ member: id, tab: 'overview' }),
+          },
+          ...Object.values(FIGURES).map(figureColumn),
+        ]}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,97 @@
+import type { IconName } from '@/components/Icon';
+import type { Tone } from '@/theme/palettes';
+import { formatShare, formatWait, medianOf, NO_FIGURE, shareOf } from '@/utils/figures';
+import type { Activity, Entry } from './activity';
+
+export interface Figure {
+  label: string;
+  /** For a table's head. */
+  short: string;
+  icon: IconName;
+  tone: Tone;
+  /** Null when there is nothing to work it out from. */
+  measure(activity: Activity): number | null;
+  format(value: number): string;
+  behind(activity: Activity): Entry[];
+  lowerIsBetter?: true;
+}
+
+const counting = (kind: Entry['kind']) => ({
+  measure: (activity: Activity) => activity(kind).length,
+  format: (count: number) => count.toLocaleString(),
+  behind: (activity: Activity) => activity(kind),
+});
+
+const shareAmong = (behind: Figure['behind'], counts: (entry: Entry) => boolean) => ({
+  measure: (activity: Activity) =>
+    shareOf(behind(activity).filter(counts).length, behind(activity).length),
+  format: formatShare,
+  behind,
+});
+
+export const FIGURES = {
+  requests: {
+    label: 'Requests',
+    short: 'Requests',
+    icon: 'file-tray-full',
+    tone: 'blue',
+    ...counting('request'),
+  },
+  firstContact: {
+    label: 'Median first contact',
+    short: 'First contact',
+    icon: 'stopwatch',
+    tone: 'purple',
+    measure: (activity) => medianOf(activity('request').flatMap(({ wait }) => wait ?? [])),
+    format: formatWait,
+    behind: (activity) => activity('request').filter(({ wait }) => wait !== undefined),
+    lowerIsBetter: true,
+  },
+  appointments: {
+    label: 'Appointments held',
+    short: 'Appts held',
+    icon: 'calendar',
+    tone: 'yellow',
+    ...counting('appointment'),
+  },
+  offers: {
+    label: 'Offers',
+    short: 'Offers',
+    icon: 'pricetag',
+    tone: 'orange',
+    ...counting('offer'),
+  },
+  wins: { label: 'Wins', short: 'Wins', icon: 'trophy', tone: 'green', ...counting('won') },
+  conversion: {
+    label: 'Conversion',
+    short: 'Conversion',
+    icon: 'trending-up',
+    tone: 'green',
+    ...shareAmong(
+      (activity) => activity('request'),
+      ({ request }) => request?.status === 'won',
+    ),
+  },
+  tasks: {
+    label: 'Tasks on time',
+    short: 'Tasks on time',
+    icon: 'checkmark-circle',
+    tone: 'teal',
+    ...shareAmong(
+      (activity) => [...activity('lateTask'), ...activity('task')],
+      ({ kind }) => kind === 'task',
+    ),
+  },
+  overdue: {
+    label: 'Overdue follow-ups',
+    short: 'Overdue',
+    icon: 'alarm',
+    tone: 'red',
+    ...counting('overdue'),
+  },
+} satisfies Record<string, Figure>;
+
+export function textOf(figure: Figure, activity: Activity) {
+  const value = figure.measure(activity);
+  return value === null ? NO_FIGURE : figure.format(value);
+}

@@ -1,0 +1,43 @@
+import type { PeriodChoice } from '@/components/period/periods';
+import { usePeriod } from '@/components/period/usePeriod';
+import { useNow } from '@/hooks/useNow';
+import { useRecordsInView } from '@/navigation/useRecordsInView';
+import { useIsFilling, useMe } from '@/sync/hooks';
+import { isLead } from '@domain/access';
+import { useMemo } from 'react';
+import { create } from 'zustand';
+import { activityOf, entriesIn, overdueEntries, type Entry } from '../activity';
+
+/** Kept outside the screens, so that Team and Performance show the same period. */
+export const usePeriodChoice = create<{ value: PeriodChoice; onChange(value: PeriodChoice): void }>(
+  (set) => ({
+    value: 'month',
+    onChange: (value) => set({ value }),
+  }),
+);
+
+export type Performance = NonNullable<ReturnType<typeof usePerformance>>;
+
+/** The team's activity or one member's, and an agent's own. Null while records are still arriving. */
+export function usePerformance(memberId?: string) {
+  const me = useMe();
+  const userId = isLead(me) ? memberId : me.id;
+  const period = usePeriod(usePeriodChoice(({ value }) => value));
+  const records = useRecordsInView();
+  const isFilling = useIsFilling();
+  const now = useNow();
+
+  return useMemo(() => {
+    if (isFilling) return null;
+    const theirs = (all: Entry[]) =>
+      userId ? all.filter((entry) => entry.userId === userId) : all;
+    const entries = theirs([...entriesIn(records, period, now), ...overdueEntries(records, now)]);
+    return {
+      records,
+      period,
+      entries,
+      activity: activityOf(entries),
+      previous: period.previous && activityOf(theirs(entriesIn(records, period.previous, now))),
+    };
+  }, [isFilling, records, period, userId, now]);
+}

@@ -1,0 +1,30 @@
+import { formatSpan, isWithin, type Span } from '@/components/period/periods';
+import moment from 'moment';
+import type { Entry } from './activity';
+
+const STEPS = [
+  { unit: 'day', upToDays: 31 },
+  { unit: 'week', upToDays: 26 * 7 },
+  { unit: 'month', upToDays: 3 * 366, format: 'MMM YYYY' },
+] as const;
+const YEARS = { unit: 'year', format: 'YYYY' } as const;
+
+/** Splits a span into days, weeks, months or years, whichever gives a readable number of them. */
+export function trendOf(entries: readonly Entry[], span: Span) {
+  const days = moment(span.to).diff(span.from, 'days');
+  const step = STEPS.find(({ upToDays }) => days <= upToDays) ?? YEARS;
+  const parts = [];
+  for (let from = span.from; from < span.to;) {
+    const next = moment(from)
+      .add(1, step.unit)
+      .startOf('format' in step ? step.unit : 'day')
+      .toISOString();
+    const part = { from, to: next < span.to ? next : span.to };
+    parts.push({
+      label: 'format' in step ? moment(from).format(step.format) : formatSpan(part),
+      entries: entries.filter(({ at }) => isWithin(part, at)),
+    });
+    from = next;
+  }
+  return parts;
+}
