@@ -1,9 +1,12 @@
 import type { Story } from './Story';
+import { tellAnswers } from './tellAnswers';
 import { tellAppointments } from './tellAppointments';
+import { tellClosings } from './tellClosings';
 import { tellCustomers } from './tellCustomers';
 import { tellDuplicates } from './tellDuplicates';
 import { tellFollowUps } from './tellFollowUps';
 import { tellListings } from './tellListings';
+import { tellMarketing } from './tellMarketing';
 import { tellNotes } from './tellNotes';
 import { tellRequests } from './tellRequests';
 import { tellTasks } from './tellTasks';
@@ -17,5 +20,8 @@ export const CHAPTERS: ((story: Story) => void)[] = [
   tellFollowUps,
   tellAppointments,
   tellTasks,
+  tellMarketing,
+  tellAnswers,
+  tellClosings,
   tellDuplicates,
 ];

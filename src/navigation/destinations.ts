@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/Icon';
 import { useMe, useTeam } from '@/sync/hooks';
 import type { Tone } from '@/theme/palettes';
+import { isLead } from '@domain/access';
 import type { Team } from '@domain/records/team';
 import type { Member } from '@domain/records/user';
 import { usePathname } from 'expo-router';
@@ -23,6 +24,22 @@ export const TABS: readonly Destination[] = [
 
 const OTHERS: readonly Destination[] = [
   { path: '/tasks', label: 'Tasks', icon: 'checkbox', tone: 'teal' },
+  {
+    path: '/league',
+    label: 'League',
+    icon: 'trophy',
+    tone: 'yellow',
+    isOffered: (_me, team) => team.leagueEnabled,
+  },
+  { path: '/performance', label: 'Performance', icon: 'bar-chart', tone: 'green' },
+  { path: '/campaigns', label: 'Campaigns', icon: 'megaphone', tone: 'orange', isOffered: isLead },
+  {
+    path: '/question-sets',
+    label: 'Question sets',
+    icon: 'help-circle',
+    tone: 'teal',
+    isOffered: isLead,
+  },
   { path: '/import', label: 'Import', icon: 'cloud-upload', tone: 'teal' },
   { path: '/settings', label: 'Settings', icon: 'settings', tone: 'grey' },
 ];

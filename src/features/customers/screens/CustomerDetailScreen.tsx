@@ -9,6 +9,7 @@ import { TabbedPanels } from '@/components/TabbedPanels';
 import { FollowMerge } from '@/features/duplicates/components/FollowMerge';
 import { HistoryTimeline } from '@/features/history/components/HistoryTimeline';
 import { NotesCard } from '@/features/notes/components/NotesCard';
+import { CustomerNeeds } from '@/features/questions/components/CustomerNeeds';
 import { RequestCard } from '@/features/requests/components/RequestCard';
 import { vCardAction } from '@/features/transfer/vCardAction';
 import { WithRecord } from '@/navigation/WithRecord';
@@ -71,6 +72,7 @@ function CustomerDetail({ customer }: { customer: Customer }) {
       <TabbedPanels
         panels={[
           { key: 'requests', label: 'Requests', count: requests.length, content: requestCards },
+          { key: 'needs', label: 'Needs', content: <CustomerNeeds requests={requests} /> },
           {
             key: 'notes',
             label: 'Notes',

@@ -3,6 +3,7 @@ import { Page, PageScroll } from '@/components/Screen';
 import { AwaitingOutcomeCard } from '@/features/appointments/components/AwaitingOutcomeCard';
 import { TodaysAppointmentsCard } from '@/features/appointments/components/TodaysAppointmentsCard';
 import { CallListCard } from '@/features/followUps/components/CallListCard';
+import { RankCard } from '@/features/league/components/RankCard';
 import { OpenTasksCard } from '@/features/tasks/components/OpenTasksCard';
 import { FirstStepsCard } from '../components/FirstStepsCard';
 import { HomeBanner } from '../components/HomeBanner';
@@ -24,6 +25,7 @@ export function HomeScreen() {
         <CallListCard />
         <NewRequestsCard />
         <AwaitingOutcomeCard />
+        <RankCard />
       </PageScroll>
     </Page>
   );

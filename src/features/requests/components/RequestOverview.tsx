@@ -1,6 +1,7 @@
 import { Card } from '@/components/Card';
 import { Facts, type Fact } from '@/components/Facts';
 import { Text } from '@/components/Text';
+import { ClosingCard } from '@/features/closing/ClosingCard';
 import { useSelect } from '@/sync/hooks';
 import { formatDayAndTime } from '@/utils/dates';
 import { REQUEST_FIELD_LABELS } from '@domain/labels';
@@ -35,6 +36,7 @@ export function RequestOverview({ request }: { request: CustomerRequest }) {
   ];
   return (
     <>
+      <ClosingCard request={request} />
       <Card title={request.side === 'seeking' ? 'Looking for' : 'Offering'}>
         <Facts facts={NEED.map(factOf)} />
         {request.description !== '' && <Text selectable>{request.description}</Text>}

@@ -1,3 +1,4 @@
+import { offerClosing } from '@/features/closing/ClosingSheet';
 import { useSave } from '@/sync/hooks';
 import type { CustomerRequest, RequestStatus } from '@domain/records/request';
 import { edits } from '@domain/sync/edits';
@@ -10,5 +11,6 @@ export function useChangeStatus() {
       save(edits.update('request', request.id, { status, lostReason: lostReason ?? null }));
     if (status === 'lost') await askLostReason(request.lostReason, moveWith);
     else if (status !== request.status) await moveWith();
+    if (status === 'won') offerClosing(request);
   };
 }

@@ -5,6 +5,7 @@ import { TabbedPanels } from '@/components/TabbedPanels';
 import { AppointmentsCard } from '@/features/appointments/components/AppointmentsCard';
 import { HistoryTimeline } from '@/features/history/components/HistoryTimeline';
 import { NotesCard } from '@/features/notes/components/NotesCard';
+import { QuestionsPanel } from '@/features/questions/components/QuestionsPanel';
 import { RequestTasksCard } from '@/features/tasks/components/RequestTasksCard';
 import { WithRecord } from '@/navigation/WithRecord';
 import { useLinked, usePermissions } from '@/sync/hooks';
@@ -45,6 +46,7 @@ function RequestDetail({ request }: { request: CustomerRequest }) {
             count: notes.length,
             content: <NotesCard parentType="request" parentId={id} />,
           },
+          { key: 'questions', label: 'Q&A', content: <QuestionsPanel request={request} /> },
           {
             key: 'appointments',
             label: 'Appointments',
