@@ -2,6 +2,14 @@ import { PROPERTY_LABELS } from '../labels';
 import type { Listing } from '../records/listing';
 import { formatMoney } from '../text/formatMoney';
 import { countOf } from '../text/plural';
+import { OFFER_LABELS } from './labels';
+
+export const describeKind = ({ propertyType }: Pick<Listing, 'propertyType'>) =>
+  propertyType === 'other' ? 'Property' : PROPERTY_LABELS[propertyType];
+
+/** `Flat for sale`. */
+export const describeOffer = (listing: Listing) =>
+  `${describeKind(listing)} ${OFFER_LABELS[listing.transactionType].toLowerCase()}`;
 
 export const describePrice = ({ price, currency }: Listing) => formatMoney(price, currency);
 

@@ -1,4 +1,5 @@
 import type { listingFields, ListingStatus } from '../records/listing';
+import type { TransactionType } from '../records/property';
 
 export const LISTING_STATUS_LABELS: Record<ListingStatus, string> = {
   active: 'Active',
@@ -6,6 +7,12 @@ export const LISTING_STATUS_LABELS: Record<ListingStatus, string> = {
   sold: 'Sold',
   rented: 'Rented',
   archived: 'Archived',
+};
+
+export const OFFER_LABELS: Record<TransactionType, string> = {
+  sale: 'For sale',
+  rental: 'To rent',
+  other: 'On offer',
 };
 
 export const LISTING_FIELD_LABELS: Record<keyof typeof listingFields, string> = {

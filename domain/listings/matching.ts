@@ -4,13 +4,14 @@ import type { Listing } from '../records/listing';
 import { isOpen, type CustomerRequest } from '../records/request';
 import { fold } from '../text/search';
 import { describeRooms, describeSize } from './describeListing';
+import { OFFER_LABELS } from './labels';
 
 const NEAR_PERCENT = 10;
 
 /** Whatever is in budget outranks whatever is only near it. */
 const POINTS = { met: 1, unknown: 0, near: -10 };
 
-export interface Reason {
+interface Reason {
   text: string;
   /** `unknown`: the request asks for something that the listing does not state. */
   verdict: keyof typeof POINTS;
@@ -38,7 +39,7 @@ export function matchOf(request: CustomerRequest, listing: Listing): Match | und
   if (!isOnOffer(listing) || !isLooking(request) || listing.customerId === request.customerId)
     return undefined;
 
-  const reasons: Reason[] = [];
+  const reasons = [met(OFFER_LABELS[listing.transactionType])];
   let score = -shareOverBudget(request, listing);
   for (const criterion of CRITERIA) {
     const reason = criterion(request, listing);
@@ -81,7 +82,7 @@ const byBudget: Criterion = (request, listing) => {
   const share = shareOverBudget(request, listing);
   if (share === 0) return met('Within budget');
   const percent = Math.max(1, Math.round(share * 100));
-  return share <= NEAR_PERCENT / 100 && { text: `${percent}% over budget`, verdict: 'near' };
+  return share <= NEAR_PERCENT / 100 && { text: `Near: ${percent}% over budget`, verdict: 'near' };
 };
 
 function atLeast(least: number, has: number | null, text: string | null, noun: string) {

@@ -4,7 +4,7 @@ import type { Photo } from '../records/image';
 import type { RecordSource } from '../store/RecordSource';
 import type { Effect } from '../sync/Effect';
 
-export type PhotoOwner = Pick<Photo, 'ownerType' | 'ownerId'>;
+export type PhotoOwner = Photo['ownerType'];
 
 export const PHOTO_SIZES = ['full', 'thumb'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
