@@ -39,6 +39,14 @@ export default withRoomForRecords({
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Keyturn uses the camera to photograph your listings and projects.',
+        photosPermission: 'Keyturn adds the photos that you choose to your listings and projects.',
+        microphonePermission: false,
+      },
+    ],
+    [
       'expo-splash-screen',
       {
         image: asset('splash.png'),

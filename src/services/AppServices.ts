@@ -3,6 +3,7 @@ import type { AxiosAdapter } from 'axios';
 import { createContext, use } from 'react';
 import type { WatchConnectivity } from './connectivity';
 import type { KeyValueStore } from './KeyValueStore';
+import type { LocalFiles } from './LocalFiles';
 import type { TabLink } from './TabLink';
 
 /** What an entry point hands to the app. */
@@ -12,6 +13,7 @@ export interface AppServices {
   httpAdapter?: AxiosAdapter;
   openSocket(url: string): WebSocket;
   storage: KeyValueStore;
+  files: LocalFiles;
   tokenStore: TokenStore;
   tabs: TabLink;
   watchConnectivity: WatchConnectivity;

@@ -9,8 +9,10 @@ export interface KeyValueStore {
 export const readValue = async (store: KeyValueStore, key: string) =>
   (await store.getMany([key]))[key] ?? null;
 
-export const keysUnder = async (store: KeyValueStore, prefix: string) =>
+export type Keyed = Pick<KeyValueStore, 'getAllKeys' | 'removeMany'>;
+
+export const keysUnder = async (store: Keyed, prefix: string) =>
   (await store.getAllKeys()).filter((key) => key.startsWith(prefix));
 
-export const removeUnder = async (store: KeyValueStore, prefix: string) =>
+export const removeUnder = async (store: Keyed, prefix: string) =>
   store.removeMany(await keysUnder(store, prefix));

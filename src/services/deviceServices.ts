@@ -3,6 +3,7 @@ import { apiUrl } from '@/config/apiUrl';
 import { randomUUID } from 'expo-crypto';
 import type { AppServices } from './AppServices';
 import { deviceConnectivity } from './connectivity';
+import { deviceFiles } from './deviceFiles';
 import { openDeviceStorage } from './deviceStorage';
 import { tabs } from './tabs';
 
@@ -10,6 +11,7 @@ export const deviceServices = (): AppServices => ({
   apiUrl: apiUrl(),
   openSocket: (url) => new WebSocket(url),
   storage: openDeviceStorage(),
+  files: deviceFiles,
   tokenStore,
   tabs,
   watchConnectivity: deviceConnectivity(apiUrl()),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { tabs } from '@/services/tabs';
+import { MemoryFiles } from './MemoryFiles';
 import { MemoryStorage } from './MemoryStorage';
 
 /** The services of a device that keeps everything in memory. `link` says how it reaches a server. */
@@ -8,6 +9,7 @@ export function memoryDevice(link) {
   let tokens = {};
   return {
     storage: new MemoryStorage(),
+    files: new MemoryFiles(),
     tokenStore: {
       usesCookie: false,
       read: async () => tokens,
