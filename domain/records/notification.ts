@@ -3,6 +3,10 @@ import { anyone, nobody } from '../access';
 import { id, instant, optional, trackedFields } from '../fields';
 import type { RecordRules } from './RecordRules';
 
+/** An inbox keeps its newest alerts, for this long and up to this many. */
+export const INBOX_DAYS = 30;
+export const INBOX_SIZE = 300;
+
 const schema = z.object({
   ...trackedFields,
   recipientId: id,
@@ -28,9 +32,13 @@ const schema = z.object({
   requestId: optional(id),
   /** The record that its text quotes, such as a note. It is purged with that record. */
   subjectId: optional(id),
+  /** How many alerts it stands for, if it sums up many sent at once. */
+  count: z.int().default(1),
   readAt: optional(instant),
 });
 export type InboxAlert = z.infer<typeof schema>;
+
+export const isUnread = ({ readAt, deletedAt }: InboxAlert) => !readAt && !deletedAt;
 
 export const notificationRules: RecordRules<InboxAlert> = {
   noun: 'notification',
