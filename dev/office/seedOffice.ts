@@ -13,6 +13,7 @@ import chunk from 'lodash/chunk.js';
 import sortBy from 'lodash/sortBy.js';
 import { Dice } from '../Dice';
 import { CHAPTERS } from './chapters';
+import { settleInboxes } from './settleInboxes';
 import type { OfficeSize } from './sizes';
 import { loginOf, SAMPLE_PASSWORD, staffName } from './staff';
 import { Story } from './Story';
@@ -63,6 +64,7 @@ export async function seedOffice(context: Context, plan: Plan) {
     // Years pass in seconds here, too fast for PostgreSQL to notice its tables growing.
     if (Number.isInteger(Math.log2(index))) await sql`analyze`.execute(context.db);
   }
+  await settleInboxes(context, story);
   return story;
 }
 

@@ -34,6 +34,8 @@ export interface WriteRules<Row> {
   guarded?: { [Field in FieldOf<Row>]?: Permission<Row> };
   /** Accepted from someone who wrote it before they lost sight of the parent request. */
   outlivesAccess?: true;
+  /** A change that finds the record gone has lost nothing, so it is not refused. */
+  disposable?: true;
   /** Values for a new record that the device may override. */
   defaults?(actor: Actor, deed: Deed): Partial<Row>;
   /** Values for a new record that it may not. */

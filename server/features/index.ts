@@ -2,6 +2,7 @@ import type { Feature } from '../Context';
 import { accounts } from './accounts';
 import { agenda } from './agenda';
 import { calendar } from './calendar';
+import { alerts } from './alerts';
 import { health } from './health';
 import { intake } from './intake';
 import { images } from './images';
@@ -18,6 +19,7 @@ export const FEATURES: readonly Feature[] = [
   accounts,
   teams,
   sync,
+  alerts,
   purge,
   intake,
   questions,
