@@ -2,12 +2,22 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Column, Inline } from '@/components/layout';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
+import { RefusedStrip } from '@/features/changes/components/RefusedStrip';
 import { useSyncState } from '@/sync/hooks';
 import { GUTTER } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 
 /** Across the top of every screen, whenever sync has something to say. */
 export function SyncStrip() {
+  return (
+    <>
+      <ConnectionStrip />
+      <RefusedStrip />
+    </>
+  );
+}
+
+function ConnectionStrip() {
   const styles = useStyles();
   const [unreachable, storageFailed, progress] = useSyncState(
     (state) => [state.unreachable, state.storageFailed, state.progress] as const,

@@ -1,0 +1,10 @@
+import type { ApiClient } from './ApiClient';
+
+// Years of one agent's requests change hands in this one call.
+const HAND_OVER_TIMEOUT = 60_000;
+
+export const teamCalls = (api: ApiClient) => ({
+  replaceInviteCode: () => api.post('/teams/invite-code'),
+  removeMember: (memberId: string, successorId: string) =>
+    api.post(`/members/${memberId}/remove`, { successorId }, { timeout: HAND_OVER_TIMEOUT }),
+});

@@ -1,0 +1,1 @@
+export { RequestBoardScreen as default } from '@/features/board/screens/RequestBoardScreen';

@@ -1,0 +1,26 @@
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { Column } from '../layout';
+import { HeaderBar } from '../Screen';
+import { Text } from '../Text';
+import type { Selection } from './useSelection';
+
+/** Takes the place of a list's header while its items are being selected. */
+export function SelectionHeader({ selection }: { selection: Selection<{ id: string }> }) {
+  const { chosen, hasAll, selectAll, selectNone, end } = selection;
+  return (
+    <HeaderBar>
+      <IconButton icon="close" label="End selection" onPress={end} />
+      <Column grow aria-live="polite">
+        <Text variant="heading" level={1} numberOfLines={1}>
+          {`${chosen.length.toLocaleString()} selected`}
+        </Text>
+      </Column>
+      <Button
+        variant="quiet"
+        label={hasAll ? 'Select none' : 'Select all'}
+        onPress={hasAll ? selectNone : selectAll}
+      />
+    </HeaderBar>
+  );
+}

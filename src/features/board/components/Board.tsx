@@ -1,0 +1,71 @@
+import { PillTabs } from '@/components/PillTabs';
+import { useIsWide } from '@/hooks/useIsWide';
+import { GUTTER, RADIUS, SHADOW } from '@/theme/metrics';
+import { STATUS_LABELS } from '@domain/labels';
+import { REQUEST_STATUSES } from '@domain/records/request';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import type { StatusColumn } from '../boardColumns';
+import { useBoardScroll } from '../hooks/useBoardScroll';
+import { useCardDrag } from '../hooks/useCardDrag';
+import { BoardCard } from './BoardCard';
+import { BoardColumn, CARD_INSET } from './BoardColumn';
+
+export function Board({ columns }: { columns: readonly StatusColumn[] }) {
+  const isWide = useIsWide();
+  const { scroller, scrollProps, scroll } = useBoardScroll();
+  const { frame, handlers, held, target, heldStyle } = useCardDrag(scroll);
+  return (
+    <>
+      {!isWide && (
+        <View style={styles.tabs}>
+          <PillTabs
+            tabs={columns.map(({ status, requests }) => ({
+              key: status,
+              label: STATUS_LABELS[status],
+              count: requests.length,
+            }))}
+            current={REQUEST_STATUSES[scroll.current] ?? 'new'}
+            onChange={(status) => scroll.show(REQUEST_STATUSES.indexOf(status))}
+          />
+        </View>
+      )}
+      <View ref={frame} collapsable={false} style={[styles.frame, isWide && styles.wideFrame]}>
+        <ScrollView ref={scroller} {...scrollProps}>
+          {columns.map((column) => (
+            <BoardColumn
+              key={column.status}
+              column={column}
+              width={scroll.columnWidth}
+              isTarget={column.status === target}
+              heldId={column.status === held?.status ? held.id : undefined}
+              handlers={handlers}
+            />
+          ))}
+        </ScrollView>
+        {held && (
+          <Animated.View
+            aria-hidden
+            style={[styles.held, { width: scroll.columnWidth - 2 * CARD_INSET }, heldStyle]}
+          >
+            <BoardCard request={held} />
+          </Animated.View>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: GUTTER, paddingVertical: 6 },
+  frame: { flex: 1, overflow: 'hidden' },
+  wideFrame: { paddingVertical: GUTTER },
+  held: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    borderRadius: RADIUS.button,
+    boxShadow: SHADOW.raised,
+    pointerEvents: 'none',
+  },
+});

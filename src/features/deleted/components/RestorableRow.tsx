@@ -1,0 +1,49 @@
+import { IconBadge } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { Column, Inline } from '@/components/layout';
+import { Text } from '@/components/Text';
+import { toast } from '@/components/toast';
+import { RECORD_LOOK } from '@/features/records/recordLook';
+import { useNow } from '@/hooks/useNow';
+import { useSave, useSelect } from '@/sync/hooks';
+import { WaitingMark } from '@/sync/WaitingMark';
+import { rulesFor } from '@domain/records';
+import { edits } from '@domain/sync/edits';
+import { countOf } from '@domain/text/plural';
+import upperFirst from 'lodash/upperFirst.js';
+import { daysLeft, describeCompany, type Restorable } from '../restorableRecords';
+
+const FEW_DAYS = 3;
+
+export function RestorableRow({ item }: { item: Restorable }) {
+  const { type, id, name, place } = item;
+  const save = useSave();
+  const days = daysLeft(item, useNow());
+  const company = useSelect((records) => describeCompany(records, item));
+
+  async function restore() {
+    await save(edits.restore(type, id));
+    toast.success(`${upperFirst(rulesFor(type).noun)} restored`);
+  }
+
+  return (
+    <Inline role="article" aria-label={name} gap={12}>
+      <IconBadge {...RECORD_LOOK[type]} />
+      <Column gap={1} grow>
+        <Text variant="item" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="secondary" ink="supporting">
+          {company ? `${place}, with ${company}` : place}
+        </Text>
+        <Inline gap={6}>
+          <Text variant="label" ink={days <= FEW_DAYS ? 'red' : 'supporting'}>
+            {days > 1 ? `${countOf(days, 'day')} left` : 'Last day'}
+          </Text>
+          <WaitingMark recordId={id} />
+        </Inline>
+      </Column>
+      <Button variant="quiet" label="Restore" onPress={restore} />
+    </Inline>
+  );
+}
