@@ -23,7 +23,9 @@ export const TABS: readonly Destination[] = [
 ];
 
 const OTHERS: readonly Destination[] = [
+  { path: '/requests/board', label: 'Board', icon: 'albums', tone: 'blue' },
   { path: '/tasks', label: 'Tasks', icon: 'checkbox', tone: 'teal' },
+  { path: '/team', label: 'Team', icon: 'people-circle', tone: 'purple' },
   {
     path: '/league',
     label: 'League',

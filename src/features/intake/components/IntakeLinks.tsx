@@ -2,11 +2,10 @@ import { useAccount } from '@/auth/useSession';
 import { confirm } from '@/components/confirm';
 import { Icon } from '@/components/Icon';
 import { Row, RowGroup } from '@/components/Row';
-import { toast } from '@/components/toast';
 import { useServices } from '@/services/AppServices';
+import { copyText } from '@/services/shareText';
 import { useList, useSync } from '@/sync/hooks';
 import { inquiryFormPath } from '@domain/intake/inquiry';
-import { setStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ComponentProps } from 'react';
 
@@ -85,9 +84,7 @@ export function IntakeLinks({ intakeKey }: { intakeKey: string }) {
 }
 
 function CopyRow({ copies, ...row }: ComponentProps<typeof Row> & { copies: string }) {
-  async function copy() {
-    await setStringAsync(copies);
-    toast.success('Copied');
-  }
-  return <Row {...row} trailing={<Icon name="copy" size={18} />} onPress={copy} />;
+  return (
+    <Row {...row} trailing={<Icon name="copy" size={18} />} onPress={() => copyText(copies)} />
+  );
 }

@@ -2,6 +2,7 @@ import { Avatar } from '@/components/Avatar';
 import { PressableCard } from '@/components/Card';
 import { Column, Inline } from '@/components/layout';
 import { Text } from '@/components/Text';
+import { Tick } from '@/components/Tick';
 import { Touchable } from '@/components/Touchable';
 import { useCustomerName } from '@/features/customers/hooks/useCustomerName';
 import { useMemberName } from '@/sync/hooks';
@@ -12,26 +13,49 @@ import { describeBudget, describeRequest } from '@domain/requests/describeReques
 import { formatShortMoney } from '@domain/text/formatMoney';
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { StatusChip } from './StatusChip';
 
 export const RequestCard = memo(function RequestCard({
   request,
   isOpen,
+  selected,
+  onSelect,
 }: {
   request: CustomerRequest;
   isOpen?: boolean;
+  /** Given while its list is selecting, when a tap selects too. */
+  selected?: boolean;
+  onSelect?(id: string): void;
 }) {
   const name = useCustomerName(request.customerId);
   const assignee = useMemberName(request.assigneeId);
   const open = () => router.navigate(`/requests/${request.id}`);
+  const select = onSelect && (() => onSelect(request.id));
+  const isSelecting = selected !== undefined;
+  const presses = { onPress: isSelecting ? select : open, onLongPress: select };
 
   return (
-    <PressableCard aria-label={name} highlighted={isOpen} onPress={open} style={styles.card}>
+    <PressableCard
+      aria-label={name}
+      highlighted={selected ?? isOpen}
+      {...presses}
+      style={styles.card}
+    >
       <Inline gap={10}>
-        <Avatar name={name} />
+        {isSelecting ? (
+          <View style={styles.tick}>
+            <Tick checked={selected} />
+          </View>
+        ) : (
+          <Avatar name={name} />
+        )}
         <Column gap={0} grow>
-          <Touchable onPress={open}>
+          <Touchable
+            role={isSelecting ? 'checkbox' : 'button'}
+            aria-checked={selected}
+            {...presses}
+          >
             <Text variant="item" numberOfLines={1}>
               {name}
             </Text>
@@ -59,4 +83,7 @@ export const RequestCard = memo(function RequestCard({
   );
 });
 
-const styles = StyleSheet.create({ card: { paddingVertical: 12, paddingHorizontal: 14, gap: 8 } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: 12, paddingHorizontal: 14, gap: 8, userSelect: 'none' },
+  tick: { padding: 8 },
+});

@@ -6,10 +6,10 @@ import { namedOptions, optionsFrom } from '@/utils/options';
 import { PROPERTY_LABELS, SOURCE_LABELS, STATUS_LABELS, TRANSACTION_LABELS } from '@domain/labels';
 import { useRequestFilters } from '../hooks/useRequestFilters';
 
-export const openRequestFilters = () =>
-  openSheet((close) => <RequestFilterSheet onClose={close} />);
+export const openRequestFilters = ({ byStatus = true } = {}) =>
+  openSheet((close) => <RequestFilterSheet byStatus={byStatus} onClose={close} />);
 
-function RequestFilterSheet({ onClose }: { onClose(): void }) {
+function RequestFilterSheet({ byStatus, onClose }: { byStatus: boolean; onClose(): void }) {
   const filters = useRequestFilters();
   const members = useMembers();
   const campaigns = useList('campaign');
@@ -26,7 +26,7 @@ function RequestFilterSheet({ onClose }: { onClose(): void }) {
           label: 'Sort',
           options: [{ value: 'urgency', label: 'Most urgent first' }],
         },
-        { facet: 'status', label: 'Status', options: optionsFrom(STATUS_LABELS) },
+        { facet: 'status', label: 'Status', options: byStatus ? optionsFrom(STATUS_LABELS) : [] },
         {
           facet: 'transactionType',
           label: 'Transaction type',

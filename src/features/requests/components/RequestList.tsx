@@ -5,8 +5,11 @@ import { CardList } from '@/components/list/CardList';
 import { countChosen } from '@/components/list/listFilters';
 import { ListHeader } from '@/components/list/ListHeader';
 import { NoMatches } from '@/components/list/NoMatches';
+import { SelectionHeader } from '@/components/list/SelectionHeader';
+import { useSelection } from '@/components/list/useSelection';
 import { Page } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { SelectionActions } from '@/features/sharing/components/SelectionActions';
 import { ImportButton } from '@/features/transfer/components/ImportButton';
 import { transferActions } from '@/features/transfer/transferActions';
 import { useIsFilling } from '@/sync/hooks';
@@ -18,32 +21,61 @@ import { RequestCard } from './RequestCard';
 import { openRequestFilters } from './RequestFilterSheet';
 import { StatusCounters } from './StatusCounters';
 
-const addRequest = () => router.push('/requests/new');
+export const addRequest = () => router.push('/requests/new');
 
 export function RequestList({ openId }: { openId?: string }) {
   const filters = useRequestFilters();
   const { requests, total, countByStatus } = useFilteredRequests();
+  const selection = useSelection(requests);
   return (
     <Page>
-      <ListHeader
-        title="Requests"
-        subtitle={countOf(requests.length, 'request')}
-        add={{ label: 'New request', onPress: addRequest }}
-        filter={{ count: countChosen(filters.chosen), onPress: openRequestFilters }}
-        search={{ label: 'Search requests', query: filters.query, onSearch: filters.setQuery }}
-        overflow={<ActionMenu actions={transferActions('request', requests)} />}
-      />
+      {selection.isOn ? (
+        <SelectionHeader selection={selection} />
+      ) : (
+        <ListHeader
+          title="Requests"
+          subtitle={countOf(requests.length, 'request')}
+          add={{ label: 'New request', onPress: addRequest }}
+          filter={{ count: countChosen(filters.chosen), onPress: openRequestFilters }}
+          search={{ label: 'Search requests', query: filters.query, onSearch: filters.setQuery }}
+          overflow={
+            <ActionMenu
+              actions={[
+                {
+                  label: 'Show as board',
+                  icon: 'albums',
+                  onPress: () => router.navigate('/requests/board'),
+                },
+                requests.length > 0 && {
+                  label: 'Select',
+                  icon: 'checkmark-circle',
+                  onPress: selection.selectNone,
+                },
+                ...transferActions('request', requests),
+              ]}
+            />
+          }
+        />
+      )}
       <CardList
         items={requests}
-        renderCard={(request) => <RequestCard request={request} isOpen={request.id === openId} />}
+        renderCard={(request) => (
+          <RequestCard
+            request={request}
+            isOpen={request.id === openId}
+            selected={selection.has(request.id)}
+            onSelect={selection.toggle}
+          />
+        )}
         header={total > 0 && <StatusCounters counts={countByStatus} />}
         empty={total > 0 ? <NoMatches nouns="requests" filters={filters} /> : <NoRequestsYet />}
       />
+      {selection.isOn && <SelectionActions selection={selection} />}
     </Page>
   );
 }
 
-function NoRequestsYet() {
+export function NoRequestsYet() {
   if (useIsFilling()) return <Skeleton />;
   return (
     <EmptyState

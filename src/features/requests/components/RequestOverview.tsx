@@ -2,6 +2,7 @@ import { Card } from '@/components/Card';
 import { Facts, type Fact } from '@/components/Facts';
 import { Text } from '@/components/Text';
 import { ClosingCard } from '@/features/closing/ClosingCard';
+import { SharingButtons } from '@/features/sharing/components/SharingButtons';
 import { useSelect } from '@/sync/hooks';
 import { formatDayAndTime } from '@/utils/dates';
 import { REQUEST_FIELD_LABELS } from '@domain/labels';
@@ -45,6 +46,7 @@ export function RequestOverview({ request }: { request: CustomerRequest }) {
         <Facts
           facts={[...HANDLING.map(factOf), ['Received', formatDayAndTime(request.createdAt)]]}
         />
+        <SharingButtons request={request} />
       </Card>
     </>
   );

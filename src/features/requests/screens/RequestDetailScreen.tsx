@@ -6,6 +6,7 @@ import { AppointmentsCard } from '@/features/appointments/components/Appointment
 import { HistoryTimeline } from '@/features/history/components/HistoryTimeline';
 import { NotesCard } from '@/features/notes/components/NotesCard';
 import { QuestionsPanel } from '@/features/questions/components/QuestionsPanel';
+import { useSharingActions } from '@/features/sharing/useSharingActions';
 import { RequestTasksCard } from '@/features/tasks/components/RequestTasksCard';
 import { WithRecord } from '@/navigation/WithRecord';
 import { useLinked, usePermissions } from '@/sync/hooks';
@@ -68,6 +69,7 @@ function RequestDetail({ request }: { request: CustomerRequest }) {
 
 function RequestActions({ request }: { request: CustomerRequest }) {
   const { mayDelete } = usePermissions('request', request);
+  const sharingActions = useSharingActions(request);
   const remove = useDelete();
   async function deleteRequest() {
     await remove('request', request.id);
@@ -83,6 +85,7 @@ function RequestActions({ request }: { request: CustomerRequest }) {
       <ActionMenu
         label="Request actions"
         actions={[
+          ...sharingActions,
           mayDelete && {
             label: 'Delete',
             icon: 'trash',

@@ -3,6 +3,7 @@ import { useSignOut } from '@/auth/useSignOut';
 import { Row, RowGroup } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { CalendarLinksRow } from '@/features/calendarLinks/components/CalendarLinksRow';
+import { RecentlyDeletedRow } from '@/features/deleted/components/RecentlyDeletedRow';
 import { ProfileCard } from '../components/ProfileCard';
 import { SyncStatusRow } from '../components/SyncStatusRow';
 import { ThemeRow } from '../components/ThemeRow';
@@ -16,6 +17,9 @@ export function SettingsScreen() {
       <RowGroup title="This device">
         <ThemeRow />
         <SyncStatusRow />
+      </RowGroup>
+      <RowGroup title="Records">
+        <RecentlyDeletedRow />
       </RowGroup>
       <RowGroup title="Account">
         <CalendarLinksRow />
