@@ -35,11 +35,15 @@ function findHeader(opening: readonly TableRow[], kind: TransferKind) {
   const filled = ({ cells }: TableRow) => compact(cells).length;
   const widest = Math.max(...opening.map(filled));
   const firstWide = opening.find((row) => filled(row) > widest / 2);
-  // A title of one word, such as "Customers", is no header.
-  const candidates = opening.filter((row) => filled(row) > 1 || row === firstWide);
-  const best = maxBy(candidates, ({ cells }) => knownHeaders(cells, kind));
-  if (best && knownHeaders(best.cells, kind) > 0) return best;
+  const best = maxBy(opening, ({ cells }) => knownHeaders(cells, kind));
+  // One known word may be a title, such as "Customers", or a value.
+  if (best && knownHeaders(best.cells, kind) > 1) return best;
   return firstWide && !holdsData(firstWide.cells) ? firstWide : undefined;
+}
+
+function isTotals({ cells }: TableRow) {
+  const [label = '', ...sums] = compact(cells);
+  return TOTAL.test(label) && sums.every((cell) => /\d/.test(cell));
 }
 
 /** Parts the header from the records under it. A file with none gets numbered columns. */
@@ -54,7 +58,7 @@ export function underHeader(all: readonly TableRow[], kind: TransferKind): Table
     width = Math.max(width, length);
     if (header && length > header.cells.length) {
       row.fault = 'This row has more cells than the header, so its values may have shifted';
-    } else if (TOTAL.test(row.cells.find(Boolean) ?? '')) {
+    } else if (kind !== 'customer' && isTotals(row)) {
       row.fault = 'This looks like a row of totals';
     }
   }

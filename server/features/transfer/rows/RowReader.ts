@@ -16,9 +16,6 @@ interface Layout {
 // What people, spreadsheets and Outlook write for "nothing".
 const NOTHING = /^([-–—?]+|#?n\/a|na|nan|null|none|unspecified|0\/0\/00|0\.0\.00)$/i;
 
-/** Takes off what keeps a cell from running as a formula: `'+44…` or `="0532…"`. */
-const unguarded = (cell: string) => cell.replace(/^'(?='*[=+\-@])|^="(.*)"$/, '$1');
-
 /** Reads one row by slot, and gathers what could not be used so that none of it is lost. */
 export class RowReader {
   readonly problems: string[] = [];
@@ -32,7 +29,7 @@ export class RowReader {
 
   filled(slot: Slot): Cell[] {
     return (this.layout.columns[slot] ?? [])
-      .map(({ header, index }) => ({ header, value: unguarded(this.row[index] ?? '') }))
+      .map(({ header, index }) => ({ header, value: this.row[index] ?? '' }))
       .filter(({ value }) => value);
   }
 
@@ -46,6 +43,13 @@ export class RowReader {
   /** As `cells`, less those that only say that they are empty. */
   values(slot: Slot) {
     return this.cells(slot).filter(({ value }) => !NOTHING.test(value));
+  }
+
+  /** What Google's `Phone 1 - Label` or `Phone 1 - Type` says of `Phone 1 - Value`. */
+  labelOf(header: string) {
+    const stem = header.replace(/value$/i, '');
+    if (stem === header) return undefined;
+    return this.filled('skip').find((cell) => cell.header.startsWith(stem))?.value;
   }
 
   text(slot: Slot, separator = ', ') {

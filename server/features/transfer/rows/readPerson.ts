@@ -35,6 +35,11 @@ function readName(row: RowReader) {
 function readAllPhones(row: RowReader, country: string) {
   const phones = new Set<string>();
   for (const { header, value } of row.values('phones')) {
+    const label = row.labelOf(header);
+    if (label && /fax|pager/i.test(label)) {
+      row.keep({ header: label, value });
+      continue;
+    }
     for (const { written, phone, hasExtension } of readPhones(value, country)) {
       const cell = { header, value: written };
       if (!phone) row.setAside(cell, 'is not a usable phone number');
