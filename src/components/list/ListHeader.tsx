@@ -45,6 +45,7 @@ export function ListHeader({ title, subtitle, search, add, filter, overflow }: P
           />
         </Column>
         {filterButton}
+        {overflow}
       </HeaderBar>
     );
   }
