@@ -56,14 +56,25 @@ export const accountUser = z.object({
 });
 export type AccountUser = z.infer<typeof accountUser>;
 
-export interface SignedIn {
-  accessToken: string;
+export const signedIn = z.object({
+  accessToken: z.string(),
   /** Absent when the caller asked for it as a cookie. */
-  refreshToken?: string;
-  user: AccountUser;
+  refreshToken: z.string().optional(),
+  user: accountUser,
   /** The address was first proved just now, which ended a password that anyone could have set. */
-  passwordEnded?: boolean;
-}
+  passwordEnded: z.boolean().optional(),
+});
+export type SignedIn = z.infer<typeof signedIn>;
+
+export const signedInDevice = z.object({
+  id: z.string(),
+  name: z.string(),
+  isPhone: z.boolean(),
+  isCurrent: z.boolean(),
+  signedInAt: z.string(),
+  lastUsedAt: z.string(),
+});
+export type SignedInDevice = z.infer<typeof signedInDevice>;
 
 export interface TeamEntered {
   team: Team;

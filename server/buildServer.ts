@@ -8,6 +8,7 @@ import { listenForSignals } from './db/signals';
 import { requireSignIn } from './features/accounts/caller';
 import { answerWithError } from './http/errors';
 import { discreetLogger, type LogOptions } from './http/logging';
+import { describeApi } from './http/openApi';
 import { checkOrigins } from './http/origins';
 import { addSecurityHeaders } from './http/securityHeaders';
 import { serveWebApp } from './http/webApp';
@@ -50,6 +51,7 @@ export async function buildServer(context: Context, { webRoot, logger }: Options
         'onRequest',
         async (_request, reply) => void reply.header('cache-control', 'no-store'),
       );
+      await describeApi(api, settings);
       for (const feature of features) {
         await api.register(async (scope) => feature.publicRoutes?.(scope, context, signals));
         await api.register(async (scope) => {

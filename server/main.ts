@@ -1,29 +1,35 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { SECOND } from '@domain/time';
 import { buildServer } from './buildServer';
+import { checkHost } from './checkHost';
 import { startWorker } from './jobs/worker';
 import { openContext } from './openContext';
 import { realServices } from './realServices';
-import { readSettings } from './settings';
+import { runCommand } from './runCommand';
+
+// Under the 30 seconds after which process managers commonly kill.
+const STOP_DEADLINE = 25 * SECOND;
 
 const webRoot = resolve(import.meta.dirname, '../dist/web');
 
-try {
-  const settings = readSettings(process.env);
+await runCommand('Keyturn could not start.', async (settings) => {
   if (!existsSync(webRoot)) throw new Error('The web app is not built. Run: npm run build');
+  await checkHost(settings);
 
   const context = await openContext(realServices(settings));
   const server = await buildServer(context, { webRoot, logger: { level: 'warn' } });
-  const worker = await startWorker(context, server.log);
   await server.listen({ host: settings.host, port: settings.port });
-  console.log(`Keyturn is serving ${settings.publicUrl}`);
+  const worker = await startWorker(context, server.log);
 
-  const stop = async () => {
-    await Promise.all([server.close(), worker.stop()]);
-    await context.db.destroy();
-  };
-  process.once('SIGINT', stop).once('SIGTERM', stop);
-} catch (error) {
-  console.error(`Keyturn could not start. ${error instanceof Error ? error.message : error}`);
-  process.exit(1);
-}
+  const askedToStop = new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
+  console.log(`Keyturn is serving ${settings.publicUrl}`);
+  await askedToStop;
+
+  setTimeout(() => {
+    server.log.error('Calls or jobs were still running at the deadline for stopping');
+    process.exit(1);
+  }, STOP_DEADLINE).unref();
+  await Promise.all([server.close(), worker.stop()]);
+  await context.db.destroy();
+});

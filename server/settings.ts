@@ -38,6 +38,12 @@ const environment = z.object({
   GOOGLE_CLIENT_SECRET: z.string().optional(),
 });
 
+export class WrongSettings extends Error {
+  constructor(faults: string[]) {
+    super(['Check these settings:', ...faults].join('\n  '));
+  }
+}
+
 export type Settings = ReturnType<typeof readSettings>;
 
 export function readSettings(variables: Record<string, string | undefined>) {
@@ -46,8 +52,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
   const faults = error?.issues.map(({ path, message }) => `${path.join('.')} ${message}`) ?? [];
   if ('GOOGLE_CLIENT_ID' in given !== 'GOOGLE_CLIENT_SECRET' in given)
     faults.push('GOOGLE_CLIENT_ID and GOOGLE_CLIENT_SECRET go together: give both or neither');
-  if (!data || faults.length > 0)
-    throw new Error(['Check these settings:', ...faults].join('\n  '));
+  if (!data || faults.length > 0) throw new WrongSettings(faults);
 
   const publicUrl = new URL(data.PUBLIC_URL).origin;
   const { GOOGLE_CLIENT_ID: clientId, GOOGLE_CLIENT_SECRET: clientSecret } = data;

@@ -3,6 +3,7 @@ import type {
   createTeamBody,
   joinTeamBody,
   SignedIn,
+  SignedInDevice,
   signInBody,
   signUpBody,
   setPasswordBody,
@@ -27,6 +28,9 @@ export const accountCalls = (api: ApiClient) => ({
   confirmEmail: (code: string) => api.post<{ user: AccountUser }>('/me/confirm-email', { code }),
   setPassword: (body: z.infer<typeof setPasswordBody>) =>
     api.post<{ user: AccountUser }>('/me/password', body),
+  listDevices: () => api.get<{ devices: SignedInDevice[] }>('/me/devices'),
+  signOutDevice: (id: string) => api.post(`/me/devices/${id}/sign-out`),
+  signOutOtherDevices: () => api.post('/me/devices/sign-out-others'),
   createTeam: (body: z.infer<typeof createTeamBody>) => api.post<TeamEntered>('/teams', body),
   joinTeam: (body: z.infer<typeof joinTeamBody>) => api.post<TeamEntered>('/teams/join', body),
 });

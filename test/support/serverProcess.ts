@@ -2,11 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 /** The production entry, as `npm start` runs it. It needs `npm run build` first. */
-export async function startServerProcess(variables) {
+export async function startServerProcess(variables, ending = undefined) {
   const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
     env: { ...process.env, ...variables },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
+  ending?.addEventListener('abort', () => child.kill('SIGKILL'));
   const exited = once(child, 'exit');
   await Promise.race([once(child.stdout, 'data'), exited]);
   if (child.exitCode !== null) throw new Error('The server did not start');

@@ -1,7 +1,9 @@
 import { confirmEmailBody, setPasswordBody } from '@domain/accounts';
 import type { Context } from '@server/Context';
 import type { Api } from '@server/http/Api';
+import { logRevocation } from '../backups/revocationLog';
 import { findCaller } from './caller';
+import { refuseCommonPassword } from './commonPasswords';
 import { hashPassword } from './passwords';
 import { requireCode, requirePassword } from './proveIdentity';
 import { endSessions } from './sessions';
@@ -25,6 +27,7 @@ export function accountRoutes(api: Api, context: Context) {
   api.post('/me/password', { schema: { body: setPasswordBody } }, async (request) => {
     const { caller, body } = request;
     const { accountId, sessionId } = caller;
+    refuseCommonPassword(body.password, 'password');
     if (caller.user.hasPassword)
       await requirePassword(context, request, body.currentPassword ?? '', 'currentPassword');
     const passwordHash = await hashPassword(body.password);
@@ -35,6 +38,7 @@ export function accountRoutes(api: Api, context: Context) {
         .where('id', '=', accountId)
         .execute();
       await endSessions(transaction, accountId, { except: sessionId });
+      await logRevocation(context, transaction, { kind: 'password', userId: accountId });
     });
     return { user: (await findCaller(context, caller)).user };
   });

@@ -67,6 +67,9 @@ export async function callerFromToken(context: Context, token: string) {
 
 export function requireSignIn(api: Api, context: Context) {
   api.decorateRequest('caller');
+  api.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ accessToken: [] }] };
+  });
   api.addHook('onRequest', async (request) => {
     const [, token = ''] = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '') ?? [];
     request.caller = await callerFromToken(context, token);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@domain/limits';
 import type { Context } from '@server/Context';
 import { HttpError } from '@server/http/errors';
+import { logRevocation } from '../backups/revocationLog';
 import { issueCode, redeemCode, WRONG_CODE } from './codes';
 import { hashPassword, passwordMatches } from './passwords';
 import { endSessions } from './sessions';
@@ -72,6 +73,8 @@ export async function signInByCode(
         .where('id', '=', account.id)
         .execute();
       await endSessions(db, account.id);
+      if (account.passwordHash)
+        await logRevocation(context, db, { kind: 'password', userId: account.id });
     }
     return {
       accountId: account.id,

@@ -12,6 +12,7 @@ import { countFailure, countUse } from '@server/http/rateLimit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { issueCode } from './codes';
+import { refuseCommonPassword } from './commonPasswords';
 import { addressMailLimit, clientMailLimit, codeLimits, passwordLimits } from './limits';
 import { endSessions, refreshSession, SESSION_LIFETIME, startSession } from './sessions';
 import { signInByCode, signInByPassword, signUp } from './signIn';
@@ -51,6 +52,7 @@ export function signInRoutes(api: Api, context: Context) {
   }
 
   api.post('/auth/sign-up', { schema: { body: signUpBody } }, async (request, reply) => {
+    refuseCommonPassword(request.body.password, 'password');
     await countUse(context, clientMailLimit(request));
     return welcome(reply, await signUp(context, request.body));
   });
@@ -64,6 +66,7 @@ export function signInRoutes(api: Api, context: Context) {
 
   api.post('/auth/sign-in', { schema: { body: signInBody } }, async (request, reply) => {
     const { email, code, password = '', newPassword } = request.body;
+    if (newPassword) refuseCommonPassword(newPassword, 'newPassword');
     const limits = (code ? codeLimits : passwordLimits)(request, email);
     const proved = await countFailure(context, limits, () =>
       code

@@ -1,0 +1,1 @@
+export { DeleteMyDataScreen as default } from '@/features/account/screens/DeleteMyDataScreen';
