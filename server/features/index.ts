@@ -3,6 +3,8 @@ import { accounts } from './accounts';
 import { agenda } from './agenda';
 import { calendar } from './calendar';
 import { alerts } from './alerts';
+import { backups } from './backups';
+import { erasure } from './erasure';
 import { health } from './health';
 import { intake } from './intake';
 import { images } from './images';
@@ -17,6 +19,8 @@ import { transfer } from './transfer';
 export const FEATURES: readonly Feature[] = [
   health,
   accounts,
+  erasure,
+  backups,
   teams,
   sync,
   alerts,

@@ -13,9 +13,9 @@ import { createThrowawayDatabase } from '../../dev/database';
 import { startMailbox } from '../../dev/mailbox';
 
 /** A throwaway database, folder, mailbox and port, as the settings that a server reads. */
-export async function prepareHost() {
+export async function prepareHost(createDatabase = createThrowawayDatabase) {
   const [database, mailbox, folder, port] = await Promise.all([
-    createThrowawayDatabase(),
+    createDatabase(),
     startMailbox(),
     mkdtemp(join(tmpdir(), 'keyturn-')),
     getPort({ host: '127.0.0.1' }),

@@ -2,6 +2,7 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { PillTabs } from '@/components/PillTabs';
 import { WelcomeFrame } from '@/components/WelcomeFrame';
+import { DeleteAccountButton } from '@/features/account/components/DeleteAccountButton';
 import { useEffect, useState } from 'react';
 import { CreateTeamForm } from '../components/CreateTeamForm';
 import { JoinTeamForm } from '../components/JoinTeamForm';
@@ -33,6 +34,7 @@ export function TeamSetupScreen() {
       <PillTabs tabs={TABS} current={tab} onChange={setTab} />
       {tab === 'create' ? <CreateTeamForm /> : <JoinTeamForm />}
       <Button variant="quiet" label="Sign out" onPress={() => session.signOut()} />
+      <DeleteAccountButton />
     </WelcomeFrame>
   );
 }

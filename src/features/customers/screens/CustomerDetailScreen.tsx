@@ -7,6 +7,7 @@ import { Pill } from '@/components/Pill';
 import { goBack, Screen } from '@/components/Screen';
 import { TabbedPanels } from '@/components/TabbedPanels';
 import { FollowMerge } from '@/features/duplicates/components/FollowMerge';
+import { useEraseCustomer } from '@/features/account/hooks/useEraseCustomer';
 import { HistoryTimeline } from '@/features/history/components/HistoryTimeline';
 import { NotesCard } from '@/features/notes/components/NotesCard';
 import { CustomerNeeds } from '@/features/questions/components/CustomerNeeds';
@@ -16,6 +17,7 @@ import { WithRecord } from '@/navigation/WithRecord';
 import { useLinked, useMe, useMemberName, usePermissions } from '@/sync/hooks';
 import { useDelete } from '@/sync/useDelete';
 import { WaitingMark } from '@/sync/WaitingMark';
+import { isLead } from '@domain/access';
 import { LIMITS } from '@domain/limits';
 import type { Customer } from '@domain/records/customer';
 import { isOpen } from '@domain/records/request';
@@ -94,6 +96,7 @@ function CustomerActions({ customer, requestCount }: { customer: Customer; reque
   const { mayDelete } = usePermissions('customer', customer);
   const me = useMe();
   const remove = useDelete();
+  const erase = useEraseCustomer();
 
   async function deleteCustomer() {
     const message = `Their ${countOf(requestCount, 'request')} will go too. All can be restored for ${LIMITS.restorableDays} days.`;
@@ -127,6 +130,12 @@ function CustomerActions({ customer, requestCount }: { customer: Customer; reque
             icon: 'trash',
             destructive: true,
             onPress: deleteCustomer,
+          },
+          isLead(me) && {
+            label: 'Erase for good',
+            icon: 'close-circle',
+            destructive: true,
+            onPress: async () => (await erase(customer)) && goBack('/customers'),
           },
         ]}
       />

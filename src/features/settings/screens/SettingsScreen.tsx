@@ -2,6 +2,9 @@ import { ConfirmEmailNotice } from '@/auth/components/ConfirmEmailNotice';
 import { useSignOut } from '@/auth/useSignOut';
 import { Row, RowGroup } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { DevicesRow } from '@/features/account/components/DevicesRow';
+import { PasswordRow } from '@/features/account/components/PasswordRow';
+import { YourDataGroup } from '@/features/account/components/YourDataGroup';
 import { CalendarLinksRow } from '@/features/calendarLinks/components/CalendarLinksRow';
 import { RecentlyDeletedRow } from '@/features/deleted/components/RecentlyDeletedRow';
 import { ProfileCard } from '../components/ProfileCard';
@@ -23,6 +26,8 @@ export function SettingsScreen() {
       </RowGroup>
       <RowGroup title="Account">
         <CalendarLinksRow />
+        <PasswordRow />
+        <DevicesRow />
         <Row
           icon="log-out"
           tone="grey"
@@ -31,6 +36,7 @@ export function SettingsScreen() {
           onPress={signOut}
         />
       </RowGroup>
+      <YourDataGroup />
     </Screen>
   );
 }
