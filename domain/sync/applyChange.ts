@@ -20,6 +20,9 @@ interface Attempt {
 export function applyChange(workspace: Workspace, actor: Actor, sent: Change) {
   const rules = rulesFor(sent.type).writes;
   if (!rules) throw forbidden(sent);
+  const isMoot =
+    rules.disposable && sent.op !== 'create' && !workspace.records.get(sent.type, sent.recordId);
+  if (isMoot) return;
   const deed = new Deed(workspace, { id: sent.id, actorId: actor.id, at: sent.at });
   const capped = { ...sent, at: deed.at };
   const change = rules.prepare?.(capped, deed) ?? capped;

@@ -16,7 +16,7 @@ interface Listener {
 export class LiveSocket {
   isLive = false;
   private socket: WebSocket | undefined;
-  private timer: ReturnType<typeof setTimeout> | undefined;
+  private cancelTimer: (() => void) | undefined;
   private failures = 0;
 
   constructor(
@@ -52,7 +52,7 @@ export class LiveSocket {
   }
 
   stop() {
-    clearTimeout(this.timer);
+    this.cancelTimer?.();
     if (this.socket) this.socket.onopen = this.socket.onmessage = this.socket.onclose = null;
     this.socket?.close();
     this.socket = undefined;
@@ -67,7 +67,7 @@ export class LiveSocket {
   }
 
   private after(delay: number, action: () => void) {
-    clearTimeout(this.timer);
-    this.timer = setTimeout(action, delay);
+    this.cancelTimer?.();
+    this.cancelTimer = this.services.setTimer(delay, action);
   }
 }

@@ -4,6 +4,7 @@ import type { ApiError } from '@/api/ApiError';
 import { createHttp } from '@/api/http';
 import type { AppServices } from '@/services/AppServices';
 import { keysUnder, readValue, removeUnder } from '@/services/KeyValueStore';
+import { PhotoClient } from '@/sync/photos/PhotoClient';
 import { cachePrefix, ownerPrefix, userPrefix } from '@/sync/storageKeys';
 import { SyncClient } from '@/sync/SyncClient';
 import { inTurns } from '@/utils/inTurns';
@@ -19,7 +20,12 @@ export type SessionNotice = 'signedOut' | 'expired' | 'removed' | 'erased' | 'pa
 
 export interface SessionState {
   restored: boolean;
-  account: { user: AccountUser; api: ApiClient; sync: SyncClient | null } | null;
+  account: {
+    user: AccountUser;
+    api: ApiClient;
+    sync: SyncClient | null;
+    photos: PhotoClient | null;
+  } | null;
   /** What last happened to the sign-in, for the screen that follows to explain. */
   notice: SessionNotice | null;
 }
@@ -93,13 +99,15 @@ export class Session {
   }
 
   private async adopt(user: AccountUser) {
-    const { storage } = this.services;
+    const { storage, files } = this.services;
     await storage.setMany({ [USER_KEY]: JSON.stringify(user) });
     await this.show(user);
     this.channel?.post(null);
     const current = user.teamId && ownerPrefix({ userId: user.id, teamId: user.teamId });
-    const held = await keysUnder(storage, userPrefix(user.id));
-    await storage.removeMany(held.filter((key) => !current || !key.startsWith(current)));
+    for (const store of [storage, files]) {
+      const held = await keysUnder(store, userPrefix(user.id));
+      await store.removeMany(held.filter((key) => !current || !key.startsWith(current)));
+    }
   }
 
   private async show(user: AccountUser | undefined) {
@@ -108,7 +116,7 @@ export class Session {
       return this.state.setState({ account: { ...previous, user } });
     }
     previous?.api.close();
-    await previous?.sync?.close();
+    await Promise.all([previous?.photos?.close(), previous?.sync?.close()]);
     if (!user) return this.state.setState({ account: null });
 
     const api = new ApiClient(this.services, user, {
@@ -118,8 +126,9 @@ export class Session {
     const sync = user.teamId
       ? new SyncClient(this.services, api, { userId: user.id, teamId: user.teamId })
       : null;
-    this.state.setState({ account: { user, api, sync } });
-    void sync?.open();
+    const photos = sync && new PhotoClient(this.services, api, sync);
+    this.state.setState({ account: { user, api, sync, photos } });
+    void sync?.open().then(() => photos?.open());
   }
 
   private async accessEnded(user: AccountUser, { code, status }: ApiError) {
@@ -143,7 +152,7 @@ export class Session {
     return this.inTurn(async () => {
       if (!this.account) return;
       const { user, sync } = this.account;
-      const { storage, tokenStore } = this.services;
+      const { storage, files, tokenStore } = this.services;
       this.state.setState({ notice });
       await this.show(undefined);
       await storage.removeMany([USER_KEY]);
@@ -154,7 +163,7 @@ export class Session {
       const prefix = notice === 'expired' ? cachePrefix(sync.owner) : userPrefix(user.id);
       // The lock comes free once every tab has stopped writing.
       await this.services.tabs.withLock(ownerPrefix(sync.owner), () =>
-        removeUnder(storage, prefix),
+        Promise.all([removeUnder(storage, prefix), removeUnder(files, prefix)]),
       );
     });
   }

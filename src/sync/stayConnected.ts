@@ -12,7 +12,7 @@ const FALLBACK_PULL = 10 * SECOND;
 /** Decides when to exchange: on the socket's word, when the network returns, or else by the clock. */
 export function stayConnected(services: AppServices, api: ApiClient, local: LocalStore) {
   const exchange = new Exchange(local, syncCalls(api), services.clock);
-  let retry: ReturnType<typeof setTimeout> | undefined;
+  let cancelRetry: (() => void) | undefined;
   let failures = 0;
   let stopped = false;
 
@@ -26,8 +26,8 @@ export function stayConnected(services: AppServices, api: ApiClient, local: Loca
     } catch (error) {
       if (!(error instanceof ApiError)) console.error(error);
       const backoff = SECOND * 2 ** failures++;
-      clearTimeout(retry);
-      if (!stopped && backoff < FALLBACK_PULL) retry = setTimeout(send, backoff);
+      cancelRetry?.();
+      if (!stopped && backoff < FALLBACK_PULL) cancelRetry = services.setTimer(backoff, send);
     }
   }
 
@@ -48,10 +48,11 @@ export function stayConnected(services: AppServices, api: ApiClient, local: Loca
     },
   });
 
-  const fallback = setInterval(() => {
+  let cancelFallback = services.setTimer(FALLBACK_PULL, function fallBack() {
+    cancelFallback = services.setTimer(FALLBACK_PULL, fallBack);
     const { unreachable, storageFailed } = local.state.getState();
     if (!socket.isLive || unreachable || storageFailed) void pull();
-  }, FALLBACK_PULL);
+  });
 
   const stopWatching = services.watchConnectivity((isConnected) => {
     failures = 0;
@@ -65,8 +66,8 @@ export function stayConnected(services: AppServices, api: ApiClient, local: Loca
     pull,
     stop() {
       stopped = true;
-      clearInterval(fallback);
-      clearTimeout(retry);
+      cancelFallback();
+      cancelRetry?.();
       stopWatching();
       socket.stop();
     },

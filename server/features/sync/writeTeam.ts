@@ -7,6 +7,7 @@ import { SHARED_EFFECTS } from '@domain/sync/sharedEffects';
 import type { Context } from '@server/Context';
 import type { Database } from '@server/db/connect';
 import { removedFromTeam } from '../accounts/caller';
+import { inTeamsTurn } from './inTeamsTurn';
 import { planSave } from './planSave';
 import { saveRecords } from './saveRecords';
 import { StoredRecords } from './StoredRecords';
@@ -65,7 +66,7 @@ export function writeTeam<Result>(
   work: (transaction: TeamTransaction) => Promise<Result>,
   { isNew = false } = {},
 ) {
-  return context.db.transaction().execute(async (db) => {
+  async function underLock(db: Database) {
     if (isNew) await db.insertInto('teamCounters').values({ teamId }).execute();
     const counter = await db
       .selectFrom('teamCounters')
@@ -75,7 +76,8 @@ export function writeTeam<Result>(
       .executeTakeFirst();
     if (!counter) throw removedFromTeam();
     return work(new TeamTransaction(context, db, teamId, counter.version));
-  });
+  }
+  return inTeamsTurn(context.db, teamId, () => context.db.transaction().execute(underLock));
 }
 
 /** Reads a team's records without its lock and without regard to who may see them. */
