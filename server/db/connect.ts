@@ -20,8 +20,10 @@ export function openPool(connectionString: string, max: number) {
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 }
 
-export const connect = (connectionString: string): Database =>
+export const databaseOver = (pool: pg.Pool): Database =>
   new Kysely({
-    dialect: new PostgresDialect({ pool: openPool(connectionString, 10) }),
+    dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+
+export const connect = (connectionString: string) => databaseOver(openPool(connectionString, 10));

@@ -18,6 +18,8 @@ export interface AppServices {
   tabs: TabLink;
   watchConnectivity: WatchConnectivity;
   clock(): number;
+  /** Gives the function that cancels it. */
+  setTimer(delay: number, action: () => void): () => void;
   newId(): string;
 }
 

@@ -5,6 +5,7 @@ import type { AppServices } from './AppServices';
 import { deviceConnectivity } from './connectivity';
 import { deviceFiles } from './deviceFiles';
 import { openDeviceStorage } from './deviceStorage';
+import { setTimer } from './setTimer';
 import { tabs } from './tabs';
 
 export const deviceServices = (): AppServices => ({
@@ -16,5 +17,6 @@ export const deviceServices = (): AppServices => ({
   tabs,
   watchConnectivity: deviceConnectivity(apiUrl()),
   clock: () => Date.now(),
+  setTimer,
   newId: randomUUID,
 });

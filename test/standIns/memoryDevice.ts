@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimer } from '@/services/setTimer';
 import { tabs } from '@/services/tabs';
 import { MemoryFiles } from './MemoryFiles';
 import { MemoryStorage } from './MemoryStorage';
@@ -22,6 +23,7 @@ export function memoryDevice(link) {
     },
     reportConnected: (isConnected) => watchers.forEach((report) => report(isConnected)),
     clock: () => Date.now(),
+    setTimer,
     newId: () => randomUUID(),
     ...link,
   };
