@@ -1,6 +1,5 @@
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { version } from '../../package.json';
 import type { Settings } from '../settings';
 import type { Api } from './Api';
 import { ANSWERS, errorAnswer, SHARED_SCHEMAS } from './describedAnswers';
@@ -10,7 +9,7 @@ export async function describeApi(api: Api, { publicUrl }: Settings) {
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Keyturn', version },
+      info: { title: 'Keyturn', version: '1' },
       servers: [{ url: publicUrl }],
       components: {
         securitySchemes: { accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },

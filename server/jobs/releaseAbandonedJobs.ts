@@ -7,9 +7,9 @@ import type { Job } from './Job';
 export function showSignOfLife(onError: (error: unknown) => void) {
   const events: WorkerEvents = new EventEmitter();
   return events.on('pool:listen:success', ({ workerPool, client }) => {
-    client
-      .query("select set_config('application_name', $1, false)", [workerPool.id])
-      .catch(onError);
+    const naming = "select set_config('application_name', $1, false)";
+    // The runner is about to send its own query, and a connection takes one at a time.
+    client.once('drain', () => client.query(naming, [workerPool.id]).catch(onError));
   });
 }
 
