@@ -35,7 +35,8 @@ export function tellAppointments(story: Story) {
   for (let count = 0; count < current; count++) {
     // Each member's first is today.
     const own = memberIds[count] && open.find(({ assigneeId }) => assigneeId === memberIds[count]);
-    book(own || dice.pick(open), own ? now : now + dice.int(-2, 9) * DAY);
+    const days = dice.chance(0.3) ? -dice.int(1, 3) : dice.int(1, 10);
+    book(own || dice.pick(open), own ? now : now + days * DAY);
   }
   for (let count = current; count < size.appointments && booked.length > 0; count++) {
     const request = dice.pick(booked);

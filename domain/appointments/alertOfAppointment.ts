@@ -17,7 +17,7 @@ export function sendAppointmentAlert(
   const { records } = deed;
   const reachable = recipientIds.filter((id) => {
     const member = records.get('user', id);
-    return member && !member.deletedAt && maySee(records, member, 'appointment', appointment);
+    return member && maySee(records, member, 'appointment', appointment);
   });
   sendAlert(deed, reachable, {
     kind,

@@ -11,5 +11,6 @@ export const alertOfTask: Effect = ({ type, before, after }, deed) => {
     body: after.title,
     path: '/tasks',
     subjectId: after.id,
+    inBulk: { title: 'tasks assigned to you', path: '/tasks' },
   });
 };

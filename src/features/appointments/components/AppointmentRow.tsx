@@ -7,8 +7,8 @@ import type { Appointment } from '@domain/records/appointment';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { lookOf, OUTCOME_LOOK } from '../outcomeLook';
-import { formatDayAndTimes, formatTimes } from '../times';
-import { DateBadge } from './DateBadge';
+import { formatDayAndTimes, isWithinADay } from '../times';
+import { DateBadge, TimeBadge } from './DateBadge';
 
 interface Props {
   appointment: Appointment;
@@ -26,7 +26,8 @@ export function AppointmentRow({ appointment, timeOnly, ...row }: Props) {
   const isMine = useMe().id === ownerId;
   const look = lookOf(appointment, useNow());
 
-  const when = (timeOnly ? formatTimes : formatDayAndTimes)(appointment);
+  const needsDay = !timeOnly || !isWithinADay(appointment);
+  const lines = [needsDay && formatDayAndTimes(appointment), feedback ?? place, !isMine && owner];
   const state =
     look === OUTCOME_LOOK.planned ? (
       syncState === 'failed' && <Pill label="Sync failed" tone="red" />
@@ -35,9 +36,15 @@ export function AppointmentRow({ appointment, timeOnly, ...row }: Props) {
     );
   return (
     <Row
-      leading={<DateBadge at={startAt} tone={look.tone} />}
+      leading={
+        needsDay ? (
+          <DateBadge at={startAt} tone={look.tone} />
+        ) : (
+          <TimeBadge span={appointment} tone={look.tone} />
+        )
+      }
       title={customer}
-      detail={[isMine ? when : `${when} · ${owner}`, feedback ?? place].filter(Boolean).join('\n')}
+      detail={lines.filter(Boolean).join('\n')}
       {...(state && { trailing: state })}
       {...row}
       onPress={() => router.push(appointmentPath(appointment))}

@@ -68,4 +68,4 @@ function DayAndTime({
   );
 }
 
-const styles = StyleSheet.create({ day: { flex: 5 }, time: { flex: 4 } });
+const styles = StyleSheet.create({ day: { flex: 7 }, time: { flex: 6 } });

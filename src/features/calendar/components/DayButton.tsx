@@ -32,15 +32,12 @@ export function DayButton({
   onPress,
 }: Props) {
   const styles = useStyles();
+  // Voice control needs the name to begin with what is written on the button.
+  const name = withWeekday ? moment(day).format('ddd D MMMM') : nameDay(day);
   const restingInk = isToday ? 'green' : isFaint ? 'faint' : 'text';
   return (
     <Touchable
-      aria-label={[
-        nameDay(day),
-        isToday && 'today',
-        countOf(count, 'appointment'),
-        isChosen && 'chosen',
-      ]
+      aria-label={[name, isToday && 'today', countOf(count, 'appointment'), isChosen && 'chosen']
         .filter(Boolean)
         .join(', ')}
       onPress={onPress}

@@ -2,6 +2,7 @@ import { useBottomClearance } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { themedStyles } from '@/theme/useTheme';
 import { formatTime } from '@/utils/dates';
+import clamp from 'lodash/clamp.js';
 import { memo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { HOUR_HEIGHT, HOUR_LABEL_WIDTH } from '../gridMetrics';
@@ -9,7 +10,7 @@ import type { Calendar } from '../hooks/useCalendar';
 import { DayColumn } from './DayColumn';
 
 const FIRST_WORKING_HOUR = 8;
-const LATEST_OPENING_HOUR = 14;
+const HOURS_ABOVE_NOW = 4;
 
 // On a day when no clocks change. `9:00 AM` is cut to `9 AM` to fit.
 const HOUR_LABELS = Array.from({ length: 24 }, (_, hour) =>
@@ -29,8 +30,7 @@ export function TimeGrid({
   function openAtWorkingHours() {
     if (hasOpened.current) return;
     hasOpened.current = true;
-    const shortlyAgo = view === 'day' && day === today ? new Date().getHours() - 2 : 0;
-    const hour = Math.min(Math.max(shortlyAgo, FIRST_WORKING_HOUR), LATEST_OPENING_HOUR);
+    const hour = shown.includes(today) ? hourThatShowsNow() : FIRST_WORKING_HOUR;
     scroller.current?.scrollTo({ y: hour * HOUR_HEIGHT, animated: false });
   }
 
@@ -57,6 +57,12 @@ export function TimeGrid({
       </View>
     </ScrollView>
   );
+}
+
+/** The start of the working day, unless that would leave the present out of view. */
+function hourThatShowsNow() {
+  const hour = new Date().getHours();
+  return clamp(FIRST_WORKING_HOUR, hour - HOURS_ABOVE_NOW, hour);
 }
 
 const HourLines = memo(function HourLines() {

@@ -30,14 +30,9 @@ export function useGoogleLinking() {
   useEffect(() => {
     if (!attempt || answeredAttempts.has(attempt)) return;
     answeredAttempts.add(attempt);
+    router.setParams({ attempt: undefined, code: undefined });
     if (!code) return toast.info('Google was not linked');
-    finish(
-      { state: attempt, code },
-      {
-        onSuccess: () => toast.success('Google Calendar linked'),
-        onSettled: () => router.setParams({ attempt: undefined, code: undefined }),
-      },
-    );
+    finish({ state: attempt, code }, { onSuccess: () => toast.success('Google Calendar linked') });
   }, [attempt, code, finish]);
 
   return {

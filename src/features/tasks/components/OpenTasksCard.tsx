@@ -47,7 +47,7 @@ export function OpenTasksCard() {
           <Row
             icon="checkbox"
             title="No open tasks"
-            detail="What you or a colleague note for you to do shows here."
+            detail="Your own tasks and those given to you show here."
           />
         )}
       </Rows>
