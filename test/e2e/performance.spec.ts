@@ -31,12 +31,12 @@ test('a win adds 30 points on every device, and reverting it removes them @both'
   await button(rank, 'See table').click();
 
   await chooseFromMenu(desk, statusChip(desk), 'Won');
-  await button(page, 'Rank 1: Tom Agent, Bronze, 32 points').click();
+  await button(page, '1 Tom Agent (you) Bronze 32 points').click();
   await expect(page.getByRole('dialog')).toContainText(/68 points to Silver.*Won1 × 30 points/);
   await button(page, 'Close').click();
 
   await chooseFromMenu(desk, statusChip(desk), 'Contacted');
-  await expect(button(page, 'Rank 1: Tom Agent, Bronze, 2 points')).toBeVisible();
+  await expect(button(page, '1 Tom Agent (you) Bronze 2 points')).toBeVisible();
 
   await goOffline(page);
   await goTo(page, 'Home');
@@ -88,11 +88,11 @@ test('a campaign’s win is closed, sells its listing and shows what it cost', a
   await goTo(page, 'Performance');
   await openTab(page, 'Campaigns');
   await expect(
-    button(page.getByRole('row', { name: 'Spring leaflets' }), 'Cost per win: £1,200'),
+    button(page.getByRole('row', { name: 'Spring leaflets' }), '£1,200 Cost per win'),
   ).toBeVisible();
   await openTab(page, 'Sources');
   await expect(
-    button(page.getByRole('row', { name: 'HomeFinder' }), 'Commission: £4,500'),
+    button(page.getByRole('row', { name: 'HomeFinder' }), '£4,500 Commission'),
   ).toBeVisible();
 });
 
@@ -109,17 +109,18 @@ test('a lead compares members and opens what lies behind a figure; an agent sees
   await lead.logRequest({ status: 'lost', lostReason: 'Over budget' });
 
   const own = await openAs(tom, `/performance?member=${lead.id}`);
-  await expect(button(own, /^Conversion: 100%/)).toBeVisible();
+  await expect(button(own, /^100% Conversion/)).toBeVisible();
   await expect(own.getByRole('tab', { name: 'Members' })).toBeHidden();
 
   const page = await openAs(lead, '/performance');
-  await expect(button(page, 'Requests: 3. Up from 0')).toBeVisible();
+  await expect(button(page, '3 Requests Up from 0')).toBeVisible();
   await expect(button(page, /^Over budget: 1/)).toBeVisible();
   await openTab(page, 'Members');
   await expect(page.getByRole('rowheader')).toContainText(['Tom Agent', 'Lena Lead']);
-  await button(page, 'Sort by Requests').click();
+  await button(page, 'Sort by: Wins').click();
+  await button(page, 'Requests').click();
   await expect(page.getByRole('rowheader')).toContainText(['Lena Lead', 'Tom Agent']);
-  await button(page, 'Wins: 1').click();
+  await button(page, '1 Wins').click();
   await button(page.getByRole('dialog'), /^Ana Silva/).click();
   await expect(statusChip(page)).toHaveAccessibleName('Status: Won');
 

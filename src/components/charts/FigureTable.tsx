@@ -6,7 +6,9 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../Chip';
 import { Icon } from '../Icon';
-import { SidewaysScroll } from '../PillTabs';
+import { IconButton } from '../IconButton';
+import { Inline } from '../layout';
+import { pickOption } from '../pickOption';
 import { ShowMore } from '../ShowMore';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -20,108 +22,110 @@ export interface TableColumn<Item> {
   onPress(item: Item): unknown;
 }
 
-interface Props<Item> {
-  label: string;
-  items: readonly Item[];
-  /** The first names each row. */
-  columns: readonly TableColumn<Item>[];
-  sortedBy: string;
+interface Columns<Item> {
+  name: TableColumn<Item>;
+  figures: readonly TableColumn<Item>[];
 }
 
 /** A sortable table. On a phone each row folds under its name, so nothing scrolls out of sight. */
 export function FigureTable<Item extends { id: string }>({
   label,
   items,
-  columns,
   sortedBy,
-}: Props<Item>) {
+  name,
+  figures,
+}: Columns<Item> & { label: string; items: readonly Item[]; sortedBy: string }) {
   const styles = useStyles();
   const isWide = useIsWide();
-  const [sort, setSort] = useState({ by: sortedBy, rising: false });
-  const keyOf = (item: Item) => columns.find((column) => column.label === sort.by)?.sortKey(item);
+  const [{ by, rising }, setSort] = useState({ by: sortedBy, rising: false });
+  const columns = [name, ...figures];
+  const keyOf = (item: Item) => columns.find((column) => column.label === by)?.sortKey(item);
   const sorted = orderBy(
     items,
     [(item) => keyOf(item) === null, keyOf],
-    ['asc', sort.rising ? 'asc' : 'desc'],
+    ['asc', rising ? 'asc' : 'desc'],
   );
 
-  const heads = columns.map(({ label: by }, index) => {
-    const isOn = by === sort.by;
-    const order = sort.rising ? ('ascending' as const) : ('descending' as const);
-    return {
-      label: by,
-      'aria-label': isOn ? `Sorted by ${by}, ${order}` : `Sort by ${by}`,
-      chosen: isOn,
-      icon: isOn ? ARROWS[order] : undefined,
-      onPress: () => setSort({ by, rising: isOn ? !sort.rising : index === 0 }),
-    };
-  });
-  const widthAt = (index: number) =>
-    isWide
-      ? index === 0
-        ? styles.name
-        : styles.cell
-      : index === 0
-        ? styles.foldedName
-        : styles.foldedCell;
+  const arrow = rising ? 'arrow-up' : 'arrow-down';
+  const state = `Sorted by ${by}, ${rising ? 'ascending' : 'descending'}`;
+  const sortBy = (title: string) =>
+    setSort({ by: title, rising: title === by ? !rising : title === name.label });
+  async function pickColumn() {
+    const options = columns.map((column) => ({ value: column.label, label: column.label }));
+    const title = await pickOption({ title: 'Sort by', options, chosen: by });
+    if (title && title !== by) sortBy(title);
+  }
 
   return (
     <>
       {!isWide && (
-        <SidewaysScroll>
-          {heads.map((head) => (
-            <Chip key={head.label} {...head} />
-          ))}
-        </SidewaysScroll>
+        <Inline gap={0}>
+          <Chip label={`Sort by: ${by}`} onPress={pickColumn} />
+          <IconButton icon={arrow} variant="plain" label={state} onPress={() => sortBy(by)} />
+        </Inline>
       )}
       <View role="table" aria-label={label}>
         {isWide && (
           <View role="row" style={styles.head}>
-            {heads.map(({ label: title, chosen, icon, ...button }, index) => (
-              <View key={title} role="columnheader" style={widthAt(index)}>
-                <Touchable {...button} style={[styles.target, styles.inline]}>
-                  <Text variant="caption" ink={chosen ? 'green' : 'supporting'}>
+            {columns.map(({ label: title }) => (
+              <View
+                key={title}
+                role="columnheader"
+                style={title === name.label ? styles.name : styles.cell}
+              >
+                <Touchable
+                  aria-label={title === by ? state : `Sort by ${title}`}
+                  onPress={() => sortBy(title)}
+                  style={[styles.target, styles.inline]}
+                >
+                  <Text variant="caption" ink={title === by ? 'green' : 'supporting'}>
                     {title}
                   </Text>
-                  {icon && <Icon name={icon} size={12} ink="green" />}
+                  {title === by && <Icon name={arrow} size={12} ink="green" />}
                 </Touchable>
               </View>
             ))}
           </View>
         )}
         <ShowMore items={sorted}>
-          {(item) => (
-            <View key={item.id} role="row" style={styles.row}>
-              {columns.map((column, index) => (
-                <View
-                  key={column.label}
-                  role={index === 0 ? 'rowheader' : 'cell'}
-                  style={widthAt(index)}
-                >
-                  <Touchable
-                    aria-label={index === 0 ? undefined : `${column.label}: ${column.text(item)}`}
-                    onPress={() => column.onPress(item)}
-                    style={[styles.target, index === 0 && styles.inline]}
-                  >
-                    {column.leading?.(item)}
-                    <Text variant={index > 0 && isWide ? 'body' : 'item'}>{column.text(item)}</Text>
-                    {index > 0 && !isWide && (
-                      <Text variant="caption" ink={column.label === sort.by ? 'green' : 'faint'}>
-                        {column.label}
-                      </Text>
-                    )}
-                  </Touchable>
-                </View>
-              ))}
-            </View>
-          )}
+          {(item) => <FigureRow key={item.id} item={item} name={name} figures={figures} />}
         </ShowMore>
       </View>
     </>
   );
 }
 
-const ARROWS = { ascending: 'arrow-up', descending: 'arrow-down' } as const;
+function FigureRow<Item>({ item, name, figures }: Columns<Item> & { item: Item }) {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const folded = figures.length % 3 === 0 ? styles.third : styles.quarter;
+  return (
+    <View role="row" style={styles.row}>
+      <View role="rowheader" style={isWide ? styles.name : styles.whole}>
+        <Touchable onPress={() => name.onPress(item)} style={[styles.target, styles.inline]}>
+          {name.leading?.(item)}
+          <Text variant="item">{name.text(item)}</Text>
+        </Touchable>
+      </View>
+      {figures.map(({ label, text, onPress }) => (
+        <View key={label} role="cell" style={isWide ? styles.cell : folded}>
+          <Touchable
+            aria-label={`${text(item)} ${label}`}
+            onPress={() => onPress(item)}
+            style={styles.target}
+          >
+            <Text variant={isWide ? 'body' : 'item'}>{text(item)}</Text>
+            {!isWide && (
+              <Text variant="caption" ink="faint">
+                {label}
+              </Text>
+            )}
+          </Touchable>
+        </View>
+      ))}
+    </View>
+  );
+}
 
 const useStyles = themedStyles((theme) => ({
   head: { flexDirection: 'row' },
@@ -133,9 +137,10 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.hairline,
   },
   name: { flex: 2.2 },
-  cell: { flex: 1 },
-  foldedName: { width: '100%' },
-  foldedCell: { minWidth: 76, width: '25%' },
+  cell: { flex: 1, minWidth: 62 },
+  whole: { width: '100%' },
+  third: { width: '33.3%' },
+  quarter: { width: '25%', minWidth: 76 },
   target: {
     minHeight: TOUCH,
     paddingRight: 4,

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   chart: { justifyContent: 'center' },
   ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-  legend: { flexGrow: 1, flexShrink: 1, minWidth: 130 },
+  legend: { flexGrow: 1, flexBasis: 150 },
   entry: {
     minHeight: TOUCH,
     flexDirection: 'row',

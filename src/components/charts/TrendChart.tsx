@@ -15,9 +15,10 @@ const INSET = 7;
 export function TrendChart({ points }: { points: readonly Bar[] }) {
   const [pointed, setPointed] = useState(-1);
   const [isListed, setListed] = useState(false);
-  const chosen = points[pointed] ? pointed : points.length - 1;
-  const peak = Math.max(1, ...points.map(({ value }) => value));
-  const top = peak + (peak % 2);
+  const values = points.map(({ value }) => value);
+  const peak = Math.max(...values);
+  const chosen = points[pointed] ? pointed : values.lastIndexOf(peak);
+  const top = peak + (peak % 2) || 2;
   return (
     <Column gap={4}>
       <Inline style={styles.apart}>
@@ -41,7 +42,7 @@ export function TrendChart({ points }: { points: readonly Bar[] }) {
           </View>
           <Column gap={2} grow>
             <Line
-              shares={points.map(({ value }) => value / top)}
+              shares={values.map((value) => value / top)}
               chosen={chosen}
               onPoint={setPointed}
             />

@@ -1,3 +1,4 @@
+import { useIsWide } from '@/hooks/useIsWide';
 import { optionsFrom } from '@/utils/options';
 import moment from 'moment';
 import { useState } from 'react';
@@ -18,6 +19,7 @@ export function PeriodChips({
   value: PeriodChoice;
   onChange(choice: PeriodChoice): void;
 }) {
+  const isWide = useIsWide();
   const isCustom = typeof value === 'object';
   async function askRange() {
     const opened = isCustom
@@ -28,22 +30,21 @@ export function PeriodChips({
     ));
     if (range) onChange(range);
   }
-  return (
-    <SidewaysScroll>
-      <Inline role="radiogroup" aria-label="Period">
-        {optionsFrom(PRESET_LABELS).map((preset) => (
-          <Chip
-            key={preset.value}
-            role="radio"
-            label={preset.label}
-            chosen={preset.value === value}
-            onPress={() => onChange(preset.value)}
-          />
-        ))}
-        <Chip role="radio" icon="calendar" label="Custom" chosen={isCustom} onPress={askRange} />
-      </Inline>
-    </SidewaysScroll>
+  const chips = (
+    <Inline wrap={isWide} role="radiogroup" aria-label="Period">
+      {optionsFrom(PRESET_LABELS).map((preset) => (
+        <Chip
+          key={preset.value}
+          role="radio"
+          label={preset.label}
+          chosen={preset.value === value}
+          onPress={() => onChange(preset.value)}
+        />
+      ))}
+      <Chip role="radio" icon="calendar" label="Custom" chosen={isCustom} onPress={askRange} />
+    </Inline>
   );
+  return isWide ? chips : <SidewaysScroll>{chips}</SidewaysScroll>;
 }
 
 function RangeSheet({ opened, close }: { opened: DayRange; close: Close<DayRange> }) {

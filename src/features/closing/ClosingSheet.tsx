@@ -18,7 +18,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useListingToClose } from './useListingToClose';
 
-const SALE_RATES = [1, 1.5, 2, 2.5, 3];
+const SALE_RATES = [1, 1.5, 2, 3];
 
 const schema = z.object({
   closingPrice: typedAmount,

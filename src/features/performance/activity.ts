@@ -35,10 +35,7 @@ export function entriesIn(records: RecordView, span: Span, now: number) {
   for (const request of records.list('request')) {
     // History is read only for requests that were alive and moving then.
     if (request.createdAt < span.to && request.updatedAt >= span.from)
-      requestEntries(
-        request,
-        movesIn(records.where('historyEvent', 'requestId', request.id)),
-      ).forEach(add);
+      knownEntries(request, records).forEach(add);
   }
   for (const appointment of records.list('appointment')) add(appointmentAward(appointment));
 
@@ -71,6 +68,19 @@ const entryFor = (
   at,
   request,
 });
+
+// A move makes a new request object, so each request's history is read only once.
+const known = new WeakMap<CustomerRequest, Entry[]>();
+
+function knownEntries(request: CustomerRequest, records: RecordView) {
+  const earlier = known.get(request);
+  if (earlier) return earlier;
+  const moves = movesIn(records.where('historyEvent', 'requestId', request.id));
+  const entries = requestEntries(request, moves);
+  // In a long catch-up, its last move may come a page after the request.
+  if (moves[0]?.to === request.status) known.set(request, entries);
+  return entries;
+}
 
 function requestEntries(request: CustomerRequest, moves: Move[]) {
   const { importId, assigneeId, createdAt, status } = request;

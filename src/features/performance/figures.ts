@@ -62,14 +62,15 @@ export const FIGURES = {
     ...counting('offer'),
   },
   wins: { label: 'Wins', short: 'Wins', icon: 'trophy', tone: 'green', ...counting('won') },
+  // Of what closed: a deal takes months, so a period's own requests have seldom been won yet.
   conversion: {
-    label: 'Conversion',
+    label: 'Conversion, won vs lost',
     short: 'Conversion',
     icon: 'trending-up',
     tone: 'green',
     ...shareAmong(
-      (activity) => activity('request'),
-      ({ request }) => request?.status === 'won',
+      (activity) => [...activity('won'), ...activity('lost')],
+      ({ kind }) => kind === 'won',
     ),
   },
   tasks: {

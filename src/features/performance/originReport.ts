@@ -39,7 +39,7 @@ export function originReport(
   span: Span,
 ): OriginRow[] {
   const groups = groupBy(
-    [...whole('request'), ...whole('won')],
+    [...whole('request'), ...whole('won'), ...whole('lost')],
     ({ request }) => request && ID_OF[origin](request),
   );
   if (origin === 'campaign') {

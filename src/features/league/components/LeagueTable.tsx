@@ -8,6 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { useMe } from '@/sync/hooks';
 import { RADIUS } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
+import { NO_FIGURE } from '@/utils/figures';
 import { countOf } from '@domain/text/plural';
 import { View } from 'react-native';
 import { TIER_LOOK } from '../leagueLook';
@@ -39,17 +40,13 @@ function StandingRow({ standing, onPress }: { standing: Standing; onPress(): unk
   const tier = TIER_LOOK[standing.tier];
   const isMe = useMe().id === id;
   return (
-    <Touchable
-      aria-label={`Rank ${rank}: ${name}, ${tier.label}, ${countOf(points, 'point')}`}
-      onPress={onPress}
-      style={[styles.row, isMe && styles.mine]}
-    >
+    <Touchable onPress={onPress} style={[styles.row, isMe && styles.mine]}>
       <Text variant="item" ink="supporting" style={styles.rank}>
-        {rank}
+        {points > 0 ? rank : NO_FIGURE}
       </Text>
       <Avatar name={name} size={36} />
       <Column gap={1} grow>
-        <Text variant="item" numberOfLines={1}>
+        <Text variant="item" numberOfLines={2}>
           {isMe ? `${name} (you)` : name}
         </Text>
         <Inline gap={4}>
@@ -59,8 +56,7 @@ function StandingRow({ standing, onPress }: { standing: Standing; onPress(): unk
           </Text>
         </Inline>
       </Column>
-      <Text variant="section">{points.toLocaleString()}</Text>
-      <Icon name="chevron-forward" size={16} ink="faint" />
+      <Text variant="item">{countOf(points, 'point')}</Text>
     </Touchable>
   );
 }

@@ -23,19 +23,16 @@ export function Podium({
   const [first, second, third] = standings.filter(({ points }) => points > 0);
   return (
     <LinearGradient
-      colors={[banner[1], banner[0], banner[2]]}
+      colors={banner}
       locations={[0, 0.8, 1]}
+      start={{ x: 0, y: 1 }}
+      end={{ x: 1, y: 0 }}
       style={styles.podium}
     >
       {[second, first, third].map(
         (standing) =>
           standing && (
-            <Touchable
-              key={standing.id}
-              aria-label={`Place ${standing.rank}: ${standing.name}, ${countOf(standing.points, 'point')}`}
-              onPress={() => onOpen(standing)}
-              style={styles.place}
-            >
+            <Touchable key={standing.id} onPress={() => onOpen(standing)} style={styles.place}>
               <View
                 style={[
                   styles.medal,

@@ -38,7 +38,6 @@ function FigureTile({ figure, performance }: { figure: Figure; performance: Perf
   const change = changeIn(figure, performance);
   return (
     <Touchable
-      aria-label={[`${label}: ${text}`, change?.words].filter(Boolean).join('. ')}
       onPress={() => listEntries(label, figure.behind(performance.activity))}
       style={styles.tile}
     >

@@ -27,14 +27,12 @@ export function MemberTable({ performance: { entries, records } }: { performance
         label="Figures by member"
         items={rows}
         sortedBy={FIGURES.wins.short}
-        columns={[
-          {
-            ...nameColumn('Member'),
-            leading: ({ name }) => <Avatar name={name} size={28} />,
-            onPress: ({ id }) => router.setParams({ member: id, tab: 'overview' }),
-          },
-          ...Object.values(FIGURES).map(figureColumn),
-        ]}
+        name={{
+          ...nameColumn('Member'),
+          leading: ({ name }) => <Avatar name={name} size={28} />,
+          onPress: ({ id }) => router.setParams({ member: id, tab: 'overview' }),
+        }}
+        figures={Object.values(FIGURES).map(figureColumn)}
       />
     </Card>
   );

@@ -59,8 +59,8 @@ export function OriginTable({
         label={`Figures by ${origin}`}
         items={rows}
         sortedBy={FIGURES.requests.short}
-        columns={[
-          nameColumn(HEADS[origin]),
+        name={nameColumn(HEADS[origin])}
+        figures={[
           ...[FIGURES.requests, FIGURES.wins, FIGURES.conversion].map(figureColumn),
           money('Commission', 'commission', FIGURES.wins),
           ...(showsCost

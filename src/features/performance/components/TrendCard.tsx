@@ -10,7 +10,7 @@ import { listEntries } from './listEntries';
 
 const TABS = (['requests', 'appointments', 'offers', 'wins'] as const).map((key) => ({
   key,
-  label: FIGURES[key].label,
+  label: FIGURES[key].short,
 }));
 
 export function TrendCard({ performance }: { performance: Performance }) {

@@ -4,6 +4,7 @@ import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Row';
 import { useCustomerName } from '@/features/customers/hooks/useCustomerName';
 import { StatusPill } from '@/features/requests/components/StatusChip';
+import { openTaskSheet } from '@/features/tasks/form/TaskSheet';
 import { useMemberName, useRecord } from '@/sync/hooks';
 import { formatDay } from '@/utils/dates';
 import { formatWait } from '@/utils/figures';
@@ -36,14 +37,15 @@ const useWhoAndWhen = ({ userId, at }: Entry) => `${useMemberName(userId)} · ${
 
 function TaskEntry({ entry }: { entry: Entry }) {
   const isLate = entry.kind === 'lateTask';
+  const task = useRecord('task', entry.recordId);
   return (
     <Row
       icon="checkmark-circle"
       tone="teal"
-      title={useRecord('task', entry.recordId)?.title ?? 'Task'}
+      title={task?.title ?? 'Task'}
       detail={useWhoAndWhen(entry)}
       trailing={<Pill label={isLate ? 'Late' : 'On time'} tone={isLate ? 'red' : 'green'} />}
-      onPress={() => router.push('/tasks')}
+      onPress={task && (() => openTaskSheet({ opened: task }))}
     />
   );
 }
@@ -52,7 +54,7 @@ function RequestEntry({ entry }: { entry: Entry }) {
   const appointment = useRecord('appointment', entry.recordId);
   const request = useRecord('request', appointment?.requestId ?? entry.recordId);
   const name = useCustomerName(request?.customerId ?? '');
-  const counted = [useWhoAndWhen(entry), remarkOn(entry)].filter(Boolean).join(' · ');
+  const counted = [useWhoAndWhen(entry), remarkOn(entry)].filter(Boolean).join('\n');
   if (!request) return null;
   return (
     <Row
@@ -68,7 +70,7 @@ function RequestEntry({ entry }: { entry: Entry }) {
 }
 
 function remarkOn({ kind, wait, request }: Entry) {
-  if (wait !== undefined) return `contact after ${formatWait(wait)}`;
+  if (wait !== undefined) return `First contact after ${formatWait(wait)}`;
   if (kind === 'won' && request?.commission)
     return `${formatMoney(request.commission, request.currency)} commission`;
   return kind === 'lost' && request?.lostReason;

@@ -17,7 +17,7 @@ import { blankQuestion, useQuestionSetForm, type QuestionSetFormState } from './
 const TYPES = optionsFrom<QuestionType>({
   text: 'Text',
   number: 'Number',
-  yes_no: 'Yes or no',
+  yes_no: 'Yes/no',
   choice: 'Choice',
 });
 

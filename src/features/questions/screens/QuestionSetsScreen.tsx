@@ -23,7 +23,7 @@ export function QuestionSetsScreen() {
         }
       >
         {sets.length > 0 ? (
-          <Columns minWidth={340}>
+          <Columns minWidth={310}>
             {sets.map((set) => (
               <QuestionSetCard key={set.id} set={set} />
             ))}
