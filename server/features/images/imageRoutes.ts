@@ -53,12 +53,10 @@ export async function imageRoutes(api: Api, context: Context) {
 }
 
 async function readUpload(request: FastifyRequest) {
-  try {
-    const part = await request.file();
-    if (part) return await part.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)
-      throw new HttpError(413, 'too_large', PHOTO_REFUSALS.tooLarge);
-  }
-  throw new HttpError(400, 'invalid', 'Send the picture as a multipart file', 'file');
+  // The library's own refusal misses a file that passes the limit in its last chunk.
+  const part = await request.file({ throwFileSizeLimit: false }).catch(() => undefined);
+  const bytes = await part?.toBuffer().catch(() => undefined);
+  if (part?.file.truncated) throw new HttpError(413, 'too_large', PHOTO_REFUSALS.tooLarge);
+  if (!bytes) throw new HttpError(400, 'invalid', 'Send the picture as a multipart file', 'file');
+  return bytes;
 }

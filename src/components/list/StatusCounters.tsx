@@ -1,0 +1,47 @@
+import type { Tone } from '@/theme/palettes';
+import { optionsFrom } from '@/utils/options';
+import sum from 'lodash/sum.js';
+import type { IconName } from '../Icon';
+import { SidewaysScroll } from '../PillTabs';
+import { CounterTile } from './CounterTile';
+import type { ListFilters } from './listFilters';
+
+interface Props<Status extends string> {
+  filters: Pick<ListFilters<'status'>, 'chosen' | 'choose'>;
+  labels: Record<Status, string>;
+  looks: Record<Status, { icon: IconName; tone: Tone }>;
+  counts: Record<string, number>;
+}
+
+/** A tile for each status, which narrows the list to it. */
+export function StatusCounters<Status extends string>({
+  filters,
+  labels,
+  looks,
+  counts,
+}: Props<Status>) {
+  const chosen = filters.chosen.status ?? [];
+  return (
+    <SidewaysScroll>
+      <CounterTile
+        label="All"
+        icon="albums"
+        tone="green"
+        count={sum(Object.values(counts))}
+        chosen={chosen.length === 0}
+        onPress={() => filters.choose('status', [])}
+      />
+      {optionsFrom(labels).map(({ value: status, label }) => (
+        <CounterTile
+          key={status}
+          label={label}
+          icon={looks[status].icon}
+          tone={looks[status].tone}
+          count={counts[status] ?? 0}
+          chosen={chosen.includes(status)}
+          onPress={() => filters.choose('status', chosen.join() === status ? [] : [status])}
+        />
+      ))}
+    </SidewaysScroll>
+  );
+}

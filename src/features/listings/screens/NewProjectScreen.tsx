@@ -1,0 +1,5 @@
+import { ProjectForm } from '../form/ProjectForm';
+
+export function NewProjectScreen() {
+  return <ProjectForm />;
+}

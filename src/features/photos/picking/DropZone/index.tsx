@@ -1,0 +1,4 @@
+import type { DropZoneProps } from './types';
+
+/** Files are dropped only in a browser. */
+export const DropZone = ({ children }: DropZoneProps) => children;
