@@ -7,7 +7,14 @@ import type { OfficeSize } from './sizes';
 
 export interface StoryRequest extends Pick<
   CustomerRequest,
-  'id' | 'customerId' | 'assigneeId' | 'transactionType' | 'side'
+  | 'id'
+  | 'customerId'
+  | 'assigneeId'
+  | 'transactionType'
+  | 'side'
+  | 'propertyType'
+  | 'budgetMax'
+  | 'targetArea'
 > {
   /** When it reached each status that it has had. */
   reached: { new: number } & Partial<Record<RequestStatus, number>>;
@@ -22,8 +29,10 @@ export class Story {
   readonly projects: { id: string; ownerId: string; at: number }[] = [];
   readonly listings: (Pick<
     Listing,
-    'id' | 'ownerId' | 'propertyType' | 'transactionType' | 'addressText'
+    'id' | 'ownerId' | 'title' | 'propertyType' | 'transactionType' | 'addressText'
   > & { at: number })[] = [];
+  /** SVG, by the id of the photo that it stands for. */
+  readonly drawings = new Map<string, string>();
   readonly start: number;
 
   constructor(

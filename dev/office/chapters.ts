@@ -8,6 +8,7 @@ import { tellFollowUps } from './tellFollowUps';
 import { tellListings } from './tellListings';
 import { tellMarketing } from './tellMarketing';
 import { tellNotes } from './tellNotes';
+import { tellPhotos } from './tellPhotos';
 import { tellRequests } from './tellRequests';
 import { tellTasks } from './tellTasks';
 
@@ -24,4 +25,5 @@ export const CHAPTERS: ((story: Story) => void)[] = [
   tellAnswers,
   tellClosings,
   tellDuplicates,
+  tellPhotos,
 ];

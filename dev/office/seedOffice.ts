@@ -17,6 +17,7 @@ import { settleInboxes } from './settleInboxes';
 import type { OfficeSize } from './sizes';
 import { loginOf, SAMPLE_PASSWORD, staffName } from './staff';
 import { Story } from './Story';
+import { uploadDrawings } from './tellPhotos';
 
 const TEAM = {
   name: 'Harbour & Hill Estates',
@@ -65,6 +66,7 @@ export async function seedOffice(context: Context, plan: Plan) {
     if (Number.isInteger(Math.log2(index))) await sql`analyze`.execute(context.db);
   }
   await settleInboxes(context, story);
+  await uploadDrawings(context, story);
   return story;
 }
 

@@ -1,4 +1,6 @@
 import { CustomerList } from '@/features/customers/components/CustomerList';
+import { ListingList } from '@/features/listings/components/ListingList';
+import { ProjectList } from '@/features/listings/components/ProjectList';
 import { RequestList } from '@/features/requests/components/RequestList';
 import { themedStyles } from '@/theme/useTheme';
 import { usePathname } from 'expo-router';
@@ -8,6 +10,8 @@ import { View } from 'react-native';
 const LISTS: Record<string, ComponentType<{ openId?: string }>> = {
   requests: RequestList,
   customers: CustomerList,
+  listings: ListingList,
+  projects: ProjectList,
 };
 
 /** On a wide screen, the list that stands beside the open record. */

@@ -23,6 +23,8 @@ export const TABS: readonly Destination[] = [
 ];
 
 const OTHERS: readonly Destination[] = [
+  { path: '/listings', label: 'Listings', icon: 'key', tone: 'green' },
+  { path: '/projects', label: 'Projects', icon: 'business', tone: 'orange' },
   { path: '/requests/board', label: 'Board', icon: 'albums', tone: 'blue' },
   { path: '/tasks', label: 'Tasks', icon: 'checkbox', tone: 'teal' },
   { path: '/team', label: 'Team', icon: 'people-circle', tone: 'purple' },

@@ -16,7 +16,7 @@ interface Props {
   /** Those that a call from here may be about. */
   requests: readonly CustomerRequest[];
   /** A `QuickAction` to follow the three ways of getting in touch. */
-  action: ReactNode;
+  action?: ReactNode;
   /** Pills. */
   children: ReactNode;
 }
@@ -40,6 +40,15 @@ export function CustomerSummary({ customer, requests, action, children }: Props)
         </Column>
       </Inline>
       <Inline wrap>{children}</Inline>
+      <ContactActions customer={customer} requests={requests} action={action} />
+    </Card>
+  );
+}
+
+export function ContactActions({ customer, requests, action }: Omit<Props, 'children'>) {
+  const { phones, email } = customer;
+  return (
+    <>
       {customer.doNotContact ? (
         <Notice tone="orange" icon="hand-left" title="Do not contact" />
       ) : (
@@ -66,6 +75,6 @@ export function CustomerSummary({ customer, requests, action, children }: Props)
         />
         {action}
       </Inline>
-    </Card>
+    </>
   );
 }

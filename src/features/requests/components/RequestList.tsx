@@ -6,6 +6,7 @@ import { countChosen } from '@/components/list/listFilters';
 import { ListHeader } from '@/components/list/ListHeader';
 import { NoMatches } from '@/components/list/NoMatches';
 import { SelectionHeader } from '@/components/list/SelectionHeader';
+import { StatusCounters } from '@/components/list/StatusCounters';
 import { useSelection } from '@/components/list/useSelection';
 import { Page } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
@@ -13,13 +14,14 @@ import { SelectionActions } from '@/features/sharing/components/SelectionActions
 import { ImportButton } from '@/features/transfer/components/ImportButton';
 import { transferActions } from '@/features/transfer/transferActions';
 import { useIsFilling } from '@/sync/hooks';
+import { STATUS_LABELS } from '@domain/labels';
 import { countOf } from '@domain/text/plural';
 import { router } from 'expo-router';
 import { useFilteredRequests } from '../hooks/useFilteredRequests';
 import { useRequestFilters } from '../hooks/useRequestFilters';
+import { STATUS_LOOK } from '../statusLook';
 import { RequestCard } from './RequestCard';
 import { openRequestFilters } from './RequestFilterSheet';
-import { StatusCounters } from './StatusCounters';
 
 export const addRequest = () => router.push('/requests/new');
 
@@ -67,7 +69,16 @@ export function RequestList({ openId }: { openId?: string }) {
             onSelect={selection.toggle}
           />
         )}
-        header={total > 0 && <StatusCounters counts={countByStatus} />}
+        header={
+          total > 0 && (
+            <StatusCounters
+              filters={filters}
+              labels={STATUS_LABELS}
+              looks={STATUS_LOOK}
+              counts={countByStatus}
+            />
+          )
+        }
         empty={total > 0 ? <NoMatches nouns="requests" filters={filters} /> : <NoRequestsYet />}
       />
       {selection.isOn && <SelectionActions selection={selection} />}

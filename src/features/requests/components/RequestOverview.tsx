@@ -2,6 +2,7 @@ import { Card } from '@/components/Card';
 import { Facts, type Fact } from '@/components/Facts';
 import { Text } from '@/components/Text';
 import { ClosingCard } from '@/features/closing/ClosingCard';
+import { LinkedListingCard } from '@/features/listings/components/LinkedListingCard';
 import { SharingButtons } from '@/features/sharing/components/SharingButtons';
 import { useSelect } from '@/sync/hooks';
 import { formatDayAndTime } from '@/utils/dates';
@@ -25,7 +26,6 @@ const HANDLING: RequestField[] = [
   'source',
   'sourceId',
   'campaignId',
-  'listingId',
   'lostReason',
 ];
 
@@ -42,6 +42,7 @@ export function RequestOverview({ request }: { request: CustomerRequest }) {
         <Facts facts={NEED.map(factOf)} />
         {request.description !== '' && <Text selectable>{request.description}</Text>}
       </Card>
+      <LinkedListingCard request={request} />
       <Card title="Handling">
         <Facts
           facts={[...HANDLING.map(factOf), ['Received', formatDayAndTime(request.createdAt)]]}

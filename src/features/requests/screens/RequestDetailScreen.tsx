@@ -4,6 +4,7 @@ import { goBack, Screen } from '@/components/Screen';
 import { TabbedPanels } from '@/components/TabbedPanels';
 import { AppointmentsCard } from '@/features/appointments/components/AppointmentsCard';
 import { HistoryTimeline } from '@/features/history/components/HistoryTimeline';
+import { useMatchingListings } from '@/features/matching/matchPanels';
 import { NotesCard } from '@/features/notes/components/NotesCard';
 import { QuestionsPanel } from '@/features/questions/components/QuestionsPanel';
 import { useSharingActions } from '@/features/sharing/useSharingActions';
@@ -27,6 +28,7 @@ export function RequestDetailScreen() {
 
 function RequestDetail({ request }: { request: CustomerRequest }) {
   const { id } = request;
+  const matches = useMatchingListings(request);
   const notes = useLinked('note', 'parentId', id);
   const appointments = useLinked('appointment', 'requestId', id);
   const openTasks = useLinked('task', 'requestId', id).filter(({ done }) => !done);
@@ -60,6 +62,7 @@ function RequestDetail({ request }: { request: CustomerRequest }) {
             count: openTasks.length,
             content: <RequestTasksCard requestId={id} />,
           },
+          matches,
           { key: 'history', label: 'History', content: <HistoryTimeline requests={[request]} /> },
         ]}
       />
