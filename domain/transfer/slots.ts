@@ -47,7 +47,7 @@ const LABELS = {
     phones: 'Owner’s phones',
     email: 'Owner’s e-mail',
     customerId: 'Keyturn customer ID',
-    extra: 'Add to the description',
+    extra: 'Extra detail',
     ...EVERY_KIND,
   },
   request: {
@@ -60,7 +60,7 @@ const LABELS = {
     propertyType: REQUEST.propertyType,
     status: REQUEST.status,
     lostReason: REQUEST.lostReason,
-    budget: 'Budget, or a range',
+    budget: 'Budget',
     budgetMin: REQUEST.budgetMin,
     budgetMax: REQUEST.budgetMax,
     currency: REQUEST.currency,

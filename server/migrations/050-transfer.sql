@@ -1,6 +1,6 @@
 alter table customers
   add merged_into_id uuid check (merged_into_id is null or deleted_at is not null),
-  add distinct_from uuid[],
+  add distinct_from uuid[] not null,
   add foreign key (team_id, merged_into_id) references customers initially deferred;
 create index on customers (team_id, merged_into_id) where merged_into_id is not null;
 

@@ -104,7 +104,7 @@ test('an agent exports their own part of a searched list, and a vCard', async ({
   expect(card).toContain('TEL;TYPE=VOICE:+447700900123');
 });
 
-test('duplicates are told apart and merged offline @both', async ({ openAs, server }) => {
+test('duplicates are told apart and merged offline', async ({ openAs, server }) => {
   const { lead } = await openOffice(server);
   const phones = ['+447700900123'];
   const requestId = await lead.logRequest({

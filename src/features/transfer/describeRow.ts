@@ -23,7 +23,7 @@ export function describeRow({ fields, customer }: ImportRow) {
     areaM2 && `${areaM2} m²`,
     read.addressText,
     read.targetArea,
-    ...phones.map(formatPhone),
+    ...phones.map((phone) => formatPhone(phone).replaceAll(' ', '\u00a0')),
     read.email,
     tags.join(', '),
   ];

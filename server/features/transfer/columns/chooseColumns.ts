@@ -1,7 +1,7 @@
 import type { ImportChoices, ImportColumn } from '@domain/transfer/imports';
 import { slotsOf, type Slot, type TransferKind } from '@domain/transfer/slots';
 import truncate from 'lodash/truncate.js';
-import type { Table } from '../files/Table';
+import { VALUE_SEPARATOR, type Table } from '../files/Table';
 import { readPropertyType, readTransactionType } from '../values/choices';
 import { guessSlot } from './guessSlot';
 
@@ -22,7 +22,9 @@ function examplesOf({ rows }: Table, index: number) {
   for (const { cells } of rows) {
     if (cells[index] && examples.add(cells[index]).size === EXAMPLES) break;
   }
-  return [...examples].map((example) => truncate(example, { length: 80 }));
+  return [...examples].map((example) =>
+    truncate(example.replaceAll(VALUE_SEPARATOR, ', '), { length: 80 }),
+  );
 }
 
 /** "Type" and "Area" mean different things from file to file, so their values decide. */

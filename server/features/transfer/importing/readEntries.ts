@@ -1,6 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
 import { derivedId } from '@domain/derivedId';
-import chunk from 'lodash/chunk.js';
 import compact from 'lodash/compact.js';
 import groupBy from 'lodash/groupBy.js';
 import { PROBLEM_HEADER } from '../columns/headerWords';
@@ -14,7 +13,8 @@ import { readRequest } from '../rows/readRequest';
 import { RowReader } from '../rows/RowReader';
 import type { Upload } from './receiveUpload';
 
-const ROWS_PER_SLICE = 500;
+// Few enough that a slice's objects die young, and never swell the heap.
+const ROWS_PER_SLICE = 200;
 
 const READERS = { customer: readCustomer, listing: readListing, request: readRequest };
 
@@ -25,7 +25,7 @@ export interface Entry extends Reading {
   isRefused: boolean;
 }
 
-/** Reads the rows a slice at a time, and lets the server answer others in between. */
+/** Empties the table a slice at a time, and lets the server answer others in between. */
 export async function* readEntries({ kind, table, columns, choices }: Upload, office: Office) {
   const layout = { kind, columns: groupBy(columns, 'slot'), values: choices.values ?? {} };
   const problemColumn = table.headers.indexOf(PROBLEM_HEADER);
@@ -50,8 +50,8 @@ export async function* readEntries({ kind, table, columns, choices }: Upload, of
     return { ...reading, id, source, problems, isRefused, isKnown: reading.isKnown || isSkipped };
   }
 
-  for (const slice of chunk(table.rows, ROWS_PER_SLICE)) {
+  while (table.rows.length > 0) {
     await setImmediate();
-    yield slice.map(readEntry);
+    yield table.rows.splice(0, ROWS_PER_SLICE).map(readEntry);
   }
 }

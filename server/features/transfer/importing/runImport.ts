@@ -27,6 +27,7 @@ export async function runImport(
       'dateOrder',
     );
   }
+  const total = table.rows.length;
   const counts = noCounts();
   const refused: string[][] = [];
   // Mended rows may come back with the reasons of an earlier try.
@@ -50,7 +51,7 @@ export async function runImport(
           if (outcome === 'refused')
             refused.push([...own(entry.source.cells), problems.join('. ')]);
         }
-        report((counts.new + counts.known + counts.refused) / table.rows.length);
+        report((counts.new + counts.known + counts.refused) / total);
       }
       if (counts.new === 0) return;
       await recordImport(transaction, { id, userId: member.id, kind, fileName, added: counts.new });

@@ -60,7 +60,7 @@ function PreviewRow({ row }: { row: ImportRow }) {
       {detail !== '' && <Text ink="supporting">{detail}</Text>}
       {note !== null && (
         <Text variant="secondary" ink="faint" numberOfLines={2}>
-          Note: {note.replaceAll('\n', ' · ')}
+          Note – {note.replaceAll('\n', ' · ')}
         </Text>
       )}
       {problems.map((problem, index) => (

@@ -12,7 +12,7 @@ import { PastImports } from '../components/PastImports';
 import { KINDS } from '../kinds';
 import type { ImportJob } from '../transferCalls';
 
-const TABS = TRANSFER_KINDS.map((key) => ({ key, ...KINDS[key] }));
+const TABS = TRANSFER_KINDS.map((key) => ({ key, label: KINDS[key].label }));
 
 export function ImportScreen() {
   const { newId } = useServices();
