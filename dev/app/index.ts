@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import { deviceServices } from '@/services/deviceServices';
 import { startApp } from '@/startApp';
+import { localPushChannel } from '../localPushChannel';
 
-startApp(deviceServices());
+startApp({ ...deviceServices(), pushChannel: localPushChannel() });

@@ -45,5 +45,11 @@ export const notificationRules: RecordRules<InboxAlert> = {
   schema,
   links: [{ field: 'requestId', to: 'request', parent: true }],
   audience: (alert) => [alert.recipientId],
-  writes: { editable: ['readAt'], mayCreate: nobody, mayEdit: anyone, mayDelete: anyone },
+  writes: {
+    editable: ['readAt'],
+    mayCreate: nobody,
+    mayEdit: anyone,
+    mayDelete: anyone,
+    disposable: true,
+  },
 };

@@ -1,0 +1,22 @@
+import { CountBadge } from '@/components/CountBadge';
+import { IconButton } from '@/components/IconButton';
+import { router } from 'expo-router';
+import { INBOX_PATH } from '../alertKinds';
+import { useUnreadCount } from '../hooks/useInbox';
+
+export function InboxButton() {
+  const count = useUnreadCount();
+  return (
+    <IconButton
+      icon="notifications"
+      label={count > 0 ? `Notifications, ${count} unread` : 'Notifications'}
+      count={count}
+      onPress={() => router.push(INBOX_PATH)}
+    />
+  );
+}
+
+export function UnreadBadge() {
+  const count = useUnreadCount();
+  return <CountBadge count={count} label={`${count} unread`} />;
+}

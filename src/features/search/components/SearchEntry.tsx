@@ -1,0 +1,85 @@
+import { Avatar, IconBadge } from '@/components/Avatar';
+import type { IconName } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { StatusPill } from '@/features/requests/components/StatusChip';
+import { RADIUS, TOUCH } from '@/theme/metrics';
+import type { Tone } from '@/theme/palettes';
+import { themedStyles } from '@/theme/useTheme';
+import { countOf } from '@domain/text/plural';
+import type { Hit, SearchedType } from '../searchEverywhere';
+import type { Entry } from '../useSearch';
+
+const LOOKS: Record<Exclude<SearchedType, 'customer'>, { icon: IconName; tone: Tone }> = {
+  request: { icon: 'file-tray-full', tone: 'blue' },
+  listing: { icon: 'home', tone: 'green' },
+  project: { icon: 'business', tone: 'teal' },
+  note: { icon: 'document-text', tone: 'purple' },
+};
+
+export const optionId = ({ id }: Entry) => `result-${id}`;
+
+interface Props {
+  entry: Entry;
+  hit: Hit | undefined;
+  isCurrent: boolean;
+  onPress(): void;
+}
+
+export function SearchEntry({ entry, hit, isCurrent, onPress }: Props) {
+  const styles = useStyles();
+  const { heading, source, total = 0 } = entry;
+  return (
+    <>
+      {heading !== undefined && (
+        <Text aria-hidden variant="overline" ink="supporting" style={styles.heading}>
+          {heading}
+        </Text>
+      )}
+      <Touchable
+        id={optionId(entry)}
+        role="option"
+        aria-selected={isCurrent}
+        // A list of options can hold no headings, so each names its own kind.
+        aria-roledescription={hit?.type}
+        accessibilityHint={hit && `Opens the ${hit.type}`}
+        onPress={onPress}
+        style={[styles.option, isCurrent && styles.current]}
+      >
+        {hit ? (
+          <HitRow {...hit} />
+        ) : (
+          <Text variant="item" ink="green">
+            Show all {countOf(total, source.type)}
+          </Text>
+        )}
+      </Touchable>
+    </>
+  );
+}
+
+function HitRow({ type, title, detail, status }: Hit) {
+  return (
+    <Row
+      leading={
+        type === 'customer' ? <Avatar name={title} size={36} /> : <IconBadge {...LOOKS[type]} />
+      }
+      title={title}
+      detail={detail}
+      trailing={status && <StatusPill status={status} />}
+    />
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  heading: { paddingHorizontal: 8, paddingTop: 10, paddingBottom: 4 },
+  option: {
+    minHeight: TOUCH,
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    borderRadius: RADIUS.inset,
+    backgroundColor: theme.card,
+  },
+  current: { backgroundColor: theme.page, boxShadow: `inset 0 0 0 1px ${theme.primary}` },
+}));

@@ -1,0 +1,79 @@
+import { edits } from '@domain/sync/edits';
+import { openOffice } from '../support/Person';
+import { button, chooseFromMenu, expect, goTo, openTab, test, text } from './fixtures';
+
+const shownBy = (page) =>
+  page.evaluate(async () => {
+    const shown = await (await navigator.serviceWorker.ready).getNotifications();
+    return shown.map(({ title, body }) => `${title}: ${body}`);
+  });
+
+async function swipe(page, card, distance) {
+  const { x, y, width, height } = await card.boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 8 });
+  await page.mouse.up();
+}
+
+test('a shared request reaches one agent with a push, and stays hidden from another', async ({
+  openAs,
+  server,
+}) => {
+  const { lead, agents } = await openOffice(server, ['Ben Agent', 'Cleo Agent']);
+  const id = await lead.logRequest({ targetArea: 'Clifton' });
+  const note = (words) => lead.create('note', { parentType: 'request', parentId: id, text: words });
+  const [lena, ben, cleo] = await Promise.all([
+    openAs(lead, `/requests/${id}`),
+    openAs(agents[0], '/', { permissions: ['notifications'] }),
+    openAs(agents[1], '/requests'),
+  ]);
+  expect(await shownBy(ben)).toEqual([]);
+
+  await test.step('the lead shares it', async () => {
+    await lead.apply(edits.add('request', id, { sharedWith: [agents[0].id] }));
+    await expect
+      .poll(() => shownBy(ben))
+      .toEqual(['Request shared with you: Maya Collins · Property to buy · Clifton']);
+    await button(ben, 'Notifications, 1 unread').click();
+    await button(ben, /^Unread. Request shared with you/).click();
+    await expect(ben.getByRole('heading', { name: 'Maya Collins' })).toBeVisible();
+    await expect.poll(() => shownBy(ben)).toEqual([]);
+
+    await expect(text(cleo, 'No requests yet')).toBeVisible();
+    await goTo(cleo, 'Notifications');
+    await expect(text(cleo, 'No notifications yet')).toBeVisible();
+  });
+
+  await test.step('without permission an alert shows inside the app', async () => {
+    await agents[0].create('note', { parentType: 'request', parentId: id, text: 'Will ring her' });
+    await button(lena.getByRole('alert').filter({ hasText: 'New note' }), 'View').click();
+    await expect(lena.getByRole('article', { name: 'Note by Ben Agent' })).toBeVisible();
+  });
+
+  await test.step('a switch silences the alert, but not the inbox', async () => {
+    await goTo(ben, 'Settings');
+    await ben.getByRole('switch', { name: /^Notes/ }).click();
+    await goTo(ben, 'Notifications');
+    for (const words of ['Has a dog', 'Cash buyer', 'No stairs']) await note(words);
+    await expect(text(ben, '3 unread')).toBeVisible();
+    expect(await shownBy(ben)).toEqual([]);
+  });
+
+  await test.step('alerts are swiped, and marked as read', async () => {
+    const card = (words) => ben.getByRole('article').filter({ hasText: words });
+    await swipe(ben, card('Has a dog'), 150);
+    await expect(text(ben, '2 unread')).toBeVisible();
+    await swipe(ben, card('Cash buyer'), -150);
+    await expect(card('Cash buyer')).toBeHidden();
+    await button(ben, 'Undo').click();
+    await chooseFromMenu(ben, button(card('Has a dog'), 'Notification actions'), 'Mark as unread');
+    await expect(text(ben, '3 unread')).toBeVisible();
+    await openTab(ben, 'Unread');
+    await button(ben, 'Mark all as read').click();
+    await expect(text(ben, 'You are all caught up')).toBeVisible();
+  });
+
+  await lead.apply(edits.remove('request', id, { sharedWith: [agents[0].id] }));
+  await expect(text(ben, 'No notifications yet')).toBeVisible();
+});
