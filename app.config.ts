@@ -29,6 +29,8 @@ export default withRoomForRecords({
     package: 'app.keyturn',
     // The customer list has no place in a phone's cloud backup.
     allowBackup: false,
+    // Without it a reminder may come an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: { foregroundImage: asset('adaptive-icon.png'), backgroundColor: BRAND },
   },
   web: { output: 'single', favicon: asset('favicon.png'), themeColor: BRAND },
@@ -36,6 +38,8 @@ export default withRoomForRecords({
     'expo-router',
     'expo-font',
     'expo-localization',
+    'expo-background-task',
+    ['expo-notifications', { icon: asset('notification-icon.png'), color: BRAND }],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     [

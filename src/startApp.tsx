@@ -1,9 +1,11 @@
 /// <reference types="expo/types" />
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
+import { alertRelayFor } from './features/alerts/AlertRelay';
 import { ServicesContext, type AppServices } from './services/AppServices';
 
 export function startApp(services: AppServices) {
+  alertRelayFor(services);
   const routes = require.context('./app');
   registerRootComponent(() => (
     <ServicesContext value={services}>

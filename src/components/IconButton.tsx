@@ -2,8 +2,9 @@ import { haptics } from '@/services/haptics';
 import { RADIUS, TOUCH } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 import { View } from 'react-native';
+import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
-import { Text, type Ink } from './Text';
+import type { Ink } from './Text';
 import { Touchable } from './Touchable';
 
 const INKS = {
@@ -50,17 +51,7 @@ export function IconButtonFace({
   return (
     <View style={[styles.face, styles.shape, styles[variant]]}>
       <Icon name={icon} ink={ink} />
-      {count > 0 && (
-        <View style={[styles.count, variant === 'tinted' && styles.filled]}>
-          <Text
-            variant="caption"
-            ink={variant === 'tinted' ? 'onPrimary' : 'onDanger'}
-            allowFontScaling={false}
-          >
-            {count > 99 ? '99+' : count}
-          </Text>
-        </View>
-      )}
+      <CountBadge count={count} calm={variant === 'tinted'} style={styles.count} />
     </View>
   );
 }
@@ -76,16 +67,5 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.tones.green.hue,
   },
   plain: {},
-  count: {
-    position: 'absolute',
-    top: -3,
-    right: -3,
-    minWidth: 18,
-    height: 18,
-    paddingHorizontal: 4,
-    borderRadius: RADIUS.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: theme.danger,
-  },
+  count: { position: 'absolute', top: -3, right: -3 },
 }));

@@ -14,11 +14,13 @@ interface Props extends Pick<
 > {
   label: string;
   initialQuery?: string;
+  /** For where Enter acts on the results, which must then be those of all that is typed. */
+  atEveryKey?: boolean;
   /** Must keep its identity between renders. */
   onSearch(query: string): void;
 }
 
-export function SearchBox({ label, initialQuery = '', onSearch, ...box }: Props) {
+export function SearchBox({ label, initialQuery = '', atEveryKey, onSearch, ...box }: Props) {
   const [typed, setTyped] = useState(initialQuery);
   const search = useMemo(() => debounce(onSearch, BURST, { leading: true }), [onSearch]);
   useEffect(() => search.cancel, [search]);
@@ -26,6 +28,7 @@ export function SearchBox({ label, initialQuery = '', onSearch, ...box }: Props)
   function type(text: string) {
     setTyped(text);
     search(text);
+    if (atEveryKey) search.flush();
   }
 
   return (

@@ -22,12 +22,17 @@ function MenuSheet({ onClose }: { onClose(): void }) {
     <Sheet title="Menu" peeks onClose={onClose}>
       <SearchBox label="Find a screen" onSearch={setQuery} />
       <View style={styles.grid}>
-        {found.map(({ path, label, icon, tone }) => (
+        {found.map(({ path, label, icon, tone, Badge }) => (
           <DestinationLink key={path} path={path} onFollow={onClose} style={styles.entry}>
             <IconBadge icon={icon} tone={tone} size={60} round />
             <Text variant="chip" style={styles.label}>
               {label}
             </Text>
+            {Badge && (
+              <View style={styles.badge}>
+                <Badge />
+              </View>
+            )}
           </DestinationLink>
         ))}
       </View>
@@ -40,4 +45,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   entry: { width: '33.3%', alignItems: 'center', gap: 6, padding: 8, borderRadius: RADIUS.card },
   label: { textAlign: 'center' },
+  badge: { position: 'absolute', top: 8, left: '50%', marginLeft: 14 },
 });

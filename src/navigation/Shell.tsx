@@ -1,3 +1,5 @@
+import { AlertListener } from '@/features/alerts/components/AlertListener';
+import { useSearchShortcut } from '@/features/search/useSearchShortcut';
 import { useIsWide } from '@/hooks/useIsWide';
 import { themedStyles } from '@/theme/useTheme';
 import { usePathname } from 'expo-router';
@@ -14,6 +16,7 @@ export function Shell() {
   const styles = useStyles();
   const isWide = useIsWide();
   const pathname = usePathname();
+  useSearchShortcut();
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.window}>
       <SyncStrip />
@@ -27,6 +30,7 @@ export function Shell() {
         </View>
       </View>
       {!isWide && !isFormPath(pathname) && <BottomBar />}
+      <AlertListener />
     </SafeAreaView>
   );
 }

@@ -3,6 +3,7 @@ import { Icon } from '@/components/Icon';
 import { Column, Inline } from '@/components/layout';
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
+import { SearchButton } from '@/features/search/components/SearchButton';
 import { useMe, useTeam } from '@/sync/hooks';
 import { GAP, RADIUS, TOUCH } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
@@ -25,8 +26,11 @@ export function SideRail() {
       <View style={[styles.brand, !isFull && styles.centred]}>
         <Logo named={isFull} />
       </View>
+      <View style={[styles.search, !isFull && styles.centred]}>
+        <SearchButton wide={isFull} />
+      </View>
       <ScrollView contentContainerStyle={styles.entries}>
-        {[...TABS, ...others].map(({ path, label, icon }) => {
+        {[...TABS, ...others].map(({ path, label, icon, Badge }) => {
           const isCurrent = path === current?.path;
           const ink = isCurrent ? 'green' : 'supporting';
           return (
@@ -40,6 +44,11 @@ export function SideRail() {
               <Text variant={isFull ? 'chip' : 'caption'} ink={ink} numberOfLines={1}>
                 {label}
               </Text>
+              {Badge && (
+                <View style={isFull ? styles.badge : styles.slimBadge}>
+                  <Badge />
+                </View>
+              )}
             </DestinationLink>
           );
         })}
@@ -71,6 +80,7 @@ const useStyles = themedStyles((theme) => ({
   slimRail: { width: 96 },
   brand: { height: 64, paddingHorizontal: 18, justifyContent: 'center' },
   centred: { alignItems: 'center' },
+  search: { paddingHorizontal: 8 },
   entries: { padding: 8 },
   entry: {
     minHeight: TOUCH,
@@ -83,5 +93,7 @@ const useStyles = themedStyles((theme) => ({
   },
   slimEntry: { flexDirection: 'column', gap: 2, paddingHorizontal: 0, paddingVertical: 8 },
   currentEntry: { backgroundColor: theme.tones.green.wash },
+  badge: { marginLeft: 'auto' },
+  slimBadge: { position: 'absolute', top: 2, left: '52%' },
   person: { padding: 14, borderTopWidth: 1, borderColor: theme.hairline },
 }));

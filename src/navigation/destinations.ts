@@ -1,4 +1,5 @@
 import type { IconName } from '@/components/Icon';
+import { UnreadBadge } from '@/features/alerts/components/InboxButton';
 import { useMe, useTeam } from '@/sync/hooks';
 import type { Tone } from '@/theme/palettes';
 import { isLead } from '@domain/access';
@@ -6,12 +7,14 @@ import type { Team } from '@domain/records/team';
 import type { Member } from '@domain/records/user';
 import { usePathname } from 'expo-router';
 import maxBy from 'lodash/maxBy.js';
+import type { ComponentType } from 'react';
 
 export interface Destination {
   path: string;
   label: string;
   icon: IconName;
   tone: Tone;
+  Badge?: ComponentType;
   isOffered?(me: Member, team: Team): boolean;
 }
 
@@ -26,6 +29,13 @@ const OTHERS: readonly Destination[] = [
   { path: '/listings', label: 'Listings', icon: 'key', tone: 'green' },
   { path: '/projects', label: 'Projects', icon: 'business', tone: 'orange' },
   { path: '/requests/board', label: 'Board', icon: 'albums', tone: 'blue' },
+  {
+    path: '/notifications',
+    label: 'Notifications',
+    icon: 'notifications',
+    tone: 'red',
+    Badge: UnreadBadge,
+  },
   { path: '/tasks', label: 'Tasks', icon: 'checkbox', tone: 'teal' },
   { path: '/team', label: 'Team', icon: 'people-circle', tone: 'purple' },
   {

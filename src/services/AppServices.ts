@@ -4,6 +4,7 @@ import { createContext, use } from 'react';
 import type { WatchConnectivity } from './connectivity';
 import type { KeyValueStore } from './KeyValueStore';
 import type { LocalFiles } from './LocalFiles';
+import type { PushChannel } from './push/PushChannel';
 import type { TabLink } from './TabLink';
 
 /** What an entry point hands to the app. */
@@ -16,6 +17,7 @@ export interface AppServices {
   files: LocalFiles;
   tokenStore: TokenStore;
   tabs: TabLink;
+  pushChannel: PushChannel;
   watchConnectivity: WatchConnectivity;
   clock(): number;
   /** Gives the function that cancels it. */

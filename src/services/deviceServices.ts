@@ -8,7 +8,7 @@ import { openDeviceStorage } from './deviceStorage';
 import { setTimer } from './setTimer';
 import { tabs } from './tabs';
 
-export const deviceServices = (): AppServices => ({
+export const deviceServices = (): Omit<AppServices, 'pushChannel'> => ({
   apiUrl: apiUrl(),
   openSocket: (url) => new WebSocket(url),
   storage: openDeviceStorage(),

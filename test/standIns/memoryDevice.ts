@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimer } from '@/services/setTimer';
 import { tabs } from '@/services/tabs';
+import { localPushChannel } from '../../dev/localPushChannel';
 import { MemoryFiles } from './MemoryFiles';
 import { MemoryStorage } from './MemoryStorage';
 
@@ -17,6 +18,7 @@ export function memoryDevice(link) {
       write: async (next) => void (tokens = next),
     },
     tabs,
+    pushChannel: localPushChannel(),
     watchConnectivity(report) {
       watchers.add(report);
       return () => watchers.delete(report);

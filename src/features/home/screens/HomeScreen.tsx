@@ -1,5 +1,6 @@
 import { ConfirmEmailNotice } from '@/auth/components/ConfirmEmailNotice';
 import { Page, PageScroll } from '@/components/Screen';
+import { AlertsInvitation } from '@/features/alerts/components/AlertsInvitation';
 import { AwaitingOutcomeCard } from '@/features/appointments/components/AwaitingOutcomeCard';
 import { TodaysAppointmentsCard } from '@/features/appointments/components/TodaysAppointmentsCard';
 import { CallListCard } from '@/features/followUps/components/CallListCard';
@@ -18,6 +19,7 @@ export function HomeScreen() {
       <PageScroll>
         <HomeBanner />
         <ConfirmEmailNotice />
+        <AlertsInvitation />
         <FirstStepsCard />
         <RequestTiles />
         <TodaysAppointmentsCard />

@@ -5,6 +5,7 @@ import { Screen } from '@/components/Screen';
 import { DevicesRow } from '@/features/account/components/DevicesRow';
 import { PasswordRow } from '@/features/account/components/PasswordRow';
 import { YourDataGroup } from '@/features/account/components/YourDataGroup';
+import { AlertSettings } from '@/features/alerts/components/AlertSettings';
 import { CalendarLinksRow } from '@/features/calendarLinks/components/CalendarLinksRow';
 import { RecentlyDeletedRow } from '@/features/deleted/components/RecentlyDeletedRow';
 import { ProfileCard } from '../components/ProfileCard';
@@ -17,6 +18,7 @@ export function SettingsScreen() {
     <Screen title="Settings">
       <ConfirmEmailNotice />
       <ProfileCard />
+      <AlertSettings />
       <RowGroup title="This device">
         <ThemeRow />
         <SyncStatusRow />
