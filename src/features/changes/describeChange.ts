@@ -18,7 +18,7 @@ export const subjectOf = (records: RecordSource, { type, recordId, set }: Change
 export const linkedType = (records: RecordSource, change: Change, field: string) =>
   linksOf(change.type, subjectOf(records, change)).find((link) => link.field === field)?.to;
 
-/** One value, or one element of a list, in words and never as an id. */
+/** One value, or one element of a list, in words and never as an id. Empty if it names what is gone. */
 export function describeValue(
   records: RecordSource,
   change: Change,
@@ -28,7 +28,7 @@ export function describeValue(
   const linked = linkedType(records, change, field);
   if (linked) {
     const record = records.get(linked, String(value));
-    return record ? nameRecord(records, linked, record) : `A missing ${rulesFor(linked).noun}`;
+    return record ? nameRecord(records, linked, record) : '';
   }
   const { currency } = subjectOf(records, change);
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
@@ -58,7 +58,7 @@ export function describeChange(records: RecordSource, change: Change) {
 
   const factsOf = (fields: Fields = {}, suffix = '', ifEmpty = '') =>
     Object.entries(fields).flatMap(([field, value]): [label: string, words: string][] => {
-      if (!isTypedIn(type, field)) return [];
+      if (!isTypedIn(change, field)) return [];
       const elements = [value ?? []]
         .flat()
         .map((element) => describeValue(records, change, field, element));

@@ -11,8 +11,10 @@ import {
 import { LISTING_FIELD_LABELS, LISTING_STATUS_LABELS } from '@domain/listings/labels';
 import { rulesFor, type RecordType } from '@domain/records';
 import { CALL_LABELS } from '@domain/requests/calls';
+import type { Change } from '@domain/sync/change';
 import mapValues from 'lodash/mapValues.js';
 import upperFirst from 'lodash/upperFirst.js';
+import type { z } from 'zod';
 
 type Labels = Partial<Record<string, string>>;
 
@@ -70,6 +72,12 @@ const SET_BY_THE_APP: Partial<Record<RecordType, string[]>> = {
   image: ['ownerType', 'width', 'height', 'position'],
 };
 
-/** Whether a person chose the field's value, and so would know it again. */
-export const isTypedIn = (type: RecordType, field: string) =>
+export const isForPeople = (type: RecordType, field: string) =>
   field in rulesFor(type).schema.shape && !SET_BY_THE_APP[type]?.includes(field);
+
+/** Whether a person chose the field's value, rather than leaving a form's default in place. */
+export function isTypedIn({ type, op, set }: Change, field: string) {
+  if (!isForPeople(type, field)) return false;
+  const schema = rulesFor(type).schema.shape[field] as z.ZodType;
+  return op !== 'create' || set?.[field] !== schema.safeParse(undefined).data;
+}

@@ -5,7 +5,7 @@ import type { RecordSource } from '@domain/store/RecordSource';
 import type { Change, Edit } from '@domain/sync/change';
 import { typedNumber } from '@domain/text/typedFields';
 import { linkedType, subjectOf } from './describeChange';
-import { choicesFor, holdsMoney, holdsTime, isTypedIn } from './fieldShapes';
+import { choicesFor, holdsMoney, holdsTime, isForPeople, isTypedIn } from './fieldShapes';
 import type { RefusedChange } from './refusedChanges';
 
 export interface MendableField {
@@ -28,7 +28,9 @@ export function mendableFields(
     : {};
   return Object.entries({ ...atFault, ...set, ...add }).flatMap(([field, value]) => {
     const isBlank = [value ?? []].flat().join('') === '';
-    if (!isTypedIn(type, field) || (isBlank && field !== refusal.field)) return [];
+    const isOffered =
+      field === refusal.field ? isForPeople(type, field) : isTypedIn(change, field) && !isBlank;
+    if (!isOffered) return [];
     const input = inputFor(records, change, field, value);
     const isTyped = input === 'number' || input === 'text';
     return input ? { field, input, initial: isTyped ? String(value ?? '') : value } : [];

@@ -3,6 +3,8 @@ import type { SyncState } from '@/sync/SyncState';
 import type { Tone } from '@/theme/palettes';
 import { countOf } from '@domain/text/plural';
 
+export const SYNC_PATH = '/settings/sync';
+
 export const countRefused = ({ queue }: SyncState) => queue.filter(({ refusal }) => refusal).length;
 
 /** The most pressing thing that there is to say about sync. */

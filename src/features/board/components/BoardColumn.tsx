@@ -17,6 +17,7 @@ import { BoardCard } from './BoardCard';
 import { Draggable } from './Draggable';
 
 export const CARD_INSET = 6;
+const ONE_LINE_FROM = 180;
 
 interface Props {
   column: StatusColumn;
@@ -51,9 +52,9 @@ export const BoardColumn = memo(function BoardColumn({
           </Text>
         </Inline>
         <Text variant="secondary" ink="supporting">
-          {isTarget
-            ? 'Drop to move here'
-            : [countOf(requests.length, 'request'), value].filter(Boolean).join(' · ')}
+          {[isTarget ? 'Drop here' : countOf(requests.length, 'request'), value]
+            .filter(Boolean)
+            .join(width < ONE_LINE_FROM ? '\n' : ' · ')}
         </Text>
       </Column>
       <FlashList

@@ -8,6 +8,7 @@ import { Columns } from '@/components/layout';
 import { nameRecord } from '@/features/records/nameRecord';
 import { useReadRecords, useTeam } from '@/sync/hooks';
 import { optionsFrom } from '@/utils/options';
+import { isLive } from '@domain/records';
 import type { Change } from '@domain/sync/change';
 import { useMemo } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
@@ -74,7 +75,7 @@ export function MendField({
             label={frame.label}
             options={(initial as string[]).map((element) => ({
               value: element,
-              label: describeValue(records, change, field, element),
+              label: describeValue(records, change, field, element) || 'Removed',
             }))}
             value={value}
             onChange={onChange}
@@ -90,9 +91,12 @@ function LinkField({ change, ...frame }: Frame & { change: Change }) {
     const records = readRecords();
     const type = linkedType(records, change, frame.name);
     if (!type) return [];
-    return records
-      .list(type)
-      .map((record) => ({ value: record.id, label: nameRecord(records, type, record) }));
+    const named = records.get(type, String(change.set?.[frame.name]));
+    const deleted = named && !isLive(named) ? [named] : [];
+    return [...deleted, ...records.list(type)].map((record) => ({
+      value: record.id,
+      label: `${nameRecord(records, type, record)}${isLive(record) ? '' : ' (removed)'}`,
+    }));
   }, [change, frame.name, readRecords]);
   return <PickerField {...frame} options={options} noneLabel="None" />;
 }

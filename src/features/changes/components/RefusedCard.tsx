@@ -41,19 +41,6 @@ export function RefusedCard({ refused }: { refused: RefusedChange }) {
         <Notice tone="red" title={refusal.message} />
         <ChangeEntry change={change} />
       </Column>
-      {dependents.length > 0 && (
-        <>
-          <Divider />
-          <Column gap={2}>
-            <Text variant="overline" ink="supporting">
-              {`${countOf(dependents.length, 'change depends', 'changes depend')} on it`}
-            </Text>
-            <ShowMore items={dependents} step={3}>
-              {(dependent) => <ChangeEntry key={dependent.id} change={dependent} />}
-            </ShowMore>
-          </Column>
-        </>
-      )}
       <Inline>
         <Inline wrap grow>
           {isMendable && (
@@ -75,6 +62,19 @@ export function RefusedCard({ refused }: { refused: RefusedChange }) {
         </Inline>
         <IconButton icon="copy" label="Copy what you typed" onPress={copy} />
       </Inline>
+      {dependents.length > 0 && (
+        <>
+          <Divider />
+          <Column gap={2}>
+            <Text variant="overline" ink="supporting">
+              {`${countOf(dependents.length, 'change depends', 'changes depend')} on it`}
+            </Text>
+            <ShowMore items={dependents} step={3}>
+              {(dependent) => <ChangeEntry key={dependent.id} change={dependent} />}
+            </ShowMore>
+          </Column>
+        </>
+      )}
     </Card>
   );
 }

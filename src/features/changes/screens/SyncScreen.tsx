@@ -27,7 +27,7 @@ export function SyncScreen() {
               Refused
             </Text>
             <Text variant="secondary" ink="supporting">
-              Not saved, and holding nothing else up.
+              Not saved. Your other changes still go through.
             </Text>
           </Column>
           {refused.length > 1 && (

@@ -1,12 +1,15 @@
 import { IconBadge } from '@/components/Avatar';
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { Column, Inline } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
+import { useEraseCustomer } from '@/features/account/hooks/useEraseCustomer';
 import { RECORD_LOOK } from '@/features/records/recordLook';
 import { useNow } from '@/hooks/useNow';
-import { useSave, useSelect } from '@/sync/hooks';
+import { useMe, useRecord, useSave, useSelect } from '@/sync/hooks';
 import { WaitingMark } from '@/sync/WaitingMark';
+import { isLead } from '@domain/access';
 import { rulesFor } from '@domain/records';
 import { edits } from '@domain/sync/edits';
 import { countOf } from '@domain/text/plural';
@@ -20,6 +23,8 @@ export function RestorableRow({ item }: { item: Restorable }) {
   const save = useSave();
   const days = daysLeft(item, useNow());
   const company = useSelect((records) => describeCompany(records, item));
+  const erase = useEraseCustomer();
+  const erasable = useRecord('customer', isLead(useMe()) && type === 'customer' ? id : null);
 
   async function restore() {
     await save(edits.restore(type, id));
@@ -43,6 +48,15 @@ export function RestorableRow({ item }: { item: Restorable }) {
           <WaitingMark recordId={id} />
         </Inline>
       </Column>
+      {erasable && (
+        <IconButton
+          icon="trash"
+          label="Erase for good"
+          variant="plain"
+          ink="red"
+          onPress={() => erase(erasable)}
+        />
+      )}
       <Button variant="quiet" label="Restore" onPress={restore} />
     </Inline>
   );

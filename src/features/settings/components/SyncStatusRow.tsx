@@ -1,9 +1,9 @@
 import { Row } from '@/components/Row';
-import { reviewChanges } from '@/features/changes/hooks/useRefusalAlerts';
-import { syncStatus } from '@/features/changes/syncStatus';
+import { SYNC_PATH, syncStatus } from '@/features/changes/syncStatus';
 import { useSyncState } from '@/sync/hooks';
+import { router } from 'expo-router';
 
 export function SyncStatusRow() {
   const { words, ...look } = useSyncState(syncStatus);
-  return <Row {...look} title="Sync" detail={words} onPress={reviewChanges} />;
+  return <Row {...look} title="Sync" detail={words} onPress={() => router.push(SYNC_PATH)} />;
 }

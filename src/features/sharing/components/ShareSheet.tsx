@@ -71,7 +71,7 @@ function ShareSheet({
       form={{ ...form, isDirty: false }}
       onClose={close}
     >
-      <Text ink="supporting">Those you tick can see and edit it all, and get its alerts.</Text>
+      <Text ink="supporting">Those you tick can view, edit and add notes, and get alerts.</Text>
       <AloneNotice />
       <MemberList role="group" aria-label="Shared with" members={members}>
         {choiceFor}
