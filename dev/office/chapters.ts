@@ -3,6 +3,7 @@ import { tellAnswers } from './tellAnswers';
 import { tellAppointments } from './tellAppointments';
 import { tellClosings } from './tellClosings';
 import { tellCustomers } from './tellCustomers';
+import { tellDeletions } from './tellDeletions';
 import { tellDuplicates } from './tellDuplicates';
 import { tellFollowUps } from './tellFollowUps';
 import { tellListings } from './tellListings';
@@ -26,4 +27,5 @@ export const CHAPTERS: ((story: Story) => void)[] = [
   tellClosings,
   tellDuplicates,
   tellPhotos,
+  tellDeletions,
 ];
