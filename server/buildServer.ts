@@ -1,3 +1,4 @@
+import { MINUTE } from '@domain/time';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import websocket from '@fastify/websocket';
@@ -20,12 +21,14 @@ interface Options {
 }
 
 const MAX_SOCKET_MESSAGE_BYTES = 4096;
+const UPLOAD_DEADLINE = 10 * MINUTE;
 
 export async function buildServer(context: Context, { webRoot, logger }: Options = {}) {
   const { settings, features } = context;
   const site = Fastify({
     logger: logger && discreetLogger(logger),
     trustProxy: settings.trustedProxies,
+    requestTimeout: UPLOAD_DEADLINE,
   }).withTypeProvider<ZodTypeProvider>();
   site.setValidatorCompiler(validatorCompiler);
   site.setErrorHandler(answerWithError);

@@ -6,7 +6,8 @@ import { hasUnfinishedRestore } from './features/backups/restoreTarget';
 import { WrongSettings, type Settings } from './settings';
 
 /** Tries what the settings name, so that a mistake shows at the start and not at the first backup. */
-export async function checkHost({ databaseUrl, dataDir, backupDir }: Settings) {
+export async function checkHost(settings: Settings) {
+  const { databaseUrl, dataDir, backupDir, publicUrl, trustedProxies } = settings;
   const found = await Promise.all([
     databaseFault(databaseUrl),
     folderFault('DATA_DIR', dataDir),
@@ -16,6 +17,8 @@ export async function checkHost({ databaseUrl, dataDir, backupDir }: Settings) {
   const faults = found.filter((fault) => typeof fault === 'string');
   if (faults.length > 0) throw new WrongSettings(faults);
 
+  if (publicUrl.startsWith('https:') && trustedProxies.length === 0)
+    console.warn('TRUSTED_PROXIES is not set, so all users behind your proxy share one rate limit');
   await promisify(execFile)('pg_dump', ['--version']).catch(() =>
     console.warn("pg_dump is missing, so backups will fail. Install PostgreSQL's client programs"),
   );

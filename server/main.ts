@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import { SECOND } from '@domain/time';
 import { buildServer } from './buildServer';
 import { checkHost } from './checkHost';
+import { closeServer } from './http/closeServer';
 import { startWorker } from './jobs/worker';
 import { openContext } from './openContext';
 import { realServices } from './realServices';
@@ -30,6 +31,6 @@ await runCommand('Keyturn could not start.', async (settings) => {
     server.log.error('Calls or jobs were still running at the deadline for stopping');
     process.exit(1);
   }, STOP_DEADLINE).unref();
-  await Promise.all([server.close(), worker.stop()]);
+  await Promise.all([closeServer(server), worker.stop()]);
   await context.db.destroy();
 });

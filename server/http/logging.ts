@@ -19,7 +19,7 @@ export const withoutValues = (text: string) =>
 export const discreetLogger = (options: LogOptions): FastifyServerOptions['logger'] => ({
   ...options,
   serializers: {
-    msg: withoutValues,
+    msg: (message: unknown) => withoutValues(String(message)),
     // The pattern and not the address, which may hold a feed's or a form's secret.
     req: ({ method, routeOptions }: FastifyRequest) => ({ method, route: routeOptions.url }),
     err: ({ name, code, message = '', stack = '', ...rest }) => ({

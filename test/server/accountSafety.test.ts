@@ -2,6 +2,8 @@ import { EventEmitter, once } from 'node:events';
 import { HOUR, MINUTE } from '@domain/time';
 import { buildServer } from '@server/buildServer';
 import { checkHost } from '@server/checkHost';
+import { startSession } from '@server/features/accounts/sessions';
+import { signInByPassword } from '@server/features/accounts/signIn';
 import { enqueue } from '@server/jobs/Job';
 import { releaseAbandonedJobs } from '@server/jobs/releaseAbandonedJobs';
 import { startWorker } from '@server/jobs/worker';
@@ -110,6 +112,13 @@ describe('passwords and devices', () => {
     await ana.ok('/me/password', { password, currentPassword: PASSWORD });
     expect([(await ana.call('/me')).status, (await other.call('/me')).status]).toEqual([200, 401]);
     await Person.signIn(server, { email: ana.email, password });
+  });
+
+  test('a password that changes while it is being checked starts no sign-in', async () => {
+    const ana = await Person.signUp(server, 'Ana');
+    const proof = await signInByPassword(server.context, ana.email, PASSWORD);
+    await ana.ok('/me/password', { password: 'lantern over the quay', currentPassword: PASSWORD });
+    await expect(startSession(server.context, proof)).rejects.toThrow('Sign in again');
   });
 
   test('only its user signs a device out, which closes its socket on any server', async () => {

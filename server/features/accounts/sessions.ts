@@ -14,20 +14,37 @@ async function tokensFor(context: Context, session: SessionRef, generation: numb
   return { accessToken, refreshToken: signRefreshToken(context, session, generation), user };
 }
 
-export async function startSession(context: Context, accountId: string, userAgent = '') {
+export interface Proof {
+  accountId: string;
+  /** The stored password that was matched, if that is how it was proved. */
+  passwordHash?: string;
+}
+
+export async function startSession(context: Context, proof: Proof, userAgent = '') {
+  const { accountId, passwordHash } = proof;
   const now = context.clock();
-  const { id, generation } = await context.db
-    .insertInto('sessions')
-    .values({
-      id: randomUUID(),
-      accountId,
-      userAgent: userAgent.slice(0, 300),
-      createdAt: now,
-      refreshedAt: now,
-      expiresAt: new Date(now.getTime() + SESSION_LIFETIME),
-    })
-    .returning(['id', 'generation'])
-    .executeTakeFirstOrThrow();
+  const { id, generation } = await context.db.transaction().execute(async (db) => {
+    // Checking a password is slow. If it was changed meanwhile, this sign-in would outlive it.
+    const account = await db
+      .selectFrom('accounts')
+      .select('passwordHash')
+      .where('id', '=', accountId)
+      .forShare()
+      .executeTakeFirst();
+    if (!account || (passwordHash && passwordHash !== account.passwordHash)) throw signedOut();
+    return db
+      .insertInto('sessions')
+      .values({
+        id: randomUUID(),
+        accountId,
+        userAgent: userAgent.slice(0, 300),
+        createdAt: now,
+        refreshedAt: now,
+        expiresAt: new Date(now.getTime() + SESSION_LIFETIME),
+      })
+      .returning(['id', 'generation'])
+      .executeTakeFirstOrThrow();
+  });
   return tokensFor(context, { accountId, sessionId: id }, generation);
 }
 

@@ -39,9 +39,9 @@ export async function signInByPassword({ db }: Context, email: string, password:
     .where('email', '=', email)
     .executeTakeFirst();
   const matches = await passwordMatches(account?.passwordHash, password);
-  if (!account || !matches)
+  if (!account?.passwordHash || !matches)
     throw new HttpError(401, 'wrong_credentials', 'The e-mail or password is wrong', 'password');
-  return { accountId: account.id };
+  return { accountId: account.id, passwordHash: account.passwordHash };
 }
 
 /** A code proves the address, and so signs up, signs in or replaces a forgotten password. */

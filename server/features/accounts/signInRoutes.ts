@@ -14,11 +14,19 @@ import { z } from 'zod';
 import { issueCode } from './codes';
 import { refuseCommonPassword } from './commonPasswords';
 import { addressMailLimit, clientMailLimit, codeLimits, passwordLimits } from './limits';
-import { endSessions, refreshSession, SESSION_LIFETIME, startSession } from './sessions';
+import {
+  endSessions,
+  refreshSession,
+  SESSION_LIFETIME,
+  startSession,
+  type Proof,
+} from './sessions';
 import { signInByCode, signInByPassword, signUp } from './signIn';
 import { readRefreshToken } from './tokens';
 
 const COOKIE = 'keyturn_refresh';
+
+type Entrant = Proof & Pick<SignedIn, 'passwordEnded'>;
 
 const refreshBody = z.object({ refreshToken: z.string().max(500).optional() }).nullish();
 
@@ -43,12 +51,9 @@ export function signInRoutes(api: Api, context: Context) {
     return rest;
   }
 
-  async function welcome(
-    reply: FastifyReply,
-    { accountId, ...news }: { accountId: string; passwordEnded?: boolean },
-  ) {
-    const tokens = await startSession(context, accountId, reply.request.headers['user-agent']);
-    return deliver(reply, { ...tokens, ...news });
+  async function welcome(reply: FastifyReply, { passwordEnded, ...proof }: Entrant) {
+    const tokens = await startSession(context, proof, reply.request.headers['user-agent']);
+    return deliver(reply, { ...tokens, passwordEnded });
   }
 
   api.post('/auth/sign-up', { schema: { body: signUpBody } }, async (request, reply) => {
@@ -68,7 +73,7 @@ export function signInRoutes(api: Api, context: Context) {
     const { email, code, password = '', newPassword } = request.body;
     if (newPassword) refuseCommonPassword(newPassword, 'newPassword');
     const limits = (code ? codeLimits : passwordLimits)(request, email);
-    const proved = await countFailure(context, limits, () =>
+    const proved = await countFailure<Entrant>(context, limits, () =>
       code
         ? signInByCode(context, email, code, newPassword)
         : signInByPassword(context, email, password),
