@@ -39,7 +39,7 @@ export class Session {
   }));
   readonly calls;
   private readonly inTurn = inTurns();
-  private channel: { post(message: null): void; close(): void } | undefined;
+  private channel: { post(user: AccountUser | null): void; close(): void } | undefined;
 
   constructor(private readonly services: AppServices) {
     this.calls = signInCalls(createHttp(services));
@@ -47,13 +47,15 @@ export class Session {
 
   /** Opens from the disk alone, so it needs no connection. */
   async restore() {
-    this.channel = this.services.tabs.openChannel<null>(
+    const { storage, tabs } = this.services;
+    this.channel = tabs.openChannel<AccountUser | null>(
       'keyturn/session',
-      () => void this.followDisk(),
+      (user) => void this.inTurn(() => this.follow(user ?? undefined)),
     );
-    await this.followDisk().finally(() => this.state.setState({ restored: true }));
-    if (await readValue(this.services.storage, UNFINISHED_SIGN_OUT_KEY))
-      await this.endServerSession();
+    await this.inTurn(async () =>
+      this.follow(parseStored(accountUser, await readValue(storage, USER_KEY))),
+    ).finally(() => this.state.setState({ restored: true }));
+    if (await readValue(storage, UNFINISHED_SIGN_OUT_KEY)) await this.endServerSession();
   }
 
   enter({ accessToken, refreshToken, user, passwordEnded }: SignedIn) {
@@ -88,21 +90,28 @@ export class Session {
     return this.state.getState().account;
   }
 
-  private followDisk() {
-    return this.inTurn(async () => {
-      const user = parseStored(accountUser, await readValue(this.services.storage, USER_KEY));
-      // Also drops tokens that the keychain kept through a reinstall.
-      if (!user || (this.account && this.account.user.id !== user.id))
-        await this.services.tokenStore.write({});
-      await this.show(user);
-    });
+  /** Follows the disk, or another tab that has just signed in or out. */
+  private async follow(user: AccountUser | undefined) {
+    // Also drops tokens that the keychain kept through a reinstall.
+    if (!user || (this.account && this.account.user.id !== user.id))
+      await this.services.tokenStore.write({});
+    await this.show(user);
+    this.state.setState({ restored: true });
+    // A crash may have cut this short, or this tab may have written since.
+    if (user) await this.clearFormerTeams(user);
   }
 
   private async adopt(user: AccountUser) {
-    const { storage, files } = this.services;
-    await storage.setMany({ [USER_KEY]: JSON.stringify(user) });
+    // A full disk must not keep a removed member's device from clearing itself. Whatever it
+    // still says of the user, the server corrects after the next start.
+    await this.services.storage.setMany({ [USER_KEY]: JSON.stringify(user) }).catch(() => {});
     await this.show(user);
-    this.channel?.post(null);
+    this.channel?.post(user);
+    await this.clearFormerTeams(user);
+  }
+
+  private async clearFormerTeams(user: AccountUser) {
+    const { storage, files } = this.services;
     const current = user.teamId && ownerPrefix({ userId: user.id, teamId: user.teamId });
     for (const store of [storage, files]) {
       const held = await keysUnder(store, userPrefix(user.id));
@@ -145,7 +154,8 @@ export class Session {
       (await accountCalls(this.account.api)
         .read()
         .catch(() => null));
-    if (answer) await this.update(answer.user);
+    // Someone else may have signed in while the answer travelled.
+    if (answer && answer.user.id === this.account?.user.id) await this.update(answer.user);
   }
 
   private leave(notice: SessionNotice) {
@@ -153,18 +163,18 @@ export class Session {
       if (!this.account) return;
       const { user, sync } = this.account;
       const { storage, files, tokenStore } = this.services;
+      // A sign-in that merely ran out keeps its queue, and what it sent, for the next one.
+      const prefix = notice === 'expired' && sync ? cachePrefix(sync.owner) : userPrefix(user.id);
+      const clear = () => Promise.all([removeUnder(storage, prefix), removeUnder(files, prefix)]);
       this.state.setState({ notice });
       await this.show(undefined);
+      // Before the user is forgotten, or a crash would leave their records here for good.
+      await clear();
       await storage.removeMany([USER_KEY]);
       await tokenStore.write({});
       this.channel?.post(null);
-      if (!sync) return;
-      // A sign-in that merely ran out keeps its queue, and what it sent, for the next one.
-      const prefix = notice === 'expired' ? cachePrefix(sync.owner) : userPrefix(user.id);
-      // The lock comes free once every tab has stopped writing.
-      await this.services.tabs.withLock(ownerPrefix(sync.owner), () =>
-        Promise.all([removeUnder(storage, prefix), removeUnder(files, prefix)]),
-      );
+      // The lock comes free once every other tab has stopped writing.
+      if (sync) await this.services.tabs.withLock(ownerPrefix(sync.owner), clear);
     });
   }
 

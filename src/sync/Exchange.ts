@@ -5,7 +5,8 @@ import { oneAtATime } from '@domain/oneAtATime';
 import type { Change } from '@domain/sync/change';
 import type { ChangeResult, Page } from '@domain/sync/wire';
 import chunk from 'lodash/chunk.js';
-import type { LocalStore, ReceivedPage } from './LocalStore';
+import type { LocalStore } from './LocalStore';
+import type { ReceivedPage } from './RecordCache';
 
 const SMALLEST_SHARE = 1 / LIMITS.changesPerPush;
 
@@ -53,13 +54,13 @@ export class Exchange {
 
   /** A page that came by the socket, which saves a pull if it starts where this device stands. */
   offer(from: string, page: Page) {
-    this.offers.push({ from, page, at: this.clock() });
+    this.offers.push({ from, page, receivedAt: this.clock() });
   }
 
   private async sendAndFetch() {
     if (!this.local.cursor) await this.resend();
     for (const offer of this.offers.splice(0)) {
-      if (offer.from === this.local.cursor) this.local.take([offer]);
+      if (offer.from === this.local.cursor) this.local.take(offer);
       else if (offer.page.cursor !== this.local.cursor) this.behind = true;
     }
     do {
@@ -102,32 +103,41 @@ export class Exchange {
   private async send(batch: Change[]) {
     if (batch.length === 0) return;
     this.behind = false;
+    const askedAt = this.clock();
     const { results, page } = await this.calls.push(batch, this.pageAfter(this.local.cursor));
     for (const result of results) this.answered.set(result.id, result);
-    if (page) this.local.take([this.received(page)]);
+    if (page) this.take(this.received(page, askedAt));
     if (!page || page.more) this.behind = true;
   }
 
   private async catchUp() {
-    for (let more = this.behind; more;) {
-      this.behind = false;
-      const page = await this.calls.pull(this.pageAfter(this.local.cursor));
-      this.local.take([this.received(page)]);
-      more = page.more;
+    if (!this.behind) return;
+    this.behind = false;
+    await this.pullAll(this.local.cursor, (received) => {
+      this.take(received);
       // Written while the next page travels.
-      if (more) void this.persist();
-    }
+      if (received.page.more) void this.persist();
+    });
   }
 
   /** The old copy stays on screen until the new one is whole. */
   private async fetchFreshCopy() {
     const pages: ReceivedPage[] = [];
+    await this.pullAll(undefined, (received) => pages.push(received));
+    this.local.replaceAll(pages);
+  }
+
+  private async pullAll(cursor: string | undefined, onPage: (received: ReceivedPage) => void) {
     let page: Page | undefined;
     do {
-      page = await this.calls.pull(this.pageAfter(page?.cursor));
-      pages.push(this.received(page));
+      const askedAt = this.clock();
+      page = await this.calls.pull(this.pageAfter(page?.cursor ?? cursor));
+      onPage(this.received(page, askedAt));
     } while (page.more);
-    this.local.take(pages, { replacingAll: true });
+  }
+
+  private take(received: ReceivedPage) {
+    this.local.take(received, received.page.more ? undefined : this.answered.keys());
   }
 
   /** A full disk is reported, but stops neither sending nor fetching. */
@@ -145,7 +155,7 @@ export class Exchange {
     return { cursor, limit: Math.ceil(LIMITS.recordsPerPage * this.share) };
   }
 
-  private received(page: Page): ReceivedPage {
+  private received(page: Page, askedAt: number): ReceivedPage {
     this.local.state.setState(({ progress }) => {
       const sofar = page.total === undefined ? progress : { received: 0, total: page.total };
       const count = Object.values(page.records).reduce((sum, records) => sum + records.length, 0);
@@ -154,6 +164,6 @@ export class Exchange {
         progress: page.more && sofar ? { ...sofar, received: sofar.received + count } : null,
       };
     });
-    return { page, at: this.clock() };
+    return { page, askedAt, receivedAt: this.clock() };
   }
 }

@@ -7,11 +7,11 @@ import { Draft } from '@domain/store/Draft';
 import { applyChange } from '@domain/sync/applyChange';
 import { changeSchema, type Change, type Edit } from '@domain/sync/change';
 import { SHARED_EFFECTS } from '@domain/sync/sharedEffects';
-import type { ChangeResult, Page } from '@domain/sync/wire';
+import type { ChangeResult } from '@domain/sync/wire';
 import { toInstant } from '@domain/time';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ChangeQueue, reasonOf } from './ChangeQueue';
-import { RecordCache } from './RecordCache';
+import { RecordCache, type ReceivedPage } from './RecordCache';
 import { RESEND_TERM, SentLog } from './SentLog';
 import { SortedLists } from './SortedLists';
 import { cachePrefix, queuePrefix, sentPrefix, type Owner } from './storageKeys';
@@ -21,12 +21,6 @@ export class StorageFull extends Error {
   constructor(cause: unknown) {
     super('This device has no room to save. Free some storage and try again', { cause });
   }
-}
-
-export interface ReceivedPage {
-  page: Page;
-  /** By this device's clock. */
-  at: number;
 }
 
 /** One user's records and queue on this device. It knows nothing of the network. */
@@ -39,6 +33,8 @@ export class LocalStore {
   private readonly inTurn = inTurns();
   private readonly flush = oneAtATime(async () => (this.closed ? undefined : this.cache.flush()));
   private overlay: Draft;
+  /** Waiting changes whose outcome the records already hold. */
+  private coveredIds = new Set<string>();
   private closed = false;
 
   constructor(
@@ -133,9 +129,17 @@ export class LocalStore {
     });
   }
 
-  take(received: readonly ReceivedPage[], { replacingAll = false } = {}) {
-    if (replacingAll) this.cache.clear();
-    for (const { page, at } of received) this.cache.apply(page, at);
+  /** `coveredIds` are changes that were answered before this page, the last of its run, was read. */
+  take(received: ReceivedPage, coveredIds?: Iterable<string>) {
+    if (coveredIds) this.coveredIds = new Set(coveredIds);
+    this.cache.apply(received);
+    this.rebuild();
+  }
+
+  replaceAll(pages: readonly ReceivedPage[]) {
+    this.coveredIds.clear();
+    this.cache.clear();
+    for (const received of pages) this.cache.apply(received);
     this.rebuild();
   }
 
@@ -167,7 +171,8 @@ export class LocalStore {
     return this.inTurn(async () => {
       // The queue first: a change that has left it by then is in the records.
       await this.queue.load();
-      await this.cache.load(types);
+      // Half a copy under a whole copy's cursor would never be made good.
+      await this.cache.load(types).catch(() => this.cache.clear());
       this.rebuild();
       this.state.setState({ loaded });
     });
@@ -200,7 +205,7 @@ export class LocalStore {
   private rebuild() {
     this.markOverlayChanged();
     this.overlay = new Draft(this.cache.records);
-    this.replay(this.waiting);
+    this.replay(this.waiting.filter(({ id }) => !this.coveredIds.has(id)));
   }
 
   private replay(changes: readonly Change[]) {

@@ -4,6 +4,7 @@ import { RECORD_TYPES, rulesFor, type AnyRecord, type RecordType } from '@domain
 import { derivedId } from '@domain/derivedId';
 import { RecordSet } from '@domain/store/RecordSet';
 import type { Page } from '@domain/sync/wire';
+import clamp from 'lodash/clamp.js';
 import { z } from 'zod';
 import { ChunkMap, type Chunk } from './ChunkMap';
 
@@ -34,6 +35,13 @@ type Manifest = z.infer<typeof manifestSchema>;
 
 const chunkSchema = z.custom<AnyRecord[]>(Array.isArray);
 
+/** Both times are by this device's clock. A page that came unasked may be of any age. */
+export interface ReceivedPage {
+  page: Page;
+  askedAt?: number;
+  receivedAt: number;
+}
+
 /**
  * The server's last word, in memory and on disk. A changed chunk is written under a new key, and
  * then one manifest names the chunks and the cursor, so a crash at any point leaves a whole copy.
@@ -51,7 +59,8 @@ export class RecordCache {
     private readonly onChanged: (type: RecordType, id: string) => void,
   ) {}
 
-  apply({ records, removed, cursor, more, now }: Page, receivedAt: number) {
+  apply({ page, askedAt = -Infinity, receivedAt }: ReceivedPage) {
+    const { records, removed, cursor, more, now } = page;
     for (const type of RECORD_TYPES) {
       for (const id of removed[type] ?? []) {
         this.drop(type, id);
@@ -63,7 +72,10 @@ export class RecordCache {
       }
     }
     const complete = this.position?.complete === true || !more;
-    this.position = { cursor, complete, heardAt: now, clockOffset: Date.parse(now) - receivedAt };
+    // The offset moves only as far as this page proves it wrong, since a page may have been slow.
+    const [least, most] = [Date.parse(now) - receivedAt, Date.parse(now) - askedAt];
+    const clockOffset = clamp(this.position?.clockOffset ?? least, least, most);
+    this.position = { cursor, complete, heardAt: now, clockOffset };
   }
 
   clear() {
@@ -121,7 +133,9 @@ export class RecordCache {
     const inUse = new Set([this.manifestKey]);
     for (const chunk of this.chunks.all) {
       if (chunk.serial === undefined) {
-        chunk.serial = ++this.lastSerial;
+        // A copy that could not be read is still on disk, and stays whole until it is replaced.
+        do chunk.serial = ++this.lastSerial;
+        while (onDisk.has(this.prefix + chunk.serial));
         changed.set(chunk, [this.prefix + chunk.serial, this.serialize(chunk)]);
         onDisk.add(this.prefix + chunk.serial);
       }

@@ -18,6 +18,8 @@ export class World {
   /** Ids of the records that devices made. */
   created = new Set();
   purgedIds = new Set();
+  /** Those who took over from a removed member. */
+  successorIds = new Set();
   trace = [];
   log = (line) => void this.trace.push(line);
 

@@ -58,8 +58,10 @@ function isOverruled({ type, id, field, element, value }, record, truth, world) 
   if (world.purgedIds.has(target) || truth.user.get(target)?.deletedAt) return true;
   if (truth.customer.get(target)?.mergedIntoId) return true;
   if (type === 'user' && record.deletedAt) return true;
-  if (type === 'customer' && record.mergedIntoId) return true;
-  if (type === 'customer') return wasDone(({ set }) => set.mergedIntoId) && isSurvivor(id, truth);
+  if (type === 'customer' && (record.mergedIntoId || target === id)) return true;
+  // A survivor gains the other's phones, tags and wish not to be contacted.
+  if (type === 'customer') return value === false && field !== 'deletedAt' && isSurvivor(id, truth);
+  if (field === 'sharedWith') return world.successorIds.has(element);
   if (field === 'projectId')
     return applied.some(({ change }) => change.type === 'project' && change.op === 'delete');
   if (field === 'deletedAt') {

@@ -1,4 +1,37 @@
-import { endSessions } from '@server/features/accounts/sessions';
+import assert from 'node:assert/strict';
+import { DAY } from '@domain/time';
+import { endSessions, startSession } from '@server/features/accounts/sessions';
+import { purgeDeleted } from '@server/features/purge/purgeDeleted';
+import { trimRemovals } from '@server/features/purge/trimRemovals';
+import difference from 'lodash/difference.js';
+import { readTruth } from '../truth';
+
+const membersOf = ({ userIds, witness }) =>
+  userIds.map((id) => witness.access.user.get(id)).filter((user) => user?.deletedAt === null);
+
+/** An online call from a device that is no part of the simulation. It may be refused. */
+async function callAs(world, userId, path, payload) {
+  const { context, sites } = world.server;
+  const headers = { authorization: `Bearer ${(await startSession(context, userId)).accessToken}` };
+  const reply = await world.onServer(() =>
+    sites[0].inject({ method: 'POST', url: `/api${path}`, headers, payload }),
+  );
+  world.log(`${userId} calls ${path} ${JSON.stringify(payload)}: ${reply.statusCode}`);
+  assert(reply.statusCode < 500, world.server.faults.join());
+  // The real restore does these again from its log, which the copy of one team's rows lacks.
+  world.backup = undefined;
+}
+
+async function notingPurges(world, work) {
+  const readIds = async () =>
+    Object.values(await readTruth(world.server.sql, world.teamId)).flatMap((rows) => [
+      ...rows.keys(),
+    ]);
+  const before = await readIds();
+  await work();
+  for (const id of difference(before, await readIds())) world.purgedIds.add(id);
+  world.backup = undefined;
+}
 
 export const serverSteps = {
   endSignIns: [
@@ -7,6 +40,29 @@ export const serverSteps = {
       const userId = world.dice.pick(world.userIds);
       world.log(`the sign-ins of ${userId} end`);
       return world.onServer(() => endSessions(world.server.context.db, userId));
+    },
+  ],
+
+  removeAMember: [
+    1,
+    async (world) => {
+      const members = membersOf(world);
+      const [leaver, successor] = [world.dice.pick(members), world.dice.pick(members)];
+      const lead = members.find(({ role }) => role === 'lead');
+      if (leaver === successor) return;
+      world.successorIds.add(successor.id);
+      await callAs(world, lead.id, `/members/${leaver.id}/remove`, { successorId: successor.id });
+    },
+  ],
+
+  purgeAfterMonths: [
+    1,
+    async (world) => {
+      const { server, teamId, dice } = world;
+      world.log('months pass');
+      world.pass(dice.pick([31, 31, 91]) * DAY);
+      await trimRemovals(server.context, teamId);
+      await notingPurges(world, () => world.onServer(() => purgeDeleted(server.context, teamId)));
     },
   ],
 
