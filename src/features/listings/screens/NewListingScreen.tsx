@@ -17,14 +17,14 @@ export function NewListingScreen() {
   return <ListingForm preset={request ? offeredIn(request) : inProject} requestId={request?.id} />;
 }
 
+/** Not its description: the whole team sees a listing, and may not see the request. */
 function offeredIn(request: CustomerRequest): Partial<Listing> {
-  const { customerId, transactionType, propertyType, currency, targetArea, description } = request;
+  const { customerId, transactionType, propertyType, currency, targetArea } = request;
   return {
     customerId,
     transactionType,
     propertyType,
     currency,
-    description,
     title: [describeKind(request), targetArea].filter(Boolean).join(' in '),
     price: request.budgetMax ?? request.budgetMin ?? undefined,
     addressText: targetArea ?? '',
