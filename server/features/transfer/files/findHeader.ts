@@ -1,3 +1,4 @@
+import { LIMITS } from '@domain/limits';
 import { IMPORT_LIMITS } from '@domain/transfer/imports';
 import type { TransferKind } from '@domain/transfer/slots';
 import compact from 'lodash/compact.js';
@@ -10,7 +11,7 @@ import { tidy, tooMany, type Table, type TableRow } from './Table';
 export const HEADER_WITHIN = 20;
 
 const WORDS = /[\p{L}\p{N}]/u;
-const EMAIL_OR_NUMBER = /\S@\S|^\P{L}*\d\P{L}*$/u;
+const EMAIL_OR_NUMBER = /\S@\S|^[^\p{L}\d]*\d\P{L}*$/u;
 const TOTAL = /^((sub|grand ?)?totals?|sum|summe|gesamt|(genel )?toplam):?$/i;
 
 /** No row at all for an empty line or a rule of dashes. */
@@ -62,6 +63,9 @@ export function underHeader(all: readonly TableRow[], kind: TransferKind): Table
       row.fault = 'This looks like a row of totals';
     }
   }
-  const headers = Array.from({ length: width }, (_, at) => header?.cells[at] || `Column ${at + 1}`);
+  const headers = Array.from(
+    { length: width },
+    (_, at) => header?.cells[at]?.slice(0, LIMITS.line) || `Column ${at + 1}`,
+  );
   return { headers, rows };
 }

@@ -40,17 +40,29 @@ export function readCards(text: string): Table {
   const headers = ['Name', 'Phone', 'E-mail'];
 
   const rows = cards.map((card, index): TableRow => {
-    const [body = '', afterEnd] = card.split(/^END:VCARD/im);
-    const values = valuesOf(body);
+    const { values, fault } = readCard(card);
     headers.push(...[...values.keys()].filter((header) => !headers.includes(header)));
     if (headers.length > IMPORT_LIMITS.columns) throw tooMany('columns');
     return {
       line: index + 1,
       cells: headers.map((header) => joinValues(header, values.get(header) ?? [])),
-      fault: afterEnd === undefined ? 'This card is cut short' : undefined,
+      fault,
     };
   });
   return { headers, rows };
+}
+
+function readCard(card: string) {
+  // The parser takes seconds over a long run of blanks.
+  const [body = '', afterEnd] = card.replace(/\s{200,}/g, '\n').split(/^END:VCARD/im);
+  try {
+    return {
+      values: valuesOf(body),
+      fault: afterEnd === undefined ? 'This card is cut short' : undefined,
+    };
+  } catch {
+    return { values: new Map<string, string[]>(), fault: 'This card could not be read' };
+  }
 }
 
 function joinValues(header: string, values: string[]) {
@@ -61,7 +73,7 @@ function joinValues(header: string, values: string[]) {
 
 function valuesOf(body: string) {
   // Quoted-printable text goes on after a closing "=", which the parser does not know.
-  const lines = body.replace(/^[^:\n]*QUOTED-PRINTABLE(.*= *\n)+/gim, (run) =>
+  const lines = body.replace(/^[^:\n]{0,200}QUOTED-PRINTABLE(.*= *\n)+/gim, (run) =>
     run.replace(/= *\n/g, ''),
   );
   const { data } = new VCard().parse(

@@ -11,6 +11,9 @@ const DELIMITERS = ['', ',', ';', '\t', '|'];
 /** Takes off what keeps a cell from running as a formula: `'+44…` or `="0532…"`. */
 const unguarded = (cell: string) => cell.replace(/^'(?='*[=+\-@])|^="(.*)"$/, '$1');
 
+/** The parser leaves the quotes on a cell that has a space before them. */
+const unquoted = (cell: string) => cell.replace(/^ +"([^"]*)" *$/, '$1');
+
 export function readDelimited(text: string, kind: TransferKind) {
   const delimiter = maxBy(DELIMITERS, (candidate) => {
     const options = { delimiter: candidate, preview: HEADER_WITHIN };
@@ -26,7 +29,7 @@ export function readDelimited(text: string, kind: TransferKind) {
       if (errors.some(({ type }) => type === 'Quotes')) {
         throw badFile(`Row ${line} has a stray quotation mark. Remove it and try again`);
       }
-      rows.push(...toRow(data.map(unguarded), line));
+      rows.push(...toRow(data.map(unquoted).map(unguarded), line));
       if (rows.length > IMPORT_LIMITS.rows + HEADER_WITHIN) throw tooMany('rows');
     },
   });

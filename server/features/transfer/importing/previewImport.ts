@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Actor } from '@domain/access';
+import type { Fields } from '@domain/records/RecordRules';
 import { Draft } from '@domain/store/Draft';
 import { Deed } from '@domain/sync/Deed';
 import type { ImportPreview, ImportRow } from '@domain/transfer/imports';

@@ -47,7 +47,7 @@ export async function* readEntries({ kind, table, columns, choices }: Upload, of
     const reading = READERS[kind](row, office, id);
     const isSkipped = kind === 'customer' && choices.skipDuplicates && reading.isDuplicate;
     const { problems, isRefused } = row;
-    return { ...reading, id, source, problems, isRefused, isKnown: reading.isKnown || isSkipped };
+    return { id, source, problems, isRefused, ...reading, isKnown: reading.isKnown || isSkipped };
   }
 
   while (table.rows.length > 0) {

@@ -29,9 +29,9 @@ export function storeEntry(
     records.attempt(() => {
       if (customer && !records.get('customer', customer.id)) {
         const { createdAt } = fields;
-        deed.create('customer', { ...customer, ...origin, createdAt, ownerId: ownerOf(fields) });
+        deed.create('customer', { createdAt, ownerId: ownerOf(fields), ...origin, ...customer });
       }
-      verdict.record = deed.create(kind, { ...fields, ...origin, id });
+      verdict.record = deed.create(kind, { id, ...origin, ...fields });
       if (kind !== 'listing') leaveNote(deed, { parentType: kind, parentId: id }, note, importId);
     });
     return verdict;

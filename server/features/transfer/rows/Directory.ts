@@ -12,8 +12,8 @@ export class Directory {
   private readonly byId = new Map<string, KnownPerson | undefined>();
   /** A contact's first holder. Later ones are under the contact and their name together. */
   private readonly byContact = new Map<string, KnownPerson>();
-  /** Null where several share the name. */
-  private readonly byName = new Map<string, KnownPerson | null>();
+  /** Null where several share the name. Few files need it, so it is built on first use. */
+  private byName: Map<string, KnownPerson | null> | undefined;
 
   static async load(db: Database, teamId: string) {
     const { rows } = await sql<KnownPerson & Pick<Customer, 'mergedIntoId'>>`
@@ -29,11 +29,10 @@ export class Directory {
   }
 
   add(person: KnownPerson) {
-    const name = fold(person.name);
     this.byId.set(person.id, person);
-    this.byName.set(name, this.byName.has(name) ? null : person);
+    this.indexName(person);
     for (const contact of contactsOf(person)) {
-      const key = this.byContact.has(contact) ? `${contact} ${name}` : contact;
+      const key = this.byContact.has(contact) ? `${contact} ${fold(person.name)}` : contact;
       if (!this.byContact.has(key)) this.byContact.set(key, person);
     }
     return person;
@@ -44,6 +43,10 @@ export class Directory {
   }
 
   onlyOneNamed(name: string) {
+    if (!this.byName) {
+      this.byName = new Map();
+      for (const [id, person] of this.byId) if (person?.id === id) this.indexName(person);
+    }
     return this.byName.get(fold(name)) ?? undefined;
   }
 
@@ -59,5 +62,11 @@ export class Directory {
     return contactsOf(person)
       .flatMap((contact) => [this.byContact.get(contact), this.byContact.get(`${contact} ${name}`)])
       .find((holder) => holder && fold(holder.name) === name);
+  }
+
+  private indexName(person: KnownPerson) {
+    if (!this.byName) return;
+    const name = fold(person.name);
+    this.byName.set(name, this.byName.has(name) ? null : person);
   }
 }

@@ -1,3 +1,4 @@
+import { LIMITS } from '@domain/limits';
 import type { ImportColumn } from '@domain/transfer/imports';
 import { slotLabel, type Slot, type TransferKind } from '@domain/transfer/slots';
 import truncate from 'lodash/truncate.js';
@@ -64,7 +65,9 @@ export class RowReader {
   ) {
     let first: Value | undefined;
     for (const cell of this.values(slot)) {
-      const value = parse(cell.value, cell.header) ?? undefined;
+      // No value is that long, and the patterns that read them would take seconds over it.
+      const parsed = cell.value.length > LIMITS.line ? null : parse(cell.value, cell.header);
+      const value = parsed ?? undefined;
       first ??= value;
       if (value === undefined) this.setAside(cell, complaint);
       else if (value !== first) this.keep(cell);

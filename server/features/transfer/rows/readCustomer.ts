@@ -13,9 +13,12 @@ const BUILT_IN_GROUP = /^\* |^my ?contacts$/i;
 
 export const readCustomer: ReadRow<'customer'> = (row, office, id) => {
   const { person } = readPerson(row, office);
+  const { name, phones, email } = person;
   const tags = readTags(row);
   const fields = {
-    ...person,
+    name,
+    phones,
+    email,
     tags,
     doNotContact: row.read('doNotContact', readYesOrNo, 'is neither yes nor no'),
     ownerId: readOwnerId(row, office),
@@ -29,7 +32,7 @@ export const readCustomer: ReadRow<'customer'> = (row, office, id) => {
   if (addsNothing || office.customers.withId(id)) return { fields, note, isKnown: true };
 
   const isDuplicate = warnIfDuplicate(row, office, person);
-  if (!row.isRefused) office.customers.add({ ...person, id, tags });
+  if (!row.isRefused) office.customers.add({ id, name, phones, email, tags });
   return { fields, note, isDuplicate };
 };
 

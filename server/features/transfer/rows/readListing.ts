@@ -35,7 +35,7 @@ export const readListing: ReadRow<'listing'> = (row, office, id) => {
   };
   // A listing has no notes.
   const description = compact([row.text('description', '\n'), ...row.leftOver()]).join('\n');
-  return { ...linked, fields: { ...fields, description }, note: [] };
+  return { fields: { description, ...fields }, note: [], ...linked };
 };
 
 /** Bedrooms and living rooms in two columns become `2+1`. */

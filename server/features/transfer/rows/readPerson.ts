@@ -93,5 +93,5 @@ export function readLinkedCustomer(
   }
   if (!person.name) return {};
   const isDuplicate = warnIfDuplicate(row, office, person);
-  return { isDuplicate, customer: customers.add({ ...person, id, tags: [] }) };
+  return { isDuplicate, customer: customers.add({ id, tags: [], ...person }) };
 }

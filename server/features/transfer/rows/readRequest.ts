@@ -29,7 +29,7 @@ export const readRequest: ReadRow<'request'> = (row, office, id) => {
     ...readPeople(row, office),
     ...readProgress(row, office),
   };
-  return { ...linked, fields, note: row.leftOver() };
+  return { fields, note: row.leftOver(), ...linked };
 };
 
 function readNeed(row: RowReader, office: Office) {

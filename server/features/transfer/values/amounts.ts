@@ -14,10 +14,10 @@ const SYMBOLS: Record<string, string> = {
 const SYMBOL = /[€£₺₹$¥]/;
 
 const currencyNamed = byWords({
-  TRY: 'tl|lira',
-  EUR: 'euros?',
-  GBP: 'pounds?|sterling',
-  USD: 'us dollars?',
+  TRY: 'try|tl|lira',
+  EUR: 'eur(os?)?',
+  GBP: 'gbp|pounds?|sterling',
+  USD: 'usd|us dollars?',
 });
 
 const MONTHLY = /(pcm|p\/?m|(per |a |\/ ?)(month|mo|ay)|[.,]-)$/i;
@@ -25,8 +25,8 @@ const SQUARE_FEET = /sq\.? ?f(ee)?t\.?|square f(ee|oo)t(age)?|ft[2²]/i;
 const SQUARE_METRES = /m[2²]|sq\.? ?m\.?|qm/i;
 const M2_PER_SQUARE_FOOT = 0.09290304;
 
-const asCurrency = (word: string) =>
-  CODES.has(word.toUpperCase()) ? word.toUpperCase() : currencyNamed(word);
+// Among other words a code counts only in capitals, since "all" and "top" are codes too.
+const asCurrency = (word: string) => (CODES.has(word) ? word : currencyNamed(word));
 
 /** The currency that a text names. A sign that several share, such as $, is the team's if it fits. */
 export function currencyReader(teamCurrency: string) {
@@ -37,6 +37,7 @@ export function currencyReader(teamCurrency: string) {
   } as const;
   const teamSymbol = SYMBOL.exec(new Intl.NumberFormat('en', style).format(0))?.[0];
   return (text: string) => {
+    if (CODES.has(text.toUpperCase())) return text.toUpperCase();
     const named = text
       .match(/\p{L}{2,}/gu)
       ?.map(asCurrency)

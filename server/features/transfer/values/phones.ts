@@ -1,11 +1,14 @@
+import { LIMITS } from '@domain/limits';
 import { parsePhone } from '@domain/text/phone';
 import { splitList } from './lists';
 
-const EXTENSION = /[\s(]*(?:x|ext\.?|extension|dahili|#)[\s:]*\d{1,7}\)?$/i;
+const EXTENSION = / ?\(?(?:x|ext\.?|extension|dahili|#)[\s:]*\d{1,7}\)?$/i;
 
 /** Each number in a cell: as written, and in E.164 or null. */
 export function readPhones(cell: string, country: string) {
+  if (cell.length > LIMITS.longText) return [{ written: cell, phone: null, hasExtension: false }];
   const text = cell
+    .replace(/[^\S\n]+/g, ' ')
     .replace(/\btel:/gi, '')
     .replace(/[,;]\s*ext[.=]?/gi, ' ext. ')
     .replace(/^\d{1,3}(,\d{3})+$/, (grouped) => grouped.replaceAll(',', ''))

@@ -1,7 +1,7 @@
+import { hasCode } from '@/api/ApiError';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
-import { hasCode } from '@/api/ApiError';
 import { useTheme } from '@/theme/useTheme';
 import { ActivityIndicator } from 'react-native';
 import { useImport } from '../hooks/useImport';

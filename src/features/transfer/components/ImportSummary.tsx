@@ -59,6 +59,13 @@ export function ImportSummary({ job: { id, kind, file }, result, onRestart }: Pr
           />
         </Notice>
       )}
+      {counts.warned > counts.duplicates && (
+        <Notice
+          tone="grey"
+          title="Some values could not be used"
+          detail={`Each is kept as written, in its ${kind}’s ${kind === 'listing' ? 'description' : 'notes'}.`}
+        />
+      )}
       {counts.duplicates > 0 && (
         <Notice
           icon="git-merge"
