@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from '../IconButton';
-import { Column } from '../layout';
+import { Column, Inline } from '../layout';
 import { Header, HeaderBar } from '../Screen';
 import { SearchBox } from '../SearchBox';
 
@@ -17,6 +18,8 @@ interface Props {
 /** A list's title and buttons. Search takes over the row. */
 export function ListHeader({ title, subtitle, search, add, filter, overflow }: Props) {
   const [isSearching, setSearching] = useState(search.query !== '');
+  // On the smallest phones, four buttons would cut the title short.
+  const isCramped = useWindowDimensions().width < 350;
 
   const filterButton = filter && (
     <IconButton
@@ -54,13 +57,15 @@ export function ListHeader({ title, subtitle, search, add, filter, overflow }: P
       title={title}
       subtitle={subtitle}
       actions={
-        <>
+        <Inline gap={isCramped ? 2 : 8} style={isCramped && styles.cramped}>
           {add && <IconButton icon="add" variant="filled" {...add} />}
           {filterButton}
           <IconButton icon="search" label={search.label} onPress={() => setSearching(true)} />
           {overflow}
-        </>
+        </Inline>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ cramped: { marginRight: -10 } });

@@ -14,7 +14,7 @@ import { CustomerRow } from './CustomerRow';
 export async function askAboutDuplicate(
   records: RecordView,
   phones: readonly string[],
-  { mayUse = false } = {},
+  { mayUse = false, onDifferent }: { mayUse?: boolean; onDifferent(existingId: string): void },
 ) {
   const existing = phones
     .flatMap((phone) => records.where('customer', 'phones', phone))
@@ -51,6 +51,6 @@ export async function askAboutDuplicate(
   ));
 
   if (answer === 'open') router.push(`/customers/${existing.id}`);
-  if (answer === 'different') return undefined;
+  if (answer === 'different') return void onDifferent(existing.id);
   return answer === 'use' ? existing : 'undecided';
 }

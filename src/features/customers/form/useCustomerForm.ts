@@ -50,8 +50,11 @@ export function useCustomerForm(customer: Customer | undefined) {
       ...fields,
       phones: compact(phoneBoxes.map(({ number }) => number)),
       tags: [...tags, ...newTags],
+      distinctFrom: [...(opened?.distinctFrom ?? [])],
     };
-    if (await askAboutDuplicate(readRecords(), difference(values.phones, opened?.phones ?? []))) {
+    const newPhones = difference(values.phones, opened?.phones ?? []);
+    const onDifferent = (other: string) => values.distinctFrom.push(other);
+    if (await askAboutDuplicate(readRecords(), newPhones, { onDifferent })) {
       throw new Refusal('conflict', 'Not saved: another customer has this number');
     }
     const id = opened?.id ?? newId();

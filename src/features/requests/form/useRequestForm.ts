@@ -95,15 +95,21 @@ export function useRequestForm(
     async ({ customerId: pickedId, customerName, customerPhone, keepsAccess, ...fields }) => {
       const changes: Edit[] = [];
       const phones = customerPhone ? [customerPhone] : [];
+      const distinctFrom: string[] = [];
       const existing = pickedId
         ? undefined
-        : await askAboutDuplicate(readRecords(), phones, { mayUse: true });
+        : await askAboutDuplicate(readRecords(), phones, {
+            mayUse: true,
+            onDifferent: (other) => distinctFrom.push(other),
+          });
       if (existing === 'undecided')
         throw new Refusal('conflict', 'Another customer has this number', 'customerPhone');
 
       const values = { ...fields, customerId: pickedId ?? existing?.id ?? newId() };
       if (!pickedId && !existing)
-        changes.push(edits.create('customer', values.customerId, { name: customerName, phones }));
+        changes.push(
+          edits.create('customer', values.customerId, { name: customerName, phones, distinctFrom }),
+        );
 
       const handsOver = (opened?.assigneeId ?? me.id) === me.id && values.assigneeId !== me.id;
       const keptBy = handsOver && keepsAccess && !isLead(me) ? [me.id] : [];
