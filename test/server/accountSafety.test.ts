@@ -118,7 +118,7 @@ describe('passwords and devices', () => {
     const ana = await Person.signUp(server, 'Ana');
     const proof = await signInByPassword(server.context, ana.email, PASSWORD);
     await ana.ok('/me/password', { password: 'lantern over the quay', currentPassword: PASSWORD });
-    await expect(startSession(server.context, proof)).rejects.toThrow('Sign in again');
+    await expect(startSession(server.context, ana.id, proof)).rejects.toThrow('Sign in again');
   });
 
   test('only its user signs a device out, which closes its socket on any server', async () => {

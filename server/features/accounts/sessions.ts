@@ -14,14 +14,17 @@ async function tokensFor(context: Context, session: SessionRef, generation: numb
   return { accessToken, refreshToken: signRefreshToken(context, session, generation), user };
 }
 
-export interface Proof {
-  accountId: string;
-  /** The stored password that was matched, if that is how it was proved. */
+interface Arrival {
+  userAgent?: string;
+  /** The stored password that was matched, if that is how they signed in. */
   passwordHash?: string;
 }
 
-export async function startSession(context: Context, proof: Proof, userAgent = '') {
-  const { accountId, passwordHash } = proof;
+export async function startSession(
+  context: Context,
+  accountId: string,
+  { userAgent = '', passwordHash }: Arrival = {},
+) {
   const now = context.clock();
   const { id, generation } = await context.db.transaction().execute(async (db) => {
     // Checking a password is slow. If it was changed meanwhile, this sign-in would outlive it.

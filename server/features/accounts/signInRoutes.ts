@@ -14,19 +14,17 @@ import { z } from 'zod';
 import { issueCode } from './codes';
 import { refuseCommonPassword } from './commonPasswords';
 import { addressMailLimit, clientMailLimit, codeLimits, passwordLimits } from './limits';
-import {
-  endSessions,
-  refreshSession,
-  SESSION_LIFETIME,
-  startSession,
-  type Proof,
-} from './sessions';
+import { endSessions, refreshSession, SESSION_LIFETIME, startSession } from './sessions';
 import { signInByCode, signInByPassword, signUp } from './signIn';
 import { readRefreshToken } from './tokens';
 
 const COOKIE = 'keyturn_refresh';
 
-type Entrant = Proof & Pick<SignedIn, 'passwordEnded'>;
+interface Entrant {
+  accountId: string;
+  passwordHash?: string;
+  passwordEnded?: boolean;
+}
 
 const refreshBody = z.object({ refreshToken: z.string().max(500).optional() }).nullish();
 
@@ -51,8 +49,9 @@ export function signInRoutes(api: Api, context: Context) {
     return rest;
   }
 
-  async function welcome(reply: FastifyReply, { passwordEnded, ...proof }: Entrant) {
-    const tokens = await startSession(context, proof, reply.request.headers['user-agent']);
+  async function welcome(reply: FastifyReply, { accountId, passwordHash, passwordEnded }: Entrant) {
+    const userAgent = reply.request.headers['user-agent'];
+    const tokens = await startSession(context, accountId, { userAgent, passwordHash });
     return deliver(reply, { ...tokens, passwordEnded });
   }
 
