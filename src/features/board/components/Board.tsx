@@ -32,11 +32,12 @@ export function Board({ columns }: { columns: readonly StatusColumn[] }) {
       )}
       <View ref={frame} collapsable={false} style={[styles.frame, isWide && styles.wideFrame]}>
         <ScrollView ref={scroller} {...scrollProps}>
-          {columns.map((column) => (
+          {columns.map((column, index) => (
             <BoardColumn
               key={column.status}
               column={column}
               width={scroll.columnWidth}
+              startsInView={index * scroll.columnWidth < scroll.width}
               isTarget={column.status === target}
               heldId={column.status === held?.status ? held.id : undefined}
               handlers={handlers}

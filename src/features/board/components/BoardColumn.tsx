@@ -9,9 +9,10 @@ import { STATUS_LABELS } from '@domain/labels';
 import type { CustomerRequest } from '@domain/records/request';
 import { countOf } from '@domain/text/plural';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useEffect } from 'react';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { View } from 'react-native';
 import type { StatusColumn } from '../boardColumns';
+import { BROWSER_SNAP } from '../browserSnap';
 import type { CardHandlers } from '../hooks/useCardDrag';
 import { BoardCard } from './BoardCard';
 import { Draggable } from './Draggable';
@@ -22,6 +23,8 @@ const ONE_LINE_FROM = 180;
 interface Props {
   column: StatusColumn;
   width: number;
+  /** If not, its cards are drawn after the board's first frame. */
+  startsInView: boolean;
   /** The held card would land here. */
   isTarget: boolean;
   heldId: string | undefined;
@@ -31,18 +34,26 @@ interface Props {
 export const BoardColumn = memo(function BoardColumn({
   column: { status, requests, value },
   width,
+  startsInView,
   isTarget,
   heldId,
   handlers,
 }: Props) {
   const styles = useStyles();
+  const paddingBottom = useBottomClearance();
+  const isDrawn = useDeferredValue(true, startsInView);
   const { icon, tone } = STATUS_LOOK[status];
   const { hue, wash } = useTheme().tones[tone];
   return (
     <View
       role="region"
       aria-label={STATUS_LABELS[status]}
-      style={[styles.column, { width }, isTarget && { borderColor: hue, backgroundColor: wash }]}
+      style={[
+        styles.column,
+        BROWSER_SNAP.column,
+        { width },
+        isTarget && { borderColor: hue, backgroundColor: wash },
+      ]}
     >
       <Column gap={2} style={styles.head}>
         <Inline gap={6}>
@@ -57,21 +68,23 @@ export const BoardColumn = memo(function BoardColumn({
             .join(width < ONE_LINE_FROM ? '\n' : ' · ')}
         </Text>
       </Column>
-      <FlashList
-        data={requests}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <Slot request={item} isHeld={item.id === heldId} handlers={handlers} />
-        )}
-        ListEmptyComponent={
-          <Text variant="secondary" ink="supporting" style={styles.empty}>
-            Hold a card and drag it here
-          </Text>
-        }
-        contentContainerStyle={{ paddingBottom: useBottomClearance() }}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-      />
+      {isDrawn && (
+        <FlashList
+          data={requests}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <Slot request={item} isHeld={item.id === heldId} handlers={handlers} />
+          )}
+          ListEmptyComponent={
+            <Text variant="secondary" ink="supporting" style={styles.empty}>
+              Hold a card and drag it here
+            </Text>
+          }
+          contentContainerStyle={{ paddingBottom }}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+        />
+      )}
     </View>
   );
 });

@@ -4,6 +4,7 @@ import { REQUEST_STATUSES } from '@domain/records/request';
 import clamp from 'lodash/clamp.js';
 import { useRef, useState } from 'react';
 import { useWindowDimensions, type ScrollView, type ScrollViewProps } from 'react-native';
+import { BROWSER_SNAP } from '../browserSnap';
 
 const COLUMN_GAP = 8;
 const COLUMNS = REQUEST_STATUSES.length;
@@ -36,6 +37,7 @@ export function useBoardScroll() {
     horizontal: true,
     showsHorizontalScrollIndicator: false,
     snapToOffsets: stops,
+    style: BROWSER_SNAP.scroller,
     decelerationRate: 'fast',
     scrollEventThrottle: 16,
     keyboardShouldPersistTaps: 'handled',

@@ -12,6 +12,7 @@ import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import type { DragPoint } from '../components/Draggable/dragGesture';
 import type { BoardScroll } from './useBoardScroll';
 
+const ORIGIN = { x: 0, y: 0 };
 const EDGE = 44;
 const WATCH_EVERY = 50;
 /** How many looks a card must rest at an edge for the board to move on by a column. */
@@ -24,6 +25,7 @@ export interface CardHandlers {
   release(dropped: boolean): void;
 }
 
+/** The drop is state, so that it is judged against the board as last drawn. */
 interface Drag {
   request: CustomerRequest;
   dropped: boolean;
@@ -55,9 +57,10 @@ export function useCardDrag({ width, columnAt, step }: BoardScroll) {
         setDrag({ request, dropped: false });
       },
       release: (dropped) =>
-        setDrag((held) =>
-          held?.dropped ? held : held && dropped ? { ...held, dropped } : undefined,
-        ),
+        setDrag((held) => {
+          if (!held || held.dropped) return held;
+          return dropped ? { ...held, dropped } : undefined;
+        }),
     };
   }, [corner]);
 
@@ -100,5 +103,3 @@ export function useCardDrag({ width, columnAt, step }: BoardScroll) {
   const held = drag?.dropped ? undefined : drag?.request;
   return { frame, handlers, held, target: held && target, heldStyle };
 }
-
-const ORIGIN = { x: 0, y: 0 };

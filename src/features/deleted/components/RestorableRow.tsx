@@ -5,15 +5,18 @@ import { Column, Inline } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { useEraseCustomer } from '@/features/account/hooks/useEraseCustomer';
+import { Picture } from '@/features/photos/components/Picture';
 import { RECORD_LOOK } from '@/features/records/recordLook';
 import { useNow } from '@/hooks/useNow';
 import { useMe, useRecord, useSave, useSelect } from '@/sync/hooks';
 import { WaitingMark } from '@/sync/WaitingMark';
+import { RADIUS } from '@/theme/metrics';
 import { isLead } from '@domain/access';
 import { rulesFor } from '@domain/records';
 import { edits } from '@domain/sync/edits';
 import { countOf } from '@domain/text/plural';
 import upperFirst from 'lodash/upperFirst.js';
+import { StyleSheet } from 'react-native';
 import { daysLeft, describeCompany, type Restorable } from '../restorableRecords';
 
 const FEW_DAYS = 3;
@@ -33,7 +36,11 @@ export function RestorableRow({ item }: { item: Restorable }) {
 
   return (
     <Inline role="article" aria-label={name} gap={12}>
-      <IconBadge {...RECORD_LOOK[type]} />
+      {type === 'image' ? (
+        <Picture photoId={id} style={styles.picture} />
+      ) : (
+        <IconBadge {...RECORD_LOOK[type]} />
+      )}
       <Column gap={1} grow>
         <Text variant="item" numberOfLines={2}>
           {name}
@@ -61,3 +68,7 @@ export function RestorableRow({ item }: { item: Restorable }) {
     </Inline>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { width: 36, height: 36, borderRadius: RADIUS.inset },
+});
