@@ -1,4 +1,5 @@
 import { ConfirmEmailNotice } from '@/auth/components/ConfirmEmailNotice';
+import { Column, Columns } from '@/components/layout';
 import { Page, PageScroll } from '@/components/Screen';
 import { AlertsInvitation } from '@/features/alerts/components/AlertsInvitation';
 import { AwaitingOutcomeCard } from '@/features/appointments/components/AwaitingOutcomeCard';
@@ -22,12 +23,18 @@ export function HomeScreen() {
         <AlertsInvitation />
         <FirstStepsCard />
         <RequestTiles />
-        <TodaysAppointmentsCard />
-        <OpenTasksCard />
-        <CallListCard />
-        <NewRequestsCard />
-        <AwaitingOutcomeCard />
-        <RankCard />
+        <Columns minWidth={400}>
+          <Column>
+            <TodaysAppointmentsCard />
+            <CallListCard />
+          </Column>
+          <Column>
+            <OpenTasksCard />
+            <NewRequestsCard />
+            <AwaitingOutcomeCard />
+            <RankCard />
+          </Column>
+        </Columns>{' '}
       </PageScroll>
     </Page>
   );
