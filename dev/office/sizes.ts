@@ -21,7 +21,7 @@ export const SIZES = {
     listings: 24,
     appointments: 80,
     tasks: 45,
-    days: 150,
+    days: 100,
   },
   solo: {
     members: 1,

@@ -45,7 +45,7 @@ export function tellRequests(story: Story) {
       at,
       edits.create('request', request.id, { ...fields, sharedWith }),
     );
-    if (now - at > 4 * DAY || dice.chance(0.4)) tellProgress(story, request);
+    if (now - at > 4 * DAY) tellProgress(story, request);
   }
 }
 
@@ -99,7 +99,7 @@ function tellProgress(story: Story, request: StoryRequest) {
   let at = request.reached.new;
   for (const step of FUNNEL) {
     const status = dice.chance(step.odds) ? step.status : 'lost';
-    at = story.between(at, at + (status === 'lost' ? 50 * DAY : step.within));
+    at = story.between(at, at + step.within * (status === 'lost' ? 3 : 1));
     if (at >= now) return;
     request.status = status;
     request.reached[status] = at;

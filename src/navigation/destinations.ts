@@ -26,9 +26,10 @@ export const TABS: readonly Destination[] = [
 ];
 
 const OTHERS: readonly Destination[] = [
+  { path: '/requests/board', label: 'Board', icon: 'albums', tone: 'blue' },
+  { path: '/tasks', label: 'Tasks', icon: 'checkbox', tone: 'teal' },
   { path: '/listings', label: 'Listings', icon: 'key', tone: 'green' },
   { path: '/projects', label: 'Projects', icon: 'business', tone: 'orange' },
-  { path: '/requests/board', label: 'Board', icon: 'albums', tone: 'blue' },
   {
     path: '/notifications',
     label: 'Notifications',
@@ -36,7 +37,6 @@ const OTHERS: readonly Destination[] = [
     tone: 'red',
     Badge: UnreadBadge,
   },
-  { path: '/tasks', label: 'Tasks', icon: 'checkbox', tone: 'teal' },
   { path: '/team', label: 'Team', icon: 'people-circle', tone: 'purple' },
   {
     path: '/league',

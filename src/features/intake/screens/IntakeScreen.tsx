@@ -1,22 +1,19 @@
-import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { RowGroup, SwitchRow } from '@/components/Row';
 import { Screen } from '@/components/Screen';
-import { useMe, useSave, useTeam } from '@/sync/hooks';
-import { isLead } from '@domain/access';
+import { LeadsOnly } from '@/navigation/LeadsOnly';
+import { useSave, useTeam } from '@/sync/hooks';
 import { edits } from '@domain/sync/edits';
 import { IntakeLinks } from '../components/IntakeLinks';
 import { RotationSettings } from '../components/RotationSettings';
 
 export function IntakeScreen() {
   return (
-    <Screen title="Inquiry form" backTo="/team">
-      {isLead(useMe()) ? (
+    <LeadsOnly title="Inquiry form">
+      <Screen title="Inquiry form" backTo="/team">
         <IntakeSettings />
-      ) : (
-        <EmptyState icon="lock-closed" title="Only leads manage the inquiry form" />
-      )}
-    </Screen>
+      </Screen>
+    </LeadsOnly>
   );
 }
 
