@@ -1,6 +1,6 @@
 import type { RecordType } from '@domain/records';
 
-const RECORDS_PER_CHUNK = 400;
+const RECORDS_PER_CHUNK = 200;
 
 export interface Chunk {
   type: RecordType;

@@ -102,7 +102,9 @@ export class Exchange {
 
   private async send(batch: Change[]) {
     if (batch.length === 0) return;
+    // The answer brings all that the socket has told of so far.
     this.behind = false;
+    this.offers.length = 0;
     const askedAt = this.clock();
     const { results, page } = await this.calls.push(batch, this.pageAfter(this.local.cursor));
     for (const result of results) this.answered.set(result.id, result);

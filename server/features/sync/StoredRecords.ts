@@ -3,6 +3,7 @@ import { rulesFor, type AnyRecord, type RecordOf, type RecordType } from '@domai
 import { RecordSet } from '@domain/store/RecordSet';
 import { recordKey, type RecordSource, type Stamps } from '@domain/store/RecordSource';
 import type { Database } from '@server/db/connect';
+import { isAnyOf } from '@server/db/preparing';
 import { sql } from 'kysely';
 import { columnOf, recordJson, tableOf } from './recordTables';
 
@@ -96,7 +97,7 @@ export class StoredRecords implements RecordSource {
     return sql`
       select ${sql.lit(type)} as type, ${sql.raw(recordJson(type))} as record, t.stamps, t.audience
       from ${sql.id(tableOf(type))} t
-      where t.team_id = ${this.teamId} and ${isList ? sql`${column} && ${values}` : sql`${column} = any(${values})`}`;
+      where t.team_id = ${this.teamId} and ${isList ? sql`${column} && ${values}` : sql`${column} ${isAnyOf(values)}`}`;
   }
 
   private ask(type: RecordType, field: string, value: string) {

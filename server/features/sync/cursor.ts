@@ -39,10 +39,14 @@ export async function readStanding(db: Database, { id, teamId }: Actor) {
 export const formatCursor = ({ scope, removals, groups }: Cursor) =>
   [scope, removals, ...groups].join('.');
 
-export class CursorExpired extends HttpError {
+class CursorExpired extends HttpError {
   constructor() {
     super(409, 'cursor_expired', 'Fetch a fresh copy from the start');
   }
+}
+
+export function unlessExpired(error: unknown): undefined {
+  if (!(error instanceof CursorExpired)) throw error;
 }
 
 // A role decides what a device holds, so a cursor is good for one role only.

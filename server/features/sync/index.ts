@@ -5,7 +5,8 @@ import { z } from 'zod';
 import { memberOf } from '../accounts/caller';
 import { serveLiveSocket } from './live';
 import { pushChanges } from './pushChanges';
-import { readPage } from './readPage';
+import { readingAhead } from './readAhead';
+import { pageJson } from './readPage';
 
 const MAX_PUSH_BYTES = 16 * 1024 * 1024;
 
@@ -24,9 +25,10 @@ export const sync: Feature = {
   effects: [rememberLostAccess],
 
   routes(api, context) {
+    const readPage = readingAhead(context);
     api.get('/sync', { schema: { querystring: pageRequest } }, async (request, reply) => {
-      const page = await readPage(context, memberOf(request), request.query);
-      return reply.type('application/json').send(page.json);
+      const page = await readPage(memberOf(request), request.query);
+      return reply.type('application/json').send(pageJson(page, context.clock()));
     });
 
     api.post(

@@ -9,13 +9,13 @@ import { HttpError } from '@server/http/errors';
 import type { FastifyBaseLogger } from 'fastify';
 import { z } from 'zod';
 import { asMember, callerFromToken, findCaller, removedFromTeam } from '../accounts/caller';
-import { CursorExpired } from './cursor';
-import { readPage } from './readPage';
+import { cursorAtEnd, readStanding, unlessExpired } from './cursor';
+import { pageJson, readPage } from './readPage';
 
 const HELLO_DEADLINE = 10 * SECOND;
 
 // More than this goes by a pull, which is compressed and can be resumed.
-const MAX_RECORDS = 300;
+const MAX_RECORDS = 100;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 
 const helloSchema = z.object({ token: z.string(), cursor: z.string().nullish() });
@@ -62,20 +62,19 @@ async function follow(
 
   const sendNews = oneAtATime(async () => {
     const from = cursor;
-    const page = await readPage(context, member, { cursor: from, limit: MAX_RECORDS }).catch(
-      (error) => {
-        if (!(error instanceof CursorExpired)) throw error;
-        return readPage(context, member, { limit: 0 });
-      },
-    );
-    member = page.viewer;
-    if (page.more || !from || socket.bufferedAmount > MAX_BUFFERED_BYTES) {
-      cursor = page.endCursor;
-      send({ type: 'changed' });
-    } else if (!page.isEmpty) {
-      cursor = page.endCursor;
-      socket.send(`{"type":"changed","from":${JSON.stringify(from)},"page":${page.json}}`);
-    }
+    const fits = from && socket.bufferedAmount < MAX_BUFFERED_BYTES;
+    const page =
+      fits &&
+      (await readPage(context, member, { cursor: from, limit: MAX_RECORDS }).catch(unlessExpired));
+    const standing = page ? page.standing : await readStanding(context.db, member);
+    member = standing;
+    if (page && page.isEmpty) return;
+    cursor = cursorAtEnd(standing);
+    if (!page || page.more) send({ type: 'changed' });
+    else
+      socket.send(
+        `{"type":"changed","from":${JSON.stringify(from)},"page":${pageJson(page, context.clock())}}`,
+      );
   });
 
   async function checkAccess() {

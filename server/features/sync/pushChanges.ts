@@ -3,8 +3,8 @@ import { Refusal } from '@domain/Refusal';
 import type { RecordSource } from '@domain/store/RecordSource';
 import { applyBatch, readBatch, type Received } from '@domain/sync/applyBatch';
 import type { Context } from '@server/Context';
-import { CursorExpired, parseCursor, readStanding } from './cursor';
-import { readPage, type PageRequest } from './readPage';
+import { parseCursor, readStanding, unlessExpired } from './cursor';
+import { pageJson, readPage, type PageRequest } from './readPage';
 import { readReceipts, saveReceipts } from './receipts';
 import { currentMember, writeTeam, type TeamTransaction } from './writeTeam';
 
@@ -24,11 +24,7 @@ export async function pushChanges(
 
   // The batch itself ends the cursor if it changes the sender's role.
   const page = next.cursor ? await readPage(context, member, next).catch(unlessExpired) : undefined;
-  return `{"results":${JSON.stringify(results)}${page ? `,"page":${page.json}` : ''}}`;
-}
-
-function unlessExpired(error: unknown): undefined {
-  if (!(error instanceof CursorExpired)) throw error;
+  return `{"results":${JSON.stringify(results)}${page ? `,"page":${pageJson(page, context.clock())}` : ''}}`;
 }
 
 async function applyOnce(transaction: TeamTransaction, member: Actor, batch: Received[]) {

@@ -1,6 +1,7 @@
 import { Refusal } from '@domain/Refusal';
 import type { Receipts, Received } from '@domain/sync/applyBatch';
 import type { RefusalReason } from '@domain/sync/wire';
+import { isAnyOf } from '@server/db/preparing';
 import { sql } from 'kysely';
 import { insertRows } from './saveRecords';
 import type { TeamTransaction } from './writeTeam';
@@ -27,10 +28,10 @@ export async function readReceipts({ db, teamId }: TeamTransaction, batch: reado
   );
   const { rows } = await sql<Row>`
     select id, refusal, null as erased_at from change_receipts
-    where team_id = ${teamId} and id = any(${batch.flatMap(({ receiptId }) => receiptId ?? [])})
+    where team_id = ${teamId} and id ${isAnyOf(batch.flatMap(({ receiptId }) => receiptId ?? []))}
     union all
     select id, null, erased_at from erased_records
-    where team_id = ${teamId} and id = any(${reviving.map(({ recordId }) => recordId)})
+    where team_id = ${teamId} and id ${isAnyOf(reviving.map(({ recordId }) => recordId))}
   `.execute(db);
 
   const receipts: Receipts = new Map();

@@ -2,8 +2,9 @@ import { rulesFor, type RecordType } from '@domain/records';
 import memoize from 'lodash/memoize.js';
 
 // Table and column names come from the schemas, never from a caller.
-export const columnOf = (field: string) =>
-  field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
+export const columnOf = memoize((field: string) =>
+  field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`),
+);
 export const tableOf = (type: RecordType) => `${columnOf(type)}s`;
 export const fieldsOf = memoize((type: RecordType) => Object.keys(rulesFor(type).schema.shape));
 
@@ -17,9 +18,12 @@ function valueOf(field: string) {
 }
 
 /** SQL for the row `t` as a record in JSON. PostgreSQL writes it, so a page is never parsed here. */
-export function recordJson(type: RecordType, withheld: readonly string[] = []) {
-  const columns = fieldsOf(type).map(
-    (field) => `${withheld.includes(field) ? 'null' : valueOf(field)} as "${field}"`,
-  );
-  return `(select row_to_json(record) from (select ${columns.join(', ')}) record)`;
-}
+export const recordJson = memoize(
+  (type: RecordType, withheld: readonly string[] = []) => {
+    const columns = fieldsOf(type).map(
+      (field) => `${withheld.includes(field) ? 'null' : valueOf(field)} as "${field}"`,
+    );
+    return `(select row_to_json(record) from (select ${columns.join(', ')}) record)`;
+  },
+  (...given) => given.join(),
+);
