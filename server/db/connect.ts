@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { preparing } from './preparing';
 import type { Tables } from './Tables';
 
 export type Database = Kysely<Tables>;
@@ -22,7 +23,7 @@ export function openPool(connectionString: string, max: number) {
 
 export const databaseOver = (pool: pg.Pool): Database =>
   new Kysely({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: preparing(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 
