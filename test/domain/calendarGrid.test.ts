@@ -8,7 +8,7 @@ vi.stubEnv('TZ', 'Europe/London');
 
 const span = (start, end) => ({ startAt: toInstant(start), endAt: toInstant(end) });
 const hoursOn = (day, ...spans) =>
-  layOutDay(spans, day).map(({ from, to }) => [from / 60, to / 60]);
+  layOutDay(spans, day, 3).map(({ from, to }) => [from / 60, to / 60]);
 
 test('an appointment that crosses midnight is on both days, and one that ends at it on one', () => {
   const late = span('2027-06-01T23:00+01:00', '2027-06-02T01:30+01:00');
@@ -44,6 +44,7 @@ test('overlapping appointments share the width, and back-to-back ones do not', (
   const blocks = layOutDay(
     times.map(([start, end]) => span(`2027-01-11T${start}Z`, `2027-01-11T${end}Z`)),
     '2027-01-11',
+    3,
   );
   expect(blocks.map(({ lane, lanes }) => `${lane + 1} of ${lanes}`)).toEqual([
     '1 of 2',
@@ -51,6 +52,11 @@ test('overlapping appointments share the width, and back-to-back ones do not', (
     '2 of 2',
     '1 of 1',
   ]);
+});
+
+test('where the lanes run out, the last one stands for the rest', () => {
+  const openHouse = Array.from({ length: 7 }, () => span('2027-01-11T09:00Z', '2027-01-11T10:00Z'));
+  expect(layOutDay(openHouse, '2027-01-11', 3).map(({ items }) => items.length)).toEqual([1, 1, 5]);
 });
 
 test('no block ever covers another or leaves the grid', () => {
@@ -66,6 +72,7 @@ test('no block ever covers another or leaves the grid', () => {
         const blocks = layOutDay(
           minutes.map(([start, length]) => span(at(start), at(start + length))),
           day,
+          3,
         );
         const covers = (a, b) =>
           a !== b && a.from < b.to && b.from < a.to && (a.lane === b.lane || a.lanes !== b.lanes);

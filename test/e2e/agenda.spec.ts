@@ -41,9 +41,19 @@ test('an appointment reaches Google Calendar, and offers Retry when Google refus
   server,
 }) => {
   const { lead } = await openOffice(server);
-  const appointments = `${server.url}/requests/${await lead.logRequest()}?tab=appointments`;
+  await lead.logRequest();
   const account = server.google.account(newAddress('gmail'));
   const page = await openAs(lead, '/settings');
+  async function bookOnceSettingsSay(linkState) {
+    await goTo(page, 'Settings');
+    await expect(text(page, linkState)).toBeVisible();
+    await goTo(page, 'Requests');
+    await button(page, /^Maya Collins/)
+      .first()
+      .click();
+    await openTab(page, 'Appointments');
+    await button(page, 'Add appointment').click();
+  }
 
   await button(page, /^Google Calendar/).click();
   await button(page, 'Link Google account').click();
@@ -51,8 +61,7 @@ test('an appointment reaches Google Calendar, and offers Retry when Google refus
   await button(page, 'Allow').click();
   await expect(card(page, 'Google Calendar')).toContainText(account.email);
 
-  await page.goto(appointments);
-  await button(page, 'Add appointment').click();
+  await bookOnceSettingsSay('Google account linked');
   await expect(page.getByRole('switch', { name: 'Sync to Google Calendar' })).toBeChecked();
   await button(page, 'Save appointment').click();
   await expect(text(page, 'Synced to Google')).toBeVisible();
@@ -73,8 +82,7 @@ test('an appointment reaches Google Calendar, and offers Retry when Google refus
   await button(page.getByRole('dialog'), 'Unlink').click();
   await expect(button(page, 'Link Google account')).toBeVisible();
 
-  await page.goto(appointments);
-  await button(page, 'Add appointment').click();
+  await bookOnceSettingsSay('Link Google, or subscribe');
   await field(page, 'Place').fill('The office');
   await page.getByRole('switch', { name: 'Sync to Google Calendar' }).click();
   await button(page, 'Save appointment').click();

@@ -14,7 +14,8 @@ export function suggestedStart(day?: MomentInput) {
   return start.startOf('hour').toISOString();
 }
 
-export const isWithinADay = ({ startAt, endAt }: Span) => moment(startAt).isSame(endAt, 'day');
+export const isWithinADay = ({ startAt, endAt }: Span) =>
+  new Date(startAt).toDateString() === new Date(endAt).toDateString();
 
 /** `14:00 – 15:00`, with both days if it crosses midnight. */
 export function formatTimes(span: Span) {

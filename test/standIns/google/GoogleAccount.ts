@@ -3,7 +3,7 @@ import type { calendar_v3 } from '@googleapis/calendar';
 
 export type CalendarEvent = calendar_v3.Schema$Event;
 
-export interface Mishap {
+interface Mishap {
   /** The call that it befalls: a method of the events API, or an OAuth endpoint. */
   on: 'GET' | 'POST' | 'PUT' | 'DELETE' | 'token' | 'revoke';
   status?: number;

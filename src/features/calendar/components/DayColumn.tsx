@@ -6,13 +6,22 @@ import { RADIUS } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 import type { Appointment } from '@domain/records/appointment';
 import moment from 'moment';
-import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type ViewStyle,
+} from 'react-native';
 import { nameDay } from '../days';
 import { MINUTE_HEIGHT } from '../gridMetrics';
+import { showInCalendar } from '../hooks/useCalendar';
 import { layOutDay, minuteOfDay } from '../layOutDay';
 import { AppointmentBlock } from './AppointmentBlock';
+import { CrowdBlock } from './CrowdBlock';
 
 const SLOT_MINUTES = 30;
+const MOST_LANES = { phone: { week: 2, day: 5 }, wide: { week: 4, day: 10 } };
 
 interface Props {
   day: string;
@@ -23,7 +32,10 @@ interface Props {
 
 export function DayColumn({ day, isToday, isOneOfMany, appointments }: Props) {
   const styles = useStyles();
-  const isNarrow = !useIsWide() && isOneOfMany;
+  const isWide = useIsWide();
+  const mostLanes = MOST_LANES[isWide ? 'wide' : 'phone'][isOneOfMany ? 'week' : 'day'];
+  // The day view has more lanes, and the month view lists its chosen day in full.
+  const showMore = () => showInCalendar({ view: isOneOfMany ? 'day' : 'month', day });
   return (
     <View role="group" aria-label={nameDay(day)} style={styles.column}>
       {/* One button for all the empty slots, or a week would be hundreds of tab stops. */}
@@ -33,20 +45,30 @@ export function DayColumn({ day, isToday, isOneOfMany, appointments }: Props) {
         onPress={(press) => openAppointmentSheet({ startAt: slotAt(day, press) })}
         style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
       />
-      {layOutDay(appointments, day).map(({ item, from, to, lane, lanes }) => (
-        <AppointmentBlock
-          key={item.id}
-          appointment={item}
-          height={(to - from) * MINUTE_HEIGHT}
-          nameOnly={isNarrow}
-          style={{
+      {layOutDay(appointments, day, mostLanes).map(
+        ({ items: [item, ...others], from, to, lane, lanes }) => {
+          if (!item) return null;
+          const height = (to - from) * MINUTE_HEIGHT;
+          const place: ViewStyle = {
             position: 'absolute',
             top: from * MINUTE_HEIGHT,
             left: `${(lane / lanes) * 100}%`,
             width: `${100 / lanes}%`,
-          }}
-        />
-      ))}
+            height,
+          };
+          return others.length > 0 ? (
+            <CrowdBlock key={item.id} count={others.length + 1} onPress={showMore} style={place} />
+          ) : (
+            <AppointmentBlock
+              key={item.id}
+              appointment={item}
+              height={height}
+              nameOnly={isOneOfMany && !isWide}
+              style={place}
+            />
+          );
+        },
+      )}
       {isToday && <NowLine />}
     </View>
   );
