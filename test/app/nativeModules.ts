@@ -1,3 +1,8 @@
+import { NativeModules } from 'react-native';
+
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker'])
+  NativeModules[`RNC${dialog}`] = { open: jest.fn() };
+
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
