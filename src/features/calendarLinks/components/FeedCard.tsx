@@ -3,8 +3,7 @@ import { Card, Inset } from '@/components/Card';
 import { confirm } from '@/components/confirm';
 import { Inline } from '@/components/layout';
 import { Text } from '@/components/Text';
-import { toast } from '@/components/toast';
-import { setStringAsync } from 'expo-clipboard';
+import { copyText } from '@/services/shareText';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { useLinksCall } from '../hooks/useCalendarLinks';
@@ -37,11 +36,6 @@ export function FeedCard({ url }: { url: string | null }) {
 function OpenFeed({ url }: { url: string }) {
   const revoking = useLinksCall('/calendar/feed/revoke');
 
-  async function copy() {
-    await setStringAsync(url);
-    toast.success('Address copied', { detail: 'Add it in your calendar app as a subscription.' });
-  }
-
   async function revoke() {
     const isSure = await confirm({
       title: 'Revoke this address?',
@@ -63,7 +57,7 @@ function OpenFeed({ url }: { url: string }) {
         </Text>
       </Inset>
       <Inline wrap>
-        <Button icon="copy" label="Copy address" onPress={copy} />
+        <Button icon="copy" label="Copy address" onPress={() => copyText(url)} />
         {/* Android has no app that takes webcal: links. */}
         {Platform.OS !== 'android' && (
           <Button
