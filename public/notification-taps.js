@@ -1,9 +1,10 @@
 // Runs in the service worker, which is where a browser reports a tap on a notification.
+
+const HOLDS_NO_APP = /^\/(api|inquiry|delete-account)(\/|$)/;
+
 async function openTarget(target) {
   const windows = await self.clients.matchAll({ type: 'window' });
-  // The tab that syncs holds a lock. Any other might be a page with no app, like the inquiry form.
-  const { held } = await self.navigator.locks.query();
-  const app = windows.find(({ id }) => held.some(({ clientId }) => clientId === id));
+  const app = windows.find(({ url }) => !HOLDS_NO_APP.test(new URL(url).pathname));
   if (!app) return self.clients.openWindow(target.path);
   app.postMessage(target);
   return app.focus();

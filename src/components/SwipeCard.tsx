@@ -1,6 +1,6 @@
 import { GUTTER, RADIUS } from '@/theme/metrics';
 import { themedStyles, useTheme } from '@/theme/useTheme';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import { reportingErrors } from './toast';
 import { Touchable } from './Touchable';
 
 const ACTS_FROM = 96;
+const RETURN_TIME = 180;
 
 interface Props {
   label: string;
@@ -29,34 +30,39 @@ export function SwipeCard({ label, menuLabel, actions, tinted, onPress, children
   const [rightward, leftward] = actions;
   const offset = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const reveal = useAnimatedStyle(() => ({ display: offset.get() === 0 ? 'none' : 'flex' }));
+  // Lasts until the card is back in place.
+  const [isSwiping, setSwiping] = useState(false);
 
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-12, 12])
     .failOffsetY([-12, 12])
+    .onStart(() => setSwiping(true))
     .onChange(({ translationX }) =>
       offset.set(Math.max(-1.5 * ACTS_FROM, Math.min(1.5 * ACTS_FROM, translationX))),
     )
     .onEnd(({ translationX }, isFinished) => {
       if (isFinished && Math.abs(translationX) > ACTS_FROM)
         void reportingErrors((translationX > 0 ? rightward : leftward).onPress);
-      offset.set(withTiming(0, { duration: 180 }));
+      offset.set(withTiming(0, { duration: RETURN_TIME }));
+      setTimeout(() => setSwiping(false), RETURN_TIME);
     });
 
   return (
     <View role="article">
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.behind, reveal]}>
-        <SwipeHint action={rightward} />
-        <SwipeHint action={leftward} atEnd />
-      </Animated.View>
+      {isSwiping && (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.behind]}>
+          <SwipeHint action={rightward} />
+          <SwipeHint action={leftward} atEnd />
+        </View>
+      )}
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={[styles.card, slide]}>
           <Inline gap={0} style={tinted && styles.tinted}>
             <Touchable
               aria-label={label}
               // A browser also reports the end of a swipe as a click.
-              onPress={() => offset.get() === 0 && onPress()}
+              onPress={() => !isSwiping && onPress()}
               style={styles.face}
             >
               {children}

@@ -8,6 +8,17 @@ const shownBy = (page) =>
     return shown.map(({ title, body }) => `${title}: ${body}`);
   });
 
+/** Only a real tap may keep the worker alive or focus a window, so those two do nothing here. */
+const tapNotification = (page) =>
+  page
+    .context()
+    .serviceWorkers()[0]
+    .evaluate(async () => {
+      const [notification] = await self.registration.getNotifications();
+      WindowClient.prototype.focus = ExtendableEvent.prototype.waitUntil = () => {};
+      self.dispatchEvent(new NotificationEvent('notificationclick', { notification }));
+    });
+
 async function swipe(page, card, distance) {
   const { x, y, width, height } = await card.boundingBox();
   await page.mouse.move(x + width / 2, y + height / 2);
@@ -31,7 +42,9 @@ test('a shared request reaches one agent with a push, and stays hidden from anot
   expect(await shownBy(ben)).toEqual([]);
 
   await test.step('the lead shares it', async () => {
-    await lead.apply(edits.add('request', id, { sharedWith: [agents[0].id] }));
+    await chooseFromMenu(lena, button(lena, 'Request actions'), 'Share');
+    await lena.getByRole('checkbox', { name: 'Ben Agent' }).click();
+    await button(lena, 'Save').click();
     await expect
       .poll(() => shownBy(ben))
       .toEqual(['Request shared with you: Maya Collins · Property to buy · Clifton']);
@@ -43,6 +56,13 @@ test('a shared request reaches one agent with a push, and stays hidden from anot
     await expect(text(cleo, 'No requests yet')).toBeVisible();
     await goTo(cleo, 'Notifications');
     await expect(text(cleo, 'No notifications yet')).toBeVisible();
+  });
+
+  await test.step('a tap on the browser’s notification opens its target', async () => {
+    await note('Prefers mornings');
+    await expect.poll(() => shownBy(ben)).toHaveLength(1);
+    await tapNotification(ben);
+    await expect(ben.getByRole('article', { name: 'Note by Lena Lead' })).toBeVisible();
   });
 
   await test.step('without permission an alert shows inside the app', async () => {

@@ -27,6 +27,48 @@ const titlesFor = async (person) =>
 
 const noteOn = (parentId, text) => ({ parentType: 'request', parentId, text });
 
+describe('mail about unread requests', () => {
+  const prove = async (person) =>
+    person.ok('/me/confirm-email', { code: await takeCode(server, person.email) });
+
+  async function mailAfter(minutes, person) {
+    server.skipAhead(minutes * MINUTE);
+    await server.runJobs();
+    return server.mailbox.unread.filter(
+      ({ to, subject }) => to === person.email && /waiting/.test(subject),
+    );
+  }
+
+  test('those still unread after five minutes go out once, in one message', async () => {
+    const { lead, ben } = await openTeam();
+    await server.runJobs();
+    await prove(ben);
+    const log = (name) => lead.logRequest({ customer: { name }, assigneeId: ben.id });
+    await log('Seen Already');
+    const [seen] = await ben.list('notification');
+    await ben.apply(edits.update('notification', seen.id, { readAt: seen.createdAt }));
+    const first = await log('Maya Collins');
+    expect(await mailAfter(4, ben)).toEqual([]);
+
+    await log('Omar Haddad');
+    const [mail] = await mailAfter(1, ben);
+    expect(mail.subject).toBe('2 requests are waiting for you in Keyturn');
+    expect(mail.text).toContain(`${server.url}/requests/${first}`);
+    expect(mail.text).toContain('Omar Haddad');
+    expect(mail.text).not.toContain('Seen Already');
+    expect(await mailAfter(5, ben)).toEqual([mail]);
+  });
+
+  test('none goes to an unproved address, or to someone who turned it off', async () => {
+    const { lead, ben, cleo } = await openTeam();
+    await server.runJobs();
+    await prove(cleo);
+    await cleo.apply(edits.update('user', cleo.id, { emailOptIn: false }));
+    await lead.logRequest({ assigneeId: ben.id, sharedWith: [cleo.id] });
+    expect([await mailAfter(6, ben), await mailAfter(0, cleo)]).toEqual([[], []]);
+  });
+});
+
 describe('who is alerted', () => {
   test('the people on a request hear of it, and the actor never does', async () => {
     const { lead, ben, cleo } = await openTeam();
@@ -98,6 +140,10 @@ describe('what an inbox keeps', () => {
     await lead.apply(edits.remove('request', id, { sharedWith: [ben.id, cleo.id] }));
     expect((await ben.pull(cursor)).removed.notification).toEqual([records.notification[0].id]);
     expect(await titlesFor(cleo)).toEqual(['New request']);
+    const lateMark = edits.update('notification', records.notification[0].id, {
+      readAt: server.clock(),
+    });
+    expect(await ben.push(lateMark)).toMatchObject([{ status: 'applied' }]);
 
     await lead.apply(edits.update('user', cleo.id, { role: 'agent' }));
     expect(await cleo.list('notification')).toEqual([]);
@@ -150,47 +196,5 @@ describe('what an inbox keeps', () => {
     await trim();
     server.resetClock();
     expect(await titlesFor(ben)).toEqual([]);
-  });
-});
-
-describe('mail about unread requests', () => {
-  const prove = async (person) =>
-    person.ok('/me/confirm-email', { code: await takeCode(server, person.email) });
-
-  async function mailAfter(minutes, person) {
-    server.skipAhead(minutes * MINUTE);
-    await server.runJobs();
-    return server.mailbox.unread.filter(
-      ({ to, subject }) => to === person.email && /waiting/.test(subject),
-    );
-  }
-
-  test('those still unread after five minutes go out once, in one message', async () => {
-    const { lead, ben } = await openTeam();
-    await server.runJobs();
-    await prove(ben);
-    const log = (name) => lead.logRequest({ customer: { name }, assigneeId: ben.id });
-    await log('Seen Already');
-    const [seen] = await ben.list('notification');
-    await ben.apply(edits.update('notification', seen.id, { readAt: seen.createdAt }));
-    const first = await log('Maya Collins');
-    expect(await mailAfter(4, ben)).toEqual([]);
-
-    await log('Omar Haddad');
-    const [mail] = await mailAfter(1, ben);
-    expect(mail.subject).toBe('2 requests are waiting for you in Keyturn');
-    expect(mail.text).toContain(`${server.url}/requests/${first}`);
-    expect(mail.text).toContain('Omar Haddad');
-    expect(mail.text).not.toContain('Seen Already');
-    expect(await mailAfter(5, ben)).toEqual([mail]);
-  });
-
-  test('none goes to an unproved address, or to someone who turned it off', async () => {
-    const { lead, ben, cleo } = await openTeam();
-    await server.runJobs();
-    await prove(cleo);
-    await cleo.apply(edits.update('user', cleo.id, { emailOptIn: false }));
-    await lead.logRequest({ assigneeId: ben.id, sharedWith: [cleo.id] });
-    expect([await mailAfter(6, ben), await mailAfter(0, cleo)]).toEqual([[], []]);
   });
 });

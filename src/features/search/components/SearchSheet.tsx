@@ -7,6 +7,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useIsFilling } from '@/sync/hooks';
+import { TOUCH } from '@/theme/metrics';
 import { countOf } from '@domain/text/plural';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
@@ -82,27 +83,27 @@ function SearchSheet({ onClose }: { onClose(): void }) {
           onChange={setScope}
         />
       )}
-      {entries.length === 0 ? (
-        <NoResults isIdle={isIdle} />
-      ) : (
-        <FlashList
-          ref={list}
-          role={LIST_ROLE}
-          aria-label="Results"
-          data={entries}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <SearchEntry
-              entry={item}
-              hit={item.source.hitOf(item.id, records, query)}
-              isCurrent={item === current}
-              onPress={() => choose(item)}
-            />
-          )}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
-      )}
+
+      <FlashList
+        ref={list}
+        role={entries.length > 0 ? LIST_ROLE : 'group'}
+        aria-label="Results"
+        data={entries}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <SearchEntry
+            entry={item}
+            hit={item.source.hitOf(item.id, records, query)}
+            isCurrent={item === current}
+            onPress={() => choose(item)}
+          />
+        )}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={<NoResults isIdle={isIdle} />}
+        // Every key redraws the rows, so few are kept beyond those in view.
+        drawDistance={TOUCH}
+      />
       <Text role="status" aria-live="polite" variant="secondary" ink="supporting">
         {!isIdle && countOf(sumBy(groups, 'found.length'), 'result')}
         {!isIdle && isWide && entries.length > 0 && ' · ↑ ↓ to move, Enter to open, Esc to close'}
@@ -116,7 +117,7 @@ function NoResults({ isIdle }: { isIdle: boolean }) {
     ? 'Some records are still on their way to this device.'
     : 'Try fewer words, or part of a name or number.';
   return (
-    <Column grow style={styles.notice}>
+    <Column style={styles.notice}>
       <IconBadge icon="search" tone={isIdle ? 'green' : 'grey'} size={56} round />
       <Text variant="section">{isIdle ? 'Find anything' : 'Nothing matches'}</Text>
       <Text ink="supporting" style={styles.centred}>
@@ -127,6 +128,6 @@ function NoResults({ isIdle }: { isIdle: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { alignItems: 'center', padding: 24, overflow: 'hidden' },
+  notice: { alignItems: 'center', padding: 24 },
   centred: { textAlign: 'center' },
 });
