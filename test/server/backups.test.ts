@@ -4,6 +4,7 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { edits } from '@domain/sync/edits';
 import { DAY } from '@domain/time';
+import { checkHost } from '@server/checkHost';
 import { connect } from '@server/db/connect';
 import { backups } from '@server/features/backups';
 import { restoreBackup } from '@server/features/backups/restoreBackup';
@@ -171,6 +172,16 @@ test('a damaged file, a wrong secret or a database with data changes nothing', a
   const db = connect(variables.DATABASE_URL);
   expect(await db.introspection.getTables().finally(() => db.destroy())).toEqual([]);
   expect(existsSync(variables.DATA_DIR)).toBe(false);
+});
+
+test('a restore that is cut short keeps the server from starting until it is run again', async () => {
+  await addListingWithPhoto((await openOffice(server)).lead);
+  const file = await backUp();
+  const { variables, restore } = await emptyHost();
+  await expect(restore(file, { DATA_DIR: file })).rejects.toThrow('ENOTDIR');
+  await expect(checkHost(readSettings(variables))).rejects.toThrow('unfinished restore');
+  await restore(file);
+  await checkHost(readSettings(variables));
 });
 
 test('one backup a day is kept for thirty days, and a lead sees the last that succeeded', async () => {
