@@ -126,7 +126,7 @@ test('a selection is assigned and shared, and a removed agent’s work passes on
   expect(await eve.list('request')).toHaveLength(2);
 });
 
-test('edits from two open forms both stand, and one that cannot is mended', async ({
+test('edits from two open forms both stand, and refused ones are discarded or mended', async ({
   openAs,
   server,
 }) => {
@@ -150,13 +150,17 @@ test('edits from two open forms both stand, and one that cannot is mended', asyn
     );
 
   await goOffline(page);
-  await button(page, 'Edit request').click();
-  await field(page, 'Minimum budget').fill('400k');
-  await button(page, 'Save request').click();
+  for (const amount of ['450k', '400k']) {
+    await button(page, 'Edit request').click();
+    await field(page, 'Minimum budget').fill(amount);
+    await button(page, 'Save request').click();
+  }
   await lead.apply(edits.update('request', id, { budgetMax: 300_000 }));
   await goOnline(page);
-  await button(page, /^1 change not saved/).click();
-  await expect(card(page, 'Minimum budget cannot be above')).toContainText('£400,000');
+  await button(page, /^2 changes not saved/).click();
+  await button(page, 'Discard').first().click();
+  await button(dialog(page), 'Discard').click();
+  await expect(card(page, 'Minimum budget cannot be above')).toHaveText([/£400,000/]);
 
   await button(page, 'Fix').click();
   await field(page, 'Minimum budget').fill('250k');
