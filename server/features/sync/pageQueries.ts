@@ -4,7 +4,7 @@ import { LEAD_ONLY_TEAM_FIELDS } from '@domain/records/team';
 import type { Database } from '@server/db/connect';
 import { sql, type RawBuilder } from 'kysely';
 import type { Standing } from './cursor';
-import { recordJson, tableOf } from './recordTables';
+import { asRecord, tableOf } from './recordTables';
 
 /** One type's share of a page. */
 export interface Part {
@@ -24,11 +24,13 @@ const visibleTo = (viewer: Actor) =>
 
 const typesInUse = ({ latest }: Standing) => RECORD_TYPES.filter((type) => type in latest);
 
+/** PostgreSQL writes the JSON, so a page is never parsed here. */
 export function selectRecords(viewer: Actor, type: RecordType, after: number) {
   const withheld = type === 'team' && !isLead(viewer) ? LEAD_ONLY_TEAM_FIELDS : [];
   return sql`
-    select ${sql.lit(type)} as type, t.version, ${sql.raw(recordJson(type, withheld))}::text as item
-    from ${sql.id(tableOf(type))} t where ${visibleTo(viewer)} and t.version > ${unplanned(after)}`;
+    select ${sql.lit(type)} as type, t.version, row_to_json(record)::text as item
+    from ${sql.id(tableOf(type))} t, lateral ${sql.raw(asRecord(type, withheld))}
+    where ${visibleTo(viewer)} and t.version > ${unplanned(after)}`;
 }
 
 export function selectRemovals(viewer: Standing, after: number) {

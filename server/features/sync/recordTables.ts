@@ -17,13 +17,17 @@ function valueOf(field: string) {
     : column;
 }
 
-/** SQL for the row `t` as a record in JSON. PostgreSQL writes it, so a page is never parsed here. */
-export const recordJson = memoize(
-  (type: RecordType, withheld: readonly string[] = []) => {
+/** A subquery that gives the row `t` the fields of its record. */
+export const asRecord = memoize(
+  (type: RecordType, withheld: readonly string[]) => {
     const columns = fieldsOf(type).map(
       (field) => `${withheld.includes(field) ? 'null' : valueOf(field)} as "${field}"`,
     );
-    return `(select row_to_json(record) from (select ${columns.join(', ')}) record)`;
+    return `(select ${columns.join(', ')}) record`;
   },
   (...given) => given.join(),
 );
+
+/** SQL for the row `t` as a record in JSON. */
+export const recordJson = (type: RecordType, withheld: readonly string[] = []) =>
+  `(select row_to_json(record) from ${asRecord(type, withheld)})`;

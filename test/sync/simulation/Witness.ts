@@ -64,7 +64,10 @@ export class Witness {
     const save = this.saves.get(change.id);
     if (save) {
       assert.equal(userId, save.userId, 'A change was sent in another user’s name');
-      const error = Math.abs(Date.parse(change.at) - save.at);
+      const error = Math.max(
+        save.begunAt - Date.parse(change.at),
+        Date.parse(change.at) - save.endedAt,
+      );
       assert(
         save.clockJumped || error < STAMP_TOLERANCE,
         `${change.id} is stamped ${error} ms off`,

@@ -20,6 +20,7 @@ export class World {
   purgedIds = new Set();
   /** Those who took over from a removed member. */
   successorIds = new Set();
+  erasedUserIds = new Set();
   trace = [];
   log = (line) => void this.trace.push(line);
 
@@ -53,6 +54,7 @@ export class World {
   }
 
   async signIn(device, userId) {
+    if (this.erasedUserIds.has(userId)) return;
     this.log(`${device.name} signs in as ${userId}`);
     device.enter(await startSession(this.server.context, userId));
   }
@@ -60,7 +62,7 @@ export class World {
   /** Does not wait, as the disk may be stalled or lose power. */
   save(tab, edits) {
     const { device, account } = tab;
-    const { now: at } = this.server;
+    const { now: begunAt } = this.server;
     const { clockJumped } = device;
     const userId = account.user.id;
     Object.assign(tab, { isSaving: true, changeIds: [] });
@@ -69,7 +71,15 @@ export class World {
         this.log(`${device.name} saved ${id} ${JSON.stringify(edits[index])}`);
         // A guest may never sign in on this device again.
         const givenUp = userId !== device.owner;
-        this.witness.saves.set(id, { id, device, userId, at, clockJumped, givenUp });
+        this.witness.saves.set(id, {
+          id,
+          device,
+          userId,
+          begunAt,
+          endedAt: this.server.now,
+          clockJumped,
+          givenUp,
+        });
       });
     void account.sync
       .save(...edits)

@@ -4,6 +4,7 @@ import { openTeam } from './openTeam';
 import { checkChanges } from './oracles/checkChanges';
 import { checkDevices } from './oracles/checkDevices';
 import { checkFields } from './oracles/checkFields';
+import { checkLeague } from './oracles/checkLeague';
 import { checkRecords } from './oracles/checkRecords';
 import { backupSteps } from './steps/backupSteps';
 import { deviceSteps, heal } from './steps/deviceSteps';
@@ -50,6 +51,9 @@ export async function simulate(server, seed, steps = STEPS_PER_SEED) {
   } finally {
     for (const device of world.devices) device.switchOff();
     process.off('unhandledRejection', noteUnhandled);
+    await server.sql.query(
+      'select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))',
+    );
   }
 }
 
@@ -70,7 +74,8 @@ async function settle(world) {
   }
 }
 
-function isAtRest({ network }, device) {
+function isAtRest({ network, erasedUserIds }, device) {
+  if (erasedUserIds.has(device.owner)) return device.tabs.every(({ account }) => !account);
   const isListening = network.lines.some(({ tab, isDead }) => tab.device === device && !isDead);
   return device.tabs.every(({ account }) => {
     if (account?.user.id !== device.owner) return false;
@@ -85,6 +90,7 @@ async function check(world) {
   checkChanges(world, truth);
   checkFields(world, truth);
   checkRecords(truth);
+  checkLeague(world, truth);
 
   world.log('every device restarts with no network');
   for (const device of world.devices) {

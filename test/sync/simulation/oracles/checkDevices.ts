@@ -5,10 +5,15 @@ import { asSeenBy, TYPES } from '../truth';
 const byId = (records) => sortBy(records, 'id');
 
 /** Each tab shows exactly what its user may see, and has nothing left to send. */
-export function checkDevices({ devices, teamId }, truth) {
+export function checkDevices({ devices, teamId, erasedUserIds }, truth) {
   for (const { name, owner, tabs, disk } of devices) {
     if (truth.user.get(owner).deletedAt) {
-      const left = [...disk.values.keys()].filter((key) => key.includes(`${owner}/${teamId}`));
+      // A device whose sign-in had run out is never told of an erasure, and keeps its queue.
+      const wasTold =
+        !erasedUserIds.has(owner) ||
+        tabs.some(({ session }) => session.state.getState().notice === 'erased');
+      const prefix = `${owner}/${teamId}/${wasTold ? '' : 'cache'}`;
+      const left = [...disk.values.keys()].filter((key) => key.includes(prefix));
       assert.deepEqual(left, [], `${name} keeps the data of a team that it has left`);
       continue;
     }

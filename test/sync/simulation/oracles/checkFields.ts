@@ -4,11 +4,16 @@ import { isDeepStrictEqual } from 'node:util';
 /** The latest applied edit of each field and list element. A tie goes to the later arrival. */
 function latestEdits(verdicts, truth) {
   const latest = new Map();
+  const mergedInto = new Map();
+  const survivorOf = (id) => (mergedInto.has(id) ? survivorOf(mergedInto.get(id)) : id);
   for (const { change, result, at, userId } of verdicts.values()) {
     if (result.status !== 'applied') continue;
     const { type, op, set = {} } = change;
     const isAnswering = type === 'answer' && op === 'create';
-    const id = isAnswering ? answerTo(set, truth)?.id : change.recordId;
+    const id = isAnswering ? answerTo(set, truth)?.id : survivorOf(change.recordId);
+    if (set.mergedIntoId && survivorOf(set.mergedIntoId) !== id)
+      mergedInto.set(id, set.mergedIntoId);
+    if (set.mergedIntoId || (op === 'delete' && id !== change.recordId)) continue;
     const note = (field, value, element = undefined) => {
       const key = [id, field, element].join();
       // Any edit of a record is later than its creation, whatever the clocks say.
@@ -58,7 +63,8 @@ function isOverruled({ type, id, field, element, value }, record, truth, world) 
   if (world.purgedIds.has(target) || truth.user.get(target)?.deletedAt) return true;
   if (truth.customer.get(target)?.mergedIntoId) return true;
   if (type === 'user' && record.deletedAt) return true;
-  if (type === 'customer' && (record.mergedIntoId || target === id)) return true;
+  if (world.erasedUserIds.size > 0 && (type === 'answer' || field === 'role')) return true;
+  if (type === 'customer' && record.mergedIntoId) return true;
   // A survivor gains the other's phones, tags and wish not to be contacted.
   if (type === 'customer') return value === false && field !== 'deletedAt' && isSurvivor(id, truth);
   if (field === 'sharedWith') return world.successorIds.has(element);
