@@ -1,6 +1,8 @@
 import { INBOX_DAYS } from '@domain/records/notification';
 import { DAY } from '@domain/time';
 import type { Context } from '@server/Context';
+import { mailUnreadJob } from '@server/features/alerts/mailUnread';
+import { alertToMatches } from '@server/features/matching/alertToMatches';
 import { sql } from 'kysely';
 import type { Story } from './Story';
 
@@ -14,4 +16,10 @@ export async function settleInboxes({ db }: Context, { teamId, now }: Story) {
   await sql`update notifications set read_at = created_at where ${olderThan(UNREAD_DAYS)}`.execute(
     db,
   );
+
+  // Or every listing that the office ever took on would be announced today.
+  await sql`
+    select graphile_worker.complete_jobs(array(
+      select id from graphile_worker.jobs
+      where task_identifier in (${alertToMatches.name}, ${mailUnreadJob.name})))`.execute(db);
 }
