@@ -34,7 +34,7 @@ export function HomeScreen() {
             <AwaitingOutcomeCard />
             <RankCard />
           </Column>
-        </Columns>{' '}
+        </Columns>
       </PageScroll>
     </Page>
   );
