@@ -19,7 +19,7 @@ export function describeRow({ fields, customer }: ImportRow) {
   const facts = [
     transactionType && TRANSACTION_LABELS[transactionType],
     amounts.join(' – '),
-    read.rooms,
+    read.rooms && `Rooms: ${read.rooms}`,
     areaM2 && `${areaM2} m²`,
     read.addressText,
     read.targetArea,
