@@ -1,6 +1,7 @@
 import { ChoiceMenu } from './ChoiceMenu';
 import type { IconName } from './Icon';
 import { IconButtonFace } from './IconButton';
+import { Tooltip } from './Tooltip';
 
 export interface MenuAction {
   label: string;
@@ -25,7 +26,9 @@ export function ActionMenu({ label = 'More actions', actions, variant }: Props) 
       choices={choices}
       onChoose={(value) => choices.find((choice) => choice.value === value)?.onPress()}
     >
-      <IconButtonFace icon="ellipsis-vertical" variant={variant} />
+      <Tooltip label={label}>
+        <IconButtonFace icon="ellipsis-vertical" variant={variant} />
+      </Tooltip>
     </ChoiceMenu>
   );
 }

@@ -36,7 +36,7 @@ export function Card({ title, action, style, children, ...rest }: Props) {
 
 /**
  * A card that opens on a tap anywhere. As it may hold buttons, it is no control itself: keyboards
- * and screen readers use a link inside it.
+ * and screen readers use the `CardTitle` inside it.
  */
 export function PressableCard({
   highlighted,
@@ -52,6 +52,20 @@ export function PressableCard({
       {...rest}
       style={[styles.card, highlighted && styles.highlighted, style]}
     />
+  );
+}
+
+export function CardTitle({
+  title,
+  variant = 'item',
+  ...touch
+}: Omit<TouchableProps, 'style'> & { title: string; variant?: 'item' | 'button' }) {
+  return (
+    <Touchable {...touch} style={useStyles().title}>
+      <Text variant={variant} numberOfLines={1}>
+        {title}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -74,6 +88,13 @@ const useStyles = themedStyles((theme) => ({
     boxShadow: SHADOW.card,
   },
   highlighted: { borderColor: theme.primary, boxShadow: `0 0 0 1px ${theme.primary}` },
+  title: {
+    marginHorizontal: -6,
+    marginVertical: -2,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: RADIUS.field,
+  },
   head: { justifyContent: 'space-between' },
   action: { marginVertical: -11, marginRight: -8 },
   inset: { padding: GAP, gap: 4, borderRadius: RADIUS.inset, backgroundColor: theme.inset },

@@ -113,7 +113,12 @@ export function MultipleChoice<Value extends string>({
 const useStyles = themedStyles((theme) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   // The padding makes a 36-high chip a 44-high target.
-  target: { maxWidth: '100%', paddingVertical: 4, borderRadius: RADIUS.button },
+  target: {
+    maxWidth: '100%',
+    paddingVertical: 4,
+    borderRadius: RADIUS.round,
+    backgroundColor: 'transparent',
+  },
   chip: {
     minHeight: 36,
     paddingHorizontal: 14,

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { IconBadge } from './Avatar';
 import { Card } from './Card';
 import type { IconName } from './Icon';
+import { Column } from './layout';
 import { Text } from './Text';
 
 export function EmptyState({
@@ -27,12 +28,17 @@ export function EmptyState({
           {hint}
         </Text>
       )}
-      {action}
+      {Boolean(action) && (
+        <Column gap={4} style={styles.actions}>
+          {action}
+        </Column>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: 32, alignItems: 'center' },
+  actions: { maxWidth: '100%', marginTop: 6, alignItems: 'center' },
   centred: { maxWidth: 380, textAlign: 'center' },
 });

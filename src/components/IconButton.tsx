@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import type { Ink } from './Text';
+import { Tooltip } from './Tooltip';
 import { Touchable } from './Touchable';
 
 const INKS = {
@@ -35,7 +36,9 @@ export function IconButton({ label, onPress, disabled, ...face }: Props) {
   }
   return (
     <Touchable aria-label={label} onPress={press} disabled={disabled} style={styles.shape}>
-      <IconButtonFace {...face} />
+      <Tooltip label={label}>
+        <IconButtonFace {...face} />
+      </Tooltip>
     </Touchable>
   );
 }

@@ -112,6 +112,9 @@ const useStyles = themedStyles((theme) => ({
   row: {
     minHeight: 56,
     paddingVertical: 10,
+    // Room around the content for hover and focus to show in.
+    marginHorizontal: -8,
+    paddingHorizontal: 8,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

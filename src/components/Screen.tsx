@@ -5,6 +5,7 @@ import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Column, Inline } from './layout';
+import { ScreenTitle } from './ScreenTitle';
 import { Text } from './Text';
 
 /** How much of a screen's foot the floating bottom bar covers. */
@@ -18,6 +19,7 @@ export const goBack = (fallback: string) =>
 
 interface HeaderProps {
   title: string;
+  tabName?: string;
   subtitle?: string;
   /** Shows a Back button, which leads here when there is no screen to go back to. */
   backTo?: string;
@@ -28,18 +30,16 @@ export function HeaderBar({ children }: { children: ReactNode }) {
   return <Inline style={useStyles().header}>{children}</Inline>;
 }
 
-export function Header({ title, subtitle, backTo, actions }: HeaderProps) {
+export function Header({ title, tabName, subtitle, backTo, actions }: HeaderProps) {
   return (
     <HeaderBar>
       {backTo !== undefined && (
         <IconButton icon="arrow-back" label="Back" onPress={() => goBack(backTo)} />
       )}
       <Column gap={0} grow>
-        <Text variant="title" level={1} numberOfLines={1}>
-          {title}
-        </Text>
+        <ScreenTitle title={title} tabName={tabName} numberOfLines={1} />
         {subtitle !== undefined && (
-          <Text variant="label" ink="supporting" numberOfLines={1}>
+          <Text variant="label" ink="supporting" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {subtitle}
           </Text>
         )}

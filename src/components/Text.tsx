@@ -1,7 +1,8 @@
 import { TYPE } from '@/theme/metrics';
 import type { Theme, Tone } from '@/theme/palettes';
 import { useTheme } from '@/theme/useTheme';
-import { Text as NativeText, type TextProps } from 'react-native';
+import type { Ref } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 type PlainInk = 'text' | 'supporting' | 'faint' | Extract<keyof Theme, `on${string}`>;
 export type Ink = PlainInk | Tone;
@@ -10,6 +11,7 @@ export const inkColor = (theme: Theme, ink: Ink) =>
   ink in theme.tones ? theme.tones[ink as Tone].text : theme[ink as PlainInk];
 
 interface Props extends TextProps {
+  ref?: Ref<NativeText>;
   variant?: keyof typeof TYPE;
   ink?: Ink;
   /** Makes it a heading for screen readers. */
@@ -20,6 +22,9 @@ export function Text({ variant = 'body', ink = 'text', level, style, ...rest }: 
   const color = inkColor(useTheme(), ink);
   const heading = level && { role: 'heading' as const, 'aria-level': level };
   return (
-    <NativeText {...heading} {...rest} style={[TYPE[variant], { color, flexShrink: 1 }, style]} />
+    <NativeText {...heading} {...rest} style={[TYPE[variant], styles.fitted, { color }, style]} />
   );
 }
+
+// Without the minimum, a browser lets one long word push a row off the screen.
+const styles = StyleSheet.create({ fitted: { flexShrink: 1, minWidth: 0 } });

@@ -1,7 +1,8 @@
+import { focus } from '@/services/focus';
+import { themedStyles } from '@/theme/useTheme';
 import type { Ref } from 'react';
 import {
   Pressable,
-  StyleSheet,
   type PressableProps,
   type StyleProp,
   type View,
@@ -19,9 +20,11 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 export function Touchable({ role = 'button', onPress, ...rest }: TouchableProps) {
   const press = onPress && (() => reportingErrors(onPress));
 
-  // A browser lets Space press buttons only, and people expect it of switches and chips too.
   function onKeyDown(event: KeyboardEvent) {
-    if (event.key !== ' ' || role === 'button' || event.target !== event.currentTarget) return;
+    if (event.target !== event.currentTarget) return;
+    focus.followArrowKey(event);
+    // A browser lets Space press buttons only, and people expect it of switches and chips too.
+    if (event.key !== ' ' || role === 'button') return;
     event.preventDefault();
     void press?.();
   }
@@ -31,10 +34,12 @@ export function Touchable({ role = 'button', onPress, ...rest }: TouchableProps)
 
 /** Shows hover and press. For a `Link` to wrap, which needs the press event itself. */
 export function PressFeedback({ style, ...rest }: TouchableProps) {
+  const styles = useStyles();
   return (
     <Pressable
       {...rest}
       style={({ pressed, hovered }) => [
+        hovered && styles.washed,
         style,
         hovered && styles.hovered,
         pressed && styles.pressed,
@@ -44,8 +49,10 @@ export function PressFeedback({ style, ...rest }: TouchableProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  hovered: { filter: 'contrast(1.05) brightness(0.97)' },
+const useStyles = themedStyles((theme) => ({
+  // Shows only on what has no ground of its own.
+  washed: { backgroundColor: theme.hover },
+  hovered: { filter: theme.isDark ? 'contrast(0.88)' : 'brightness(0.96)' },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.5 },
-});
+}));

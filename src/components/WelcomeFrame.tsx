@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Column } from './layout';
 import { Logo } from './Logo';
+import { ScreenTitle } from './ScreenTitle';
 import { StreetScene } from './StreetScene';
 import { Text } from './Text';
 
@@ -28,9 +29,7 @@ export function WelcomeFrame({
           <Column gap={8} style={styles.head}>
             <Logo />
             <StreetScene />
-            <Text variant="banner" level={1} style={styles.centred}>
-              {title}
-            </Text>
+            <ScreenTitle title={title} variant="banner" style={styles.centred} />
             <Text ink="supporting" style={styles.centred}>
               {subtitle}
             </Text>

@@ -1,6 +1,6 @@
 import { GAP } from '@/theme/metrics';
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 interface Props extends ViewProps {
   gap?: number;
@@ -16,7 +16,7 @@ export function Inline({ gap = 8, wrap, style, ...rest }: Props & { wrap?: boole
   return <Column {...rest} gap={gap} style={[styles.inline, wrap && styles.wrap, style]} />;
 }
 
-/** Puts as many children side by side as fit at `minWidth` each. */
+/** Puts as many children side by side as fit at `minWidth` each, which grows with the text. */
 export function Columns({
   minWidth,
   gap = GAP,
@@ -26,11 +26,12 @@ export function Columns({
   gap?: number;
   children: ReactNode;
 }) {
+  const flexBasis = minWidth * useWindowDimensions().fontScale;
   return (
     <View style={[styles.columns, { gap }]}>
       {Children.map(
         children,
-        (child) => child && <View style={[styles.cell, { flexBasis: minWidth }]}>{child}</View>,
+        (child) => child && <View style={[styles.cell, { flexBasis }]}>{child}</View>,
       )}
     </View>
   );

@@ -1,3 +1,4 @@
+import { focus } from '@/services/focus';
 import { createContext, Fragment, use, useEffect, type ReactNode } from 'react';
 import { create } from 'zustand';
 
@@ -32,6 +33,7 @@ const DepthContext = createContext(0);
 export function NextSheet() {
   const depth = use(DepthContext);
   const overlay = useOverlays(({ open }) => open[depth]);
+  useEffect(() => overlay && focus.dialogClosed, [overlay]);
   return (
     <DepthContext value={depth + 1}>
       <Fragment key={overlay?.id}>{overlay?.content}</Fragment>

@@ -4,6 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
+import { ListCell } from './list/ListCell';
 import { openSheet, type Close } from './overlays';
 import { Row } from './Row';
 import { SearchBox } from './SearchBox';
@@ -55,6 +56,7 @@ function OptionSheet<Value extends string>({
     <Sheet title={title} onClose={close} holdsList>
       <SearchBox label="Search" autoFocus onSearch={setQuery} />
       <FlashList
+        CellRendererComponent={ListCell}
         data={found}
         keyExtractor={({ value }) => value}
         renderItem={({ item }) => rowFor(item)}

@@ -1,6 +1,7 @@
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { GUTTER, RADIUS, SHADOW } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 import { useEffect, useState } from 'react';
@@ -18,11 +19,12 @@ export const useBottomBarHeight = () => HEIGHT + Math.max(LIFT, useSafeAreaInset
 export function BottomBar() {
   const styles = useStyles();
   const { current } = useDestinations();
+  const isCramped = useIsCramped();
   const bottom = useBottomBarHeight() - HEIGHT;
   if (useIsKeyboardOpen()) return null;
 
   return (
-    <View role="navigation" style={[styles.bar, { bottom }]}>
+    <View role="navigation" style={[styles.bar, isCramped && styles.crampedBar, { bottom }]}>
       <View style={[styles.floating, styles.capsule]}>
         {TABS.map((tab) => (
           <DestinationLink
@@ -81,6 +83,7 @@ function useIsKeyboardOpen() {
 const useStyles = themedStyles((theme) => ({
   bar: {
     position: 'absolute',
+    zIndex: 1,
     width: '100%',
     maxWidth: 560,
     alignSelf: 'center',
@@ -89,6 +92,7 @@ const useStyles = themedStyles((theme) => ({
     gap: 8,
     pointerEvents: 'box-none',
   },
+  crampedBar: { paddingHorizontal: 6, gap: 4 },
   floating: {
     height: HEIGHT,
     alignItems: 'center',

@@ -1,9 +1,10 @@
 import { useSessionState } from '@/auth/useSession';
 import { AboveKeyboard } from '@/components/Screen';
 import { ToastHost } from '@/components/ToastHost';
+import { focus } from '@/services/focus';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { useTheme } from '@/theme/useTheme';
-import { Slot, SplashScreen } from 'expo-router';
+import { Slot, SplashScreen, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -20,6 +21,7 @@ export function RootLayout() {
     <GestureHandlerRootView>
       <ThemeProvider>
         <ThemedStatusBar />
+        <FocusFollower />
         <AboveKeyboard>
           <Slot />
         </AboveKeyboard>
@@ -27,6 +29,12 @@ export function RootLayout() {
       </ThemeProvider>
     </GestureHandlerRootView>
   );
+}
+
+function FocusFollower() {
+  const pathname = usePathname();
+  useEffect(() => focus.screenChanged(), [pathname]);
+  return null;
 }
 
 function ThemedStatusBar() {

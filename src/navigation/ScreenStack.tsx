@@ -6,6 +6,7 @@ import { memo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useBottomBarHeight } from './BottomBar';
 import { isFormPath, isTabPath } from './destinations';
+import { BrokenScreen } from './ErrorScreen';
 
 const SCREENS_KEPT = 3;
 
@@ -22,6 +23,7 @@ export const ScreenStack = memo(function ScreenStack() {
         presentation: PRESENTATION,
         animation: isTabPath(pathOf(route.name)) ? 'none' : 'default',
       })}
+      unstable_screenErrorBoundary={BrokenScreen}
       screenLayout={({ route, children }) => (
         <StackedScreen route={route}>{children}</StackedScreen>
       )}

@@ -20,6 +20,8 @@ export function Shell() {
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.window}>
       <SyncStrip />
+      {/* Before the screen, as a keyboard would never get past an endless list. */}
+      {!isWide && !isFormPath(pathname) && <BottomBar />}
       <View style={styles.columns}>
         {isWide && <SideRail />}
         <View role="main" style={styles.columns}>
@@ -29,7 +31,6 @@ export function Shell() {
           </View>
         </View>
       </View>
-      {!isWide && !isFormPath(pathname) && <BottomBar />}
       <AlertListener />
     </SafeAreaView>
   );

@@ -4,9 +4,11 @@ import { Column, Inline } from '@/components/layout';
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
 import { SearchButton } from '@/features/search/components/SearchButton';
+import { hasMouse } from '@/services/hasMouse';
 import { useMe, useTeam } from '@/sync/hooks';
 import { GAP, RADIUS, TOUCH } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
+import { Fragment } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { DestinationLink } from './DestinationLink';
 import { TABS, useDestinations } from './destinations';
@@ -30,26 +32,32 @@ export function SideRail() {
         <SearchButton wide={isFull} />
       </View>
       <ScrollView contentContainerStyle={styles.entries}>
-        {[...TABS, ...others].map(({ path, label, icon, Badge }) => {
+        {[...TABS, ...others].map(({ path, label, icon, Badge, startsGroup }) => {
           const isCurrent = path === current?.path;
           const ink = isCurrent ? 'green' : 'supporting';
           return (
-            <DestinationLink
-              key={path}
-              path={path}
-              isCurrent={isCurrent}
-              style={[styles.entry, !isFull && styles.slimEntry, isCurrent && styles.currentEntry]}
-            >
-              <Icon name={icon} ink={ink} />
-              <Text variant={isFull ? 'chip' : 'caption'} ink={ink} numberOfLines={1}>
-                {label}
-              </Text>
-              {Badge && (
-                <View style={isFull ? styles.badge : styles.slimBadge}>
-                  <Badge />
-                </View>
-              )}
-            </DestinationLink>
+            <Fragment key={path}>
+              {startsGroup && <View style={styles.rule} />}
+              <DestinationLink
+                path={path}
+                isCurrent={isCurrent}
+                style={[
+                  styles.entry,
+                  !isFull && styles.slimEntry,
+                  isCurrent && styles.currentEntry,
+                ]}
+              >
+                <Icon name={icon} ink={ink} />
+                <Text variant={isFull ? 'chip' : 'caption'} ink={ink} numberOfLines={1}>
+                  {label}
+                </Text>
+                {Badge && (
+                  <View style={isFull ? styles.badge : styles.slimBadge}>
+                    <Badge />
+                  </View>
+                )}
+              </DestinationLink>
+            </Fragment>
           );
         })}
       </ScrollView>
@@ -82,8 +90,9 @@ const useStyles = themedStyles((theme) => ({
   centred: { alignItems: 'center' },
   search: { paddingHorizontal: 8 },
   entries: { padding: 8 },
+  rule: { height: 1, marginVertical: 6, marginHorizontal: GAP, backgroundColor: theme.hairline },
   entry: {
-    minHeight: TOUCH,
+    minHeight: hasMouse() ? 38 : TOUCH,
     paddingHorizontal: GAP,
     flexDirection: 'row',
     alignItems: 'center',

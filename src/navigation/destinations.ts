@@ -14,6 +14,8 @@ export interface Destination {
   label: string;
   icon: IconName;
   tone: Tone;
+  /** The side rail draws a line above it. */
+  startsGroup?: boolean;
   Badge?: ComponentType;
   isOffered?(me: Member, team: Team): boolean;
 }
@@ -28,7 +30,7 @@ export const TABS: readonly Destination[] = [
 const OTHERS: readonly Destination[] = [
   { path: '/requests/board', label: 'Board', icon: 'albums', tone: 'blue' },
   { path: '/tasks', label: 'Tasks', icon: 'checkbox', tone: 'teal' },
-  { path: '/listings', label: 'Listings', icon: 'key', tone: 'green' },
+  { path: '/listings', label: 'Listings', icon: 'key', tone: 'green', startsGroup: true },
   { path: '/projects', label: 'Projects', icon: 'business', tone: 'orange' },
   {
     path: '/notifications',
@@ -36,6 +38,7 @@ const OTHERS: readonly Destination[] = [
     icon: 'notifications',
     tone: 'red',
     Badge: UnreadBadge,
+    startsGroup: true,
   },
   { path: '/team', label: 'Team', icon: 'people-circle', tone: 'purple' },
   {
@@ -54,7 +57,7 @@ const OTHERS: readonly Destination[] = [
     tone: 'teal',
     isOffered: isLead,
   },
-  { path: '/import', label: 'Import', icon: 'cloud-upload', tone: 'teal' },
+  { path: '/import', label: 'Import', icon: 'cloud-upload', tone: 'teal', startsGroup: true },
   { path: '/settings', label: 'Settings', icon: 'settings', tone: 'grey' },
 ];
 

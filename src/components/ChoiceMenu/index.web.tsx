@@ -1,7 +1,7 @@
 import { RADIUS, SHADOW, TOUCH } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 import clamp from 'lodash/clamp.js';
-import { useRef, useState, type KeyboardEvent } from 'react';
+import { useRef, useState } from 'react';
 import { Modal, View } from 'react-native';
 import { Backdrop } from '../Backdrop';
 import { Icon } from '../Icon';
@@ -32,8 +32,10 @@ export function ChoiceMenu<Value extends string>({
     setOpen({ left, top: clamp(bottom, MARGIN, window.innerHeight - height - MARGIN), onChoose });
   }
 
-  function choose(value: Value) {
+  async function choose(value: Value) {
     close();
+    // The menu must hand the focus back first, or it would take it from a sheet that this opens.
+    await Promise.resolve();
     return open?.onChoose(value);
   }
 
@@ -52,41 +54,32 @@ export function ChoiceMenu<Value extends string>({
       {open && (
         <Modal transparent aria-label={label} onRequestClose={close}>
           <Backdrop onPress={close} />
-          <div onKeyDown={moveFocusByArrows}>
-            <View
-              role="menu"
-              aria-label={label}
-              style={[styles.menu, { left: open.left, top: open.top }]}
-            >
-              {choices.map(({ value, label: title, icon, ink, destructive }) => (
-                <Touchable
-                  key={value}
-                  role="menuitem"
-                  aria-current={value === chosen}
-                  onPress={() => choose(value)}
-                  style={styles.item}
-                >
-                  {icon && <Icon name={icon} size={18} ink={destructive ? 'red' : ink} />}
-                  <Text ink={destructive ? 'red' : 'text'} style={styles.title}>
-                    {title}
-                  </Text>
-                  {value === chosen && <Icon name="checkmark" size={18} ink="green" />}
-                </Touchable>
-              ))}
-            </View>
-          </div>
+
+          <View
+            role="menu"
+            aria-label={label}
+            style={[styles.menu, { left: open.left, top: open.top }]}
+          >
+            {choices.map(({ value, label: title, icon, ink, destructive }) => (
+              <Touchable
+                key={value}
+                role="menuitem"
+                aria-current={value === chosen}
+                onPress={() => choose(value)}
+                style={styles.item}
+              >
+                {icon && <Icon name={icon} size={18} ink={destructive ? 'red' : ink} />}
+                <Text ink={destructive ? 'red' : 'text'} style={styles.title}>
+                  {title}
+                </Text>
+                {value === chosen && <Icon name="checkmark" size={18} ink="green" />}
+              </Touchable>
+            ))}
+          </View>
         </Modal>
       )}
     </>
   );
-}
-
-function moveFocusByArrows(event: KeyboardEvent) {
-  const step = { ArrowDown: 1, ArrowUp: -1 }[event.key];
-  if (!step) return;
-  event.preventDefault();
-  const items = [...event.currentTarget.querySelectorAll<HTMLElement>('[role=menuitem]')];
-  items.at((items.indexOf(event.target as HTMLElement) + step) % items.length)?.focus();
 }
 
 const useStyles = themedStyles((theme) => ({

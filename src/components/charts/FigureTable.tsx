@@ -3,7 +3,7 @@ import { RADIUS, TOUCH } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 import orderBy from 'lodash/orderBy.js';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Chip } from '../Chip';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -98,7 +98,10 @@ export function FigureTable<Item extends { id: string }>({
 function FigureRow<Item>({ item, name, figures }: Columns<Item> & { item: Item }) {
   const styles = useStyles();
   const isWide = useIsWide();
-  const folded = figures.length % 3 === 0 ? styles.third : styles.quarter;
+  const folded = [
+    figures.length % 3 === 0 ? styles.third : styles.quarter,
+    { minWidth: 76 * useWindowDimensions().fontScale },
+  ];
   return (
     <View role="row" style={styles.row}>
       <View role="rowheader" style={isWide ? styles.name : styles.whole}>
@@ -140,7 +143,7 @@ const useStyles = themedStyles((theme) => ({
   cell: { flex: 1, minWidth: 62 },
   whole: { width: '100%' },
   third: { width: '33.3%' },
-  quarter: { width: '25%', minWidth: 76 },
+  quarter: { width: '25%' },
   target: {
     minHeight: TOUCH,
     paddingRight: 4,

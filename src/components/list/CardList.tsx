@@ -1,13 +1,17 @@
+import { useIsTablet } from '@/hooks/useIsWide';
 import { GAP, GUTTER } from '@/theme/metrics';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBottomClearance } from '../Screen';
+import { ListCell } from './ListCell';
 
 interface Props<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData'> {
   items: readonly Item[];
   /** Rows are recycled, so a card keeps no state of its own. */
   renderCard(item: Item): ReactElement;
+  /** Two abreast on a tablet, for cards whose picture would otherwise be stretched. */
+  pairs?: boolean;
   header?: ReactElement | false;
   empty: ReactElement;
 }
@@ -16,16 +20,24 @@ interface Props<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraD
 export function CardList<Item extends { id: string }>({
   items,
   renderCard,
+  pairs,
   header,
   empty,
   ...list
 }: Props<Item>) {
+  const isPaired = useIsTablet() && pairs;
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       {...list}
       data={items}
+      numColumns={isPaired ? 2 : 1}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={styles.slot}>{renderCard(item)}</View>}
+      renderItem={({ item, index }) => (
+        <View style={[styles.slot, isPaired && (index % 2 ? styles.right : styles.left)]}>
+          {renderCard(item)}
+        </View>
+      )}
       ListHeaderComponent={header ? <View style={styles.slot}>{header}</View> : null}
       ListEmptyComponent={<View style={styles.slot}>{empty}</View>}
       contentContainerStyle={{ paddingBottom: useBottomClearance() }}
@@ -38,4 +50,8 @@ export function CardList<Item extends { id: string }>({
 
 const keyOf = ({ id }: { id: string }) => id;
 
-const styles = StyleSheet.create({ slot: { paddingHorizontal: GUTTER, paddingTop: GAP } });
+const styles = StyleSheet.create({
+  slot: { paddingHorizontal: GUTTER, paddingTop: GAP },
+  left: { paddingRight: GAP / 2 },
+  right: { paddingLeft: GAP / 2 },
+});

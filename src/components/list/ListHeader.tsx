@@ -1,8 +1,10 @@
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../IconButton';
 import { Column, Inline } from '../layout';
 import { Header, HeaderBar } from '../Screen';
+import { ScreenTitle } from '../ScreenTitle';
 import { SearchBox } from '../SearchBox';
 
 interface Props {
@@ -18,8 +20,7 @@ interface Props {
 /** A list's title and buttons. Search takes over the row. */
 export function ListHeader({ title, subtitle, search, add, filter, overflow }: Props) {
   const [isSearching, setSearching] = useState(search.query !== '');
-  // On the smallest phones, four buttons would cut the title short.
-  const isCramped = useWindowDimensions().width < 350;
+  const isCramped = useIsCramped();
 
   const filterButton = filter && (
     <IconButton
@@ -38,6 +39,7 @@ export function ListHeader({ title, subtitle, search, add, filter, overflow }: P
   if (isSearching) {
     return (
       <HeaderBar>
+        <ScreenTitle title={title} numberOfLines={1} style={styles.unseen} />
         <IconButton icon="arrow-back" label="End search" onPress={endSearch} />
         <Column grow>
           <SearchBox
@@ -68,4 +70,7 @@ export function ListHeader({ title, subtitle, search, add, filter, overflow }: P
   );
 }
 
-const styles = StyleSheet.create({ cramped: { marginRight: -10 } });
+const styles = StyleSheet.create({
+  cramped: { marginRight: -10 },
+  unseen: { position: 'absolute', width: 1, opacity: 0 },
+});

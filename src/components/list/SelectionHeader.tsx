@@ -2,7 +2,7 @@ import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Column } from '../layout';
 import { HeaderBar } from '../Screen';
-import { Text } from '../Text';
+import { ScreenTitle } from '../ScreenTitle';
 import type { Selection } from './useSelection';
 
 /** Takes the place of a list's header while its items are being selected. */
@@ -12,9 +12,11 @@ export function SelectionHeader({ selection }: { selection: Selection<{ id: stri
     <HeaderBar>
       <IconButton icon="close" label="End selection" onPress={end} />
       <Column grow aria-live="polite">
-        <Text variant="heading" level={1} numberOfLines={1}>
-          {`${chosen.length.toLocaleString()} selected`}
-        </Text>
+        <ScreenTitle
+          title={`${chosen.length.toLocaleString()} selected`}
+          variant="heading"
+          numberOfLines={1}
+        />
       </Column>
       <Button
         variant="quiet"

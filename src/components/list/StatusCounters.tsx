@@ -2,7 +2,7 @@ import type { Tone } from '@/theme/palettes';
 import { optionsFrom } from '@/utils/options';
 import sum from 'lodash/sum.js';
 import type { IconName } from '../Icon';
-import { SidewaysScroll } from '../PillTabs';
+import { SidewaysRow } from '../SidewaysRow';
 import { CounterTile } from './CounterTile';
 import type { ListFilters } from './listFilters';
 
@@ -22,7 +22,7 @@ export function StatusCounters<Status extends string>({
 }: Props<Status>) {
   const chosen = filters.chosen.status ?? [];
   return (
-    <SidewaysScroll>
+    <SidewaysRow>
       <CounterTile
         label="All"
         icon="albums"
@@ -42,6 +42,6 @@ export function StatusCounters<Status extends string>({
           onPress={() => filters.choose('status', chosen.join() === status ? [] : [status])}
         />
       ))}
-    </SidewaysScroll>
+    </SidewaysRow>
   );
 }

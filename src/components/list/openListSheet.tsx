@@ -5,6 +5,7 @@ import { Divider } from '../Card';
 import { openSheet } from '../overlays';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
+import { ListCell } from './ListCell';
 
 interface List<Item> {
   title: string;
@@ -35,6 +36,7 @@ function ListSheet<Item>({
       <Text ink="supporting">{summary}</Text>
       {items.length > 0 && (
         <FlashList
+          CellRendererComponent={ListCell}
           data={items}
           renderItem={({ item }) => renderRow(item)}
           ItemSeparatorComponent={Divider}

@@ -1,4 +1,3 @@
-import { useIsWide } from '@/hooks/useIsWide';
 import { optionsFrom } from '@/utils/options';
 import moment from 'moment';
 import { useState } from 'react';
@@ -6,10 +5,10 @@ import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { DateInput } from '../DateInput';
 import { Field } from '../form/Field';
-import { Columns, Inline } from '../layout';
+import { Columns } from '../layout';
 import { openSheet, type Close } from '../overlays';
-import { SidewaysScroll } from '../PillTabs';
 import { FOOTER, Sheet } from '../Sheet';
+import { SidewaysRow } from '../SidewaysRow';
 import { PRESET_LABELS, type DayRange, type PeriodChoice } from './periods';
 
 export function PeriodChips({
@@ -19,7 +18,6 @@ export function PeriodChips({
   value: PeriodChoice;
   onChange(choice: PeriodChoice): void;
 }) {
-  const isWide = useIsWide();
   const isCustom = typeof value === 'object';
   async function askRange() {
     const opened = isCustom
@@ -30,8 +28,8 @@ export function PeriodChips({
     ));
     if (range) onChange(range);
   }
-  const chips = (
-    <Inline wrap={isWide} role="radiogroup" aria-label="Period">
+  return (
+    <SidewaysRow role="radiogroup" aria-label="Period">
       {optionsFrom(PRESET_LABELS).map((preset) => (
         <Chip
           key={preset.value}
@@ -42,9 +40,8 @@ export function PeriodChips({
         />
       ))}
       <Chip role="radio" icon="calendar" label="Custom" chosen={isCustom} onPress={askRange} />
-    </Inline>
+    </SidewaysRow>
   );
-  return isWide ? chips : <SidewaysScroll>{chips}</SidewaysScroll>;
 }
 
 function RangeSheet({ opened, close }: { opened: DayRange; close: Close<DayRange> }) {

@@ -2,6 +2,7 @@ import { erasureCalls } from '@/api/erasureCalls';
 import { useAccount } from '@/auth/useSession';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Fetched } from '@/components/Fetched';
 import { Columns, Inline } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { openSheet } from '@/components/overlays';
@@ -16,7 +17,6 @@ import { RECORD_TYPES, rulesFor } from '@domain/records';
 import { countOf } from '@domain/text/plural';
 import { useQuery } from '@tanstack/react-query';
 import { DeleteMyDataSheet } from '../components/DeleteMyDataSheet';
-import { Fetched } from '../components/Fetched';
 import { useDownloadMyData } from '../hooks/useDownloadMyData';
 
 export function DeleteMyDataScreen() {

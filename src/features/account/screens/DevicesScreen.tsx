@@ -1,6 +1,7 @@
 import { accountCalls } from '@/api/accountCalls';
 import { useAccount } from '@/auth/useSession';
 import { Button } from '@/components/Button';
+import { Fetched } from '@/components/Fetched';
 import { Pill } from '@/components/Pill';
 import { Row, RowGroup } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -10,7 +11,6 @@ import { formatDayAndTime } from '@/utils/dates';
 import type { SignedInDevice } from '@domain/accounts';
 import { useQuery } from '@tanstack/react-query';
 import sortBy from 'lodash/sortBy.js';
-import { Fetched } from '../components/Fetched';
 
 export function DevicesScreen() {
   const calls = accountCalls(useAccount().api);

@@ -1,7 +1,6 @@
-import { PressableCard } from '@/components/Card';
+import { CardTitle, PressableCard } from '@/components/Card';
 import { Column, Inline } from '@/components/layout';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { useCustomerName } from '@/features/customers/hooks/useCustomerName';
 import { StatusChip } from '@/features/requests/components/StatusChip';
 import { useMemberName } from '@/sync/hooks';
@@ -28,11 +27,7 @@ export function BoardCard({ request }: { request: CustomerRequest }) {
     <PressableCard aria-label={name} onPress={open} style={styles.card}>
       <Inline gap={4}>
         <Column grow>
-          <Touchable onPress={open}>
-            <Text variant="item" numberOfLines={1}>
-              {name}
-            </Text>
-          </Touchable>
+          <CardTitle title={name} onPress={open} />
         </Column>
         <WaitingMark recordId={id} />
       </Inline>

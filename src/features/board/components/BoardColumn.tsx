@@ -1,5 +1,6 @@
 import { Icon } from '@/components/Icon';
 import { Column, Inline } from '@/components/layout';
+import { ListCell } from '@/components/list/ListCell';
 import { useBottomClearance } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { STATUS_LOOK } from '@/features/requests/statusLook';
@@ -70,6 +71,7 @@ export const BoardColumn = memo(function BoardColumn({
       </Column>
       {isDrawn && (
         <FlashList
+          CellRendererComponent={ListCell}
           data={requests}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (

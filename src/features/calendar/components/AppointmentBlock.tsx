@@ -10,7 +10,7 @@ import { formatTime } from '@/utils/dates';
 import { appointmentPath, customerNameOn } from '@domain/appointments/describeAppointment';
 import type { Appointment } from '@domain/records/appointment';
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 const EDGES = 8;
 
@@ -29,14 +29,15 @@ export function AppointmentBlock({ appointment, height, nameOnly, style }: Props
   const isMine = useMe().id === ownerId;
   const { tone, label } = lookOf(appointment, useNow());
   const { wash, hue } = useTheme().tones[tone];
+  const { fontScale } = useWindowDimensions();
 
   const details = [formatTimes(appointment), !isMine && owner, place].filter(Boolean);
-  const room = Math.floor((height - EDGES) / TYPE.label.lineHeight);
-  const described = room > 1 ? [customer, ...details] : [`${formatTime(startAt)} ${customer}`];
+  const room = Math.floor((height - EDGES) / (TYPE.label.lineHeight * fontScale)) || 1;
+  const described = [room > 1 ? customer : `${formatTime(startAt)} ${customer}`, ...details];
   const lines = nameOnly ? customer.split(' ') : described;
   return (
     <Touchable
-      aria-label={[customer, ...details, label].join(', ')}
+      aria-label={[...described, label].join(', ')}
       onPress={() => router.push(appointmentPath(appointment))}
       style={[styles.block, { height }, style]}
     >

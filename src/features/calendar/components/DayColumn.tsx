@@ -1,6 +1,6 @@
 import { openAppointmentSheet } from '@/features/appointments/openAppointmentSheet';
 import { suggestedStart } from '@/features/appointments/times';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsTablet, useIsWide } from '@/hooks/useIsWide';
 import { useNow } from '@/hooks/useNow';
 import { RADIUS } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
@@ -21,7 +21,11 @@ import { AppointmentBlock } from './AppointmentBlock';
 import { CrowdBlock } from './CrowdBlock';
 
 const SLOT_MINUTES = 30;
-const MOST_LANES = { phone: { week: 2, day: 5 }, wide: { week: 4, day: 10 } };
+const MOST_LANES = {
+  phone: { week: 1, day: 5 },
+  tablet: { week: 2, day: 8 },
+  wide: { week: 4, day: 10 },
+};
 
 interface Props {
   day: string;
@@ -33,7 +37,8 @@ interface Props {
 export function DayColumn({ day, isToday, isOneOfMany, appointments }: Props) {
   const styles = useStyles();
   const isWide = useIsWide();
-  const mostLanes = MOST_LANES[isWide ? 'wide' : 'phone'][isOneOfMany ? 'week' : 'day'];
+  const narrowDevice = useIsTablet() ? 'tablet' : 'phone';
+  const mostLanes = MOST_LANES[isWide ? 'wide' : narrowDevice][isOneOfMany ? 'week' : 'day'];
   // The day view has more lanes, and the month view lists its chosen day in full.
   const showMore = () => showInCalendar({ view: isOneOfMany ? 'day' : 'month', day });
   return (

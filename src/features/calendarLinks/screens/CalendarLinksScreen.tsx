@@ -1,7 +1,5 @@
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { Fetched } from '@/components/Fetched';
 import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
 import { FeedCard } from '../components/FeedCard';
 import { GoogleLinkCard } from '../components/GoogleLinkCard';
 import { useCalendarLinks } from '../hooks/useCalendarLinks';
@@ -9,28 +7,14 @@ import { useCalendarLinks } from '../hooks/useCalendarLinks';
 export function CalendarLinksScreen() {
   return (
     <Screen title="Other calendars" backTo="/settings">
-      <LinkCards />
+      <Fetched query={useCalendarLinks()}>
+        {(links) => (
+          <>
+            <GoogleLinkCard links={links} />
+            <FeedCard url={links.feedUrl} />
+          </>
+        )}
+      </Fetched>
     </Screen>
-  );
-}
-
-function LinkCards() {
-  const { data: links, error, refetch } = useCalendarLinks();
-  if (links) {
-    return (
-      <>
-        <GoogleLinkCard links={links} />
-        <FeedCard url={links.feedUrl} />
-      </>
-    );
-  }
-  if (!error) return <Skeleton cards={2} />;
-  return (
-    <EmptyState
-      icon="cloud-offline"
-      title="Your calendar links could not be loaded"
-      hint={error.message}
-      action={<Button variant="outlined" label="Try again" onPress={() => refetch()} />}
-    />
   );
 }

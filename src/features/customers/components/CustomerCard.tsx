@@ -1,9 +1,8 @@
 import { Avatar } from '@/components/Avatar';
-import { PressableCard } from '@/components/Card';
+import { CardTitle, PressableCard } from '@/components/Card';
 import { Column, Inline } from '@/components/layout';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { WaitingMark } from '@/sync/WaitingMark';
 import type { Customer } from '@domain/records/customer';
 import { router } from 'expo-router';
@@ -28,11 +27,7 @@ export const CustomerCard = memo(function CustomerCard({
     <PressableCard aria-label={name} highlighted={isOpen} onPress={open} style={styles.card}>
       <Avatar name={name} />
       <Column gap={0} grow>
-        <Touchable onPress={open}>
-          <Text variant="item" numberOfLines={1}>
-            {name}
-          </Text>
-        </Touchable>
+        <CardTitle title={name} onPress={open} />
         <Text variant="secondary" ink="supporting" numberOfLines={1}>
           {contactLine(customer)}
         </Text>

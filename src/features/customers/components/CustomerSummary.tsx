@@ -4,10 +4,12 @@ import { Column, Inline } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { callAndLog } from '@/features/followUps/callAndLog';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import type { Customer } from '@domain/records/customer';
 import type { CustomerRequest } from '@domain/records/request';
 import { formatPhone } from '@domain/text/phone';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { mailCustomer, messageCustomer } from '../contactCustomer';
 import { QuickAction } from './QuickAction';
 
@@ -23,11 +25,12 @@ interface Props {
 
 /** The card that heads a customer's page and each of their requests. */
 export function CustomerSummary({ customer, requests, action, children }: Props) {
+  const isCramped = useIsCramped();
   const { name, phones, email } = customer;
   return (
     <Card role="region" aria-label="Summary">
       <Inline gap={14}>
-        <Avatar name={name} size={54} />
+        {!isCramped && <Avatar name={name} size={54} />}
         <Column gap={1} grow>
           <Text variant="heading" level={2}>
             {name}
@@ -39,7 +42,9 @@ export function CustomerSummary({ customer, requests, action, children }: Props)
           ))}
         </Column>
       </Inline>
-      <Inline wrap>{children}</Inline>
+      <Inline wrap style={styles.pills}>
+        {children}
+      </Inline>
       <ContactActions customer={customer} requests={requests} action={action} />
     </Card>
   );
@@ -78,3 +83,5 @@ export function ContactActions({ customer, requests, action }: Omit<Props, 'chil
     </>
   );
 }
+
+const styles = StyleSheet.create({ pills: { rowGap: 4 } });

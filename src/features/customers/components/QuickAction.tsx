@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
   action: {
     flexGrow: 1,
     minHeight: 48,
+    padding: 4,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,

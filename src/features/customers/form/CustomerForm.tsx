@@ -5,7 +5,7 @@ import { Field } from '@/components/form/Field';
 import { FormScreen, FormSection } from '@/components/form/FormScreen';
 import { EmailField, PhoneField, TextField } from '@/components/form/TextField';
 import { IconButton } from '@/components/IconButton';
-import { Inline } from '@/components/layout';
+import { Column, Columns, Inline } from '@/components/layout';
 import { LIMITS } from '@domain/limits';
 import type { Customer } from '@domain/records/customer';
 import union from 'lodash/union.js';
@@ -35,8 +35,10 @@ export function CustomerForm({ customer }: { customer?: Customer }) {
           autoCapitalize="words"
           autoCorrect={false}
         />
-        <PhoneFields form={form} />
-        <EmailField form={form} name="email" label="E-mail" />
+        <Columns minWidth={260} gap={14}>
+          <PhoneFields form={form} />
+          <EmailField form={form} name="email" label="E-mail" />
+        </Columns>
         <SwitchField
           form={form}
           name="doNotContact"
@@ -54,7 +56,7 @@ export function CustomerForm({ customer }: { customer?: Customer }) {
 function PhoneFields({ form }: { form: CustomerFormState }) {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'phoneBoxes' });
   return (
-    <>
+    <Column gap={8}>
       {fields.map(({ id }, index) => (
         <PhoneField
           key={id}
@@ -83,7 +85,7 @@ function PhoneFields({ form }: { form: CustomerFormState }) {
           />
         </Inline>
       )}
-    </>
+    </Column>
   );
 }
 

@@ -57,6 +57,7 @@ function CustomerDetail({ customer }: { customer: Customer }) {
   return (
     <Screen
       title="Customer"
+      tabName={customer.name}
       backTo="/customers"
       actions={<CustomerActions customer={customer} requestCount={requests.length} />}
     >

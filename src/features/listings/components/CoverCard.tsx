@@ -1,9 +1,7 @@
-import { PressableCard } from '@/components/Card';
+import { CardTitle, PressableCard } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { Column, Inline } from '@/components/layout';
 import { Pill } from '@/components/Pill';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { OnPhoto } from '@/features/photos/components/OnPhoto';
 import { Picture } from '@/features/photos/components/Picture';
 import { WaitingMark } from '@/sync/WaitingMark';
@@ -53,11 +51,9 @@ export function CoverCard({
       </Picture>
       <Column gap={2} style={styles.words}>
         <Inline>
-          <Touchable onPress={open} style={styles.title}>
-            <Text variant="button" numberOfLines={1}>
-              {title}
-            </Text>
-          </Touchable>
+          <Column grow>
+            <CardTitle title={title} variant="button" onPress={open} />
+          </Column>
           <WaitingMark recordId={id} />
         </Inline>
         <PlaceLine place={place} numberOfLines={1} />
@@ -78,5 +74,4 @@ const styles = StyleSheet.create({
   tag: { position: 'absolute', right: 10, top: 10 },
   count: { position: 'absolute', left: 10, bottom: 10 },
   words: { paddingHorizontal: 14, paddingTop: 12, paddingBottom: 10 },
-  title: { flex: 1 },
 });

@@ -36,6 +36,7 @@ export function ListingList({ openId }: { openId?: string }) {
       />
       <CardList
         items={listings}
+        pairs
         renderCard={(listing) => <ListingCard listing={listing} isOpen={listing.id === openId} />}
         header={
           total > 0 && (

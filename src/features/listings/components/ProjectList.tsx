@@ -48,6 +48,7 @@ export function ProjectList({ openId }: { openId?: string }) {
       />
       <CardList
         items={projects}
+        pairs
         renderCard={(project) => <ProjectCard project={project} isOpen={project.id === openId} />}
         empty={
           all.length > 0 ? <NoMatches nouns="projects" filters={filters} /> : <NoProjectsYet />

@@ -29,6 +29,7 @@ function ListingDetail({ listing }: { listing: Listing }) {
   return (
     <Screen
       title={describeOffer(listing)}
+      tabName={listing.title}
       backTo="/listings"
       actions={mayEdit && <OwnerActions type="listing" id={id} />}
     >

@@ -45,6 +45,7 @@ function ProjectDetail({ project }: { project: Project }) {
   return (
     <Screen
       title="Project"
+      tabName={project.name}
       backTo="/projects"
       actions={mayEdit && <OwnerActions type="project" id={id} />}
     >

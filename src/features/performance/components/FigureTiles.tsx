@@ -5,6 +5,7 @@ import { Touchable } from '@/components/Touchable';
 import { RADIUS } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 import chunk from 'lodash/chunk.js';
+import { useWindowDimensions } from 'react-native';
 import { FIGURES, textOf, type Figure } from '../figures';
 import type { Performance } from '../hooks/usePerformance';
 import { listEntries } from './listEntries';
@@ -21,7 +22,7 @@ export function FigureTiles({
   return (
     <Columns minWidth={330} gap={8}>
       {chunk(figures, 2).map((pair, index) => (
-        <Inline key={index} style={styles.pair}>
+        <Inline key={index} wrap style={styles.pair}>
           {pair.map((figure) => (
             <FigureTile key={figure.label} figure={figure} performance={performance} />
           ))}
@@ -35,11 +36,12 @@ function FigureTile({ figure, performance }: { figure: Figure; performance: Perf
   const styles = useStyles();
   const { label, icon, tone } = figure;
   const text = textOf(figure, performance.activity);
+  const minWidth = 110 * useWindowDimensions().fontScale;
   const change = changeIn(figure, performance);
   return (
     <Touchable
       onPress={() => listEntries(label, figure.behind(performance.activity))}
-      style={styles.tile}
+      style={[styles.tile, { minWidth }]}
     >
       <Inline style={styles.head}>
         <Text variant="title">{text}</Text>

@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import { formatAnswer } from '@domain/questions/formatAnswer';
 import type { Answer } from '@domain/records/answer';
 import type { Question } from '@domain/records/questionSet';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { choicesFor } from '../askedQuestions';
 import { AnswerBox } from './AnswerBox';
 import { AnswerCredit } from './AnswerCredit';
@@ -19,11 +19,12 @@ interface Props {
 
 export function QuestionEntry(props: Props) {
   const { question, answer, isRemoved, onAnswer } = props;
+  const roomForClear = 52 * useWindowDimensions().fontScale;
   const isReworded = answer && answer.questionText !== question.text;
   return (
     <Column gap={6} role="article" aria-label={question.text} style={styles.entry}>
       <Inline>
-        <Text variant="item" style={styles.question}>
+        <Text variant="item" style={[styles.question, { paddingRight: roomForClear }]}>
           {question.text}
         </Text>
         {answer && !isRemoved && (
@@ -63,7 +64,7 @@ function AnswerInput({ question, answer, isRemoved, onAnswer }: Props) {
 
 const styles = StyleSheet.create({
   entry: { paddingTop: 12, paddingBottom: 8 },
-  question: { flex: 1, paddingRight: 52 },
+  question: { flex: 1 },
   clear: { position: 'absolute', right: -8, top: -12 },
   credit: { minHeight: 17 },
 });

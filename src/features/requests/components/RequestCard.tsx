@@ -1,10 +1,10 @@
 import { Avatar } from '@/components/Avatar';
-import { PressableCard } from '@/components/Card';
+import { CardTitle, PressableCard } from '@/components/Card';
 import { Column, Inline } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { Tick } from '@/components/Tick';
-import { Touchable } from '@/components/Touchable';
 import { useCustomerName } from '@/features/customers/hooks/useCustomerName';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useMemberName } from '@/sync/hooks';
 import { WaitingMark } from '@/sync/WaitingMark';
 import { formatDay } from '@/utils/dates';
@@ -13,8 +13,11 @@ import { describeBudget, describeRequest } from '@domain/requests/describeReques
 import { formatShortMoney } from '@domain/text/formatMoney';
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { StatusChip } from './StatusChip';
+
+// With less room than this for the name, the status moves to a line of its own.
+const NAME_WIDTH = 90;
 
 export const RequestCard = memo(function RequestCard({
   request,
@@ -30,6 +33,8 @@ export const RequestCard = memo(function RequestCard({
 }) {
   const name = useCustomerName(request.customerId);
   const assignee = useMemberName(request.assigneeId);
+  const isCramped = useIsCramped();
+  const { fontScale } = useWindowDimensions();
   const open = () => router.navigate(`/requests/${request.id}`);
   const select = onSelect && (() => onSelect(request.id));
   const isSelecting = selected !== undefined;
@@ -42,24 +47,21 @@ export const RequestCard = memo(function RequestCard({
       {...presses}
       style={styles.card}
     >
-      <Inline gap={10}>
+      <Inline gap={10} wrap style={styles.head}>
         {isSelecting ? (
           <View style={styles.tick}>
             <Tick checked={selected} />
           </View>
         ) : (
-          <Avatar name={name} />
+          !isCramped && <Avatar name={name} />
         )}
-        <Column gap={0} grow>
-          <Touchable
+        <Column gap={0} grow style={{ minWidth: NAME_WIDTH * fontScale }}>
+          <CardTitle
+            title={name}
             role={isSelecting ? 'checkbox' : 'button'}
             aria-checked={selected}
             {...presses}
-          >
-            <Text variant="item" numberOfLines={1}>
-              {name}
-            </Text>
-          </Touchable>
+          />
           <Text
             variant="secondary"
             ink="supporting"
@@ -85,5 +87,6 @@ export const RequestCard = memo(function RequestCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 12, paddingHorizontal: 14, gap: 8, userSelect: 'none' },
+  head: { rowGap: 0 },
   tick: { padding: 8 },
 });

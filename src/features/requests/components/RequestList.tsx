@@ -17,6 +17,7 @@ import { useIsFilling } from '@/sync/hooks';
 import { STATUS_LABELS } from '@domain/labels';
 import { countOf } from '@domain/text/plural';
 import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 import { useFilteredRequests } from '../hooks/useFilteredRequests';
 import { useRequestFilters } from '../hooks/useRequestFilters';
 import { STATUS_LOOK } from '../statusLook';
@@ -59,29 +60,32 @@ export function RequestList({ openId }: { openId?: string }) {
           }
         />
       )}
-      <CardList
-        items={requests}
-        renderCard={(request) => (
-          <RequestCard
-            request={request}
-            isOpen={request.id === openId}
-            selected={selection.has(request.id)}
-            onSelect={selection.toggle}
-          />
-        )}
-        header={
-          total > 0 && (
-            <StatusCounters
-              filters={filters}
-              labels={STATUS_LABELS}
-              looks={STATUS_LOOK}
-              counts={countByStatus}
+      {/* The actions lie below the list, but a keyboard must reach them before its end. */}
+      <View style={styles.upwards}>
+        {selection.isOn && <SelectionActions selection={selection} />}
+        <CardList
+          items={requests}
+          renderCard={(request) => (
+            <RequestCard
+              request={request}
+              isOpen={request.id === openId}
+              selected={selection.has(request.id)}
+              onSelect={selection.toggle}
             />
-          )
-        }
-        empty={total > 0 ? <NoMatches nouns="requests" filters={filters} /> : <NoRequestsYet />}
-      />
-      {selection.isOn && <SelectionActions selection={selection} />}
+          )}
+          header={
+            total > 0 && (
+              <StatusCounters
+                filters={filters}
+                labels={STATUS_LABELS}
+                looks={STATUS_LOOK}
+                counts={countByStatus}
+              />
+            )
+          }
+          empty={total > 0 ? <NoMatches nouns="requests" filters={filters} /> : <NoRequestsYet />}
+        />
+      </View>{' '}
     </Page>
   );
 }
@@ -102,3 +106,5 @@ export function NoRequestsYet() {
     />
   );
 }
+
+const styles = StyleSheet.create({ upwards: { flex: 1, flexDirection: 'column-reverse' } });

@@ -58,7 +58,7 @@ export function CustomerChooser({ form }: { form: RequestFormState }) {
           name="customerName"
           label="Customer name"
           required
-          placeholder="Find a customer, or name a new one"
+          placeholder="Find or add a customer"
           autoFocus
           autoComplete="off"
           autoCapitalize="words"

@@ -1,6 +1,7 @@
 import { Avatar } from '@/components/Avatar';
 import { Field } from '@/components/form/Field';
 import type { FieldProps } from '@/components/form/useZodForm';
+import { ListCell } from '@/components/list/ListCell';
 import { openSheet, type Close } from '@/components/overlays';
 import { PickerBox } from '@/components/PickerBox';
 import { Row } from '@/components/Row';
@@ -65,6 +66,7 @@ function RequestSheet({ noneLabel, close }: { noneLabel?: string; close: Close<s
         <Row icon="remove-circle" tone="grey" title={noneLabel} onPress={() => close(null)} />
       )}
       <FlashList
+        CellRendererComponent={ListCell}
         data={found}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => {

@@ -3,6 +3,7 @@ import { IconButton } from '@/components/IconButton';
 import { goBack, Screen } from '@/components/Screen';
 import { TabbedPanels } from '@/components/TabbedPanels';
 import { AppointmentsCard } from '@/features/appointments/components/AppointmentsCard';
+import { useCustomerName } from '@/features/customers/hooks/useCustomerName';
 import { HistoryTimeline } from '@/features/history/components/HistoryTimeline';
 import { useMatchingListings } from '@/features/matching/matchPanels';
 import { NotesCard } from '@/features/notes/components/NotesCard';
@@ -28,6 +29,7 @@ export function RequestDetailScreen() {
 
 function RequestDetail({ request }: { request: CustomerRequest }) {
   const { id } = request;
+  const customerName = useCustomerName(request.customerId);
   const matches = useMatchingListings(request);
   const notes = useLinked('note', 'parentId', id);
   const appointments = useLinked('appointment', 'requestId', id);
@@ -35,6 +37,7 @@ function RequestDetail({ request }: { request: CustomerRequest }) {
   return (
     <Screen
       title={describeNeed(request)}
+      tabName={`${customerName} · ${describeNeed(request)}`}
       subtitle={request.targetArea ?? undefined}
       backTo="/requests"
       actions={<RequestActions request={request} />}
