@@ -19,6 +19,11 @@ export default defineConfig([
           selector: 'ImportDeclaration[source.value=/^lodash[^.]*$/]',
           message: "Import one function, as 'lodash/name.js'.",
         },
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=' ']",
+          message: 'A phone refuses text outside <Text>.',
+        },
       ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [

@@ -85,7 +85,7 @@ export function RequestList({ openId }: { openId?: string }) {
           }
           empty={total > 0 ? <NoMatches nouns="requests" filters={filters} /> : <NoRequestsYet />}
         />
-      </View>{' '}
+      </View>
     </Page>
   );
 }
