@@ -80,9 +80,12 @@ describe('records', () => {
   });
 });
 
-describe('calls', () => {
+describe('calls', async () => {
+  // The first cast's outsider has by now tried the marked words out in their own team.
+  const unspoiled = await assembleCast(server);
+
   test.each(Object.entries(CALLS))('who may %s', async (route, [statuses, request, usesUp]) => {
-    const players = usesUp ? await assembleCast(server) : cast;
+    const players = usesUp ? await assembleCast(server) : unspoiled;
     for (const [kind, person] of Object.entries(players.callers)) {
       const input = await request?.(players);
       const before = await players.readTeam();

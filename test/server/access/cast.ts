@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { edits } from '@domain/sync/edits';
 import { hashPassword } from '@server/features/accounts/passwords';
 import { startSession } from '@server/features/accounts/sessions';
-import mapValues from 'lodash/mapValues.js';
 import once from 'lodash/once.js';
 import { fileForm } from '../../support/fileForm';
 import { newAddress, PASSWORD, Person, TEAM } from '../../support/Person';
 import { plainPhoto } from '../../support/photos';
-import { INTERNAL, PRIVATE, RECORDS } from './recordTable';
+import { RECORDS } from './recordTable';
 
 const passwordHash = once(() => hashPassword(PASSWORD));
 
@@ -21,18 +20,12 @@ async function addAccount(server, name) {
   return new Person(server, await startSession(context, account.id));
 }
 
-const unmarked = (values) =>
-  mapValues(values, (value) => ([PRIVATE, INTERNAL].includes(value) ? 'Theirs' : value));
-
 /** One record of each type that devices make, by the assignee where an agent may. */
-async function furnish(team, { lead, assignee = lead, shared = lead }, adapt = (values) => values) {
+async function furnish(team, { lead, assignee = lead, shared = lead }) {
   const ids = { team: team.id, user: assignee.id };
   for (const [type, { fields, creates }] of Object.entries(RECORDS)) {
     if (creates.length === 0) continue;
-    ids[type] = await (creates.includes('assignee') ? assignee : lead).create(
-      type,
-      adapt(fields(ids)),
-    );
+    ids[type] = await (creates.includes('assignee') ? assignee : lead).create(type, fields(ids));
   }
   await lead.apply(edits.add('request', ids.request, { sharedWith: [shared.id] }));
   // It alerts the assignee.
@@ -64,7 +57,7 @@ export async function assembleCast(server) {
     ...callers,
     callers,
     ids,
-    foreignIds: once(() => furnish(otherTeam, { lead: outsider }, unmarked)),
+    foreignIds: once(() => furnish(otherTeam, { lead: outsider })),
     uploadedImage: once(async () => {
       await assignee.ok(`/images/${ids.image}`, fileForm(await plainPhoto()));
       return ids.image;

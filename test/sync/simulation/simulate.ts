@@ -19,13 +19,14 @@ const STEPS_PER_SEED = 90;
 // Just before a month ends, which the league has to follow.
 const START = Date.parse('2030-01-31T23:59:50Z');
 
-const STEPS = Object.values({
-  ...userSteps,
-  ...deviceSteps,
-  ...networkSteps,
-  ...serverSteps,
-  ...backupSteps,
-}).flatMap(([weight, step]) => Array(weight).fill(step));
+/** A seed gets only some of the upheavals, since each fresh copy that they cause hides faults. */
+function chooseSteps(dice) {
+  const usual = Object.values({ ...userSteps, ...deviceSteps, ...networkSteps });
+  const upheavals = Object.values({ ...serverSteps, ...backupSteps }).filter(() =>
+    dice.chance(0.3),
+  );
+  return [...usual, ...upheavals].flatMap(([weight, step]) => Array(weight).fill(step));
+}
 
 /** Plays one seed and checks the outcome. What it throws has the `trace` of all that happened. */
 export async function simulate(server, seed, steps = STEPS_PER_SEED) {
@@ -35,11 +36,12 @@ export async function simulate(server, seed, steps = STEPS_PER_SEED) {
   process.on('unhandledRejection', noteUnhandled);
   server.now = START;
   try {
+    const choices = chooseSteps(world.dice);
     await openTeam(world);
     for (let step = 0; step < steps; step++) {
       world.pass(world.dice.int(0, 200));
       await world.rest();
-      await world.dice.pick(STEPS)(world);
+      await world.dice.pick(choices)(world);
       await world.rest();
     }
     await settle(world);

@@ -43,5 +43,5 @@ async function restore(world) {
 }
 
 export const backupSteps = {
-  backUpOrRestore: [3, (world) => (world.backup ? restore(world) : backUp(world))],
+  backUpOrRestore: [6, (world) => (world.backup ? restore(world) : backUp(world))],
 };

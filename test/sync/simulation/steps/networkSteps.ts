@@ -94,5 +94,5 @@ export const networkSteps = {
   ],
   cutASocket: [2, withOne(lines, ({ network }, line) => network.cut(line))],
   silenceASocket: [1, withOne(lines, (_world, line) => void (line.isDead = true))],
-  race: [6, race],
+  race: [10, race],
 };
