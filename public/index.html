@@ -27,6 +27,24 @@
         outline: 2px solid light-dark(#047857, #34d399);
         outline-offset: -2px;
       }
+      /* Two rings, drawn over the control's content, so that one shows on any colour or photo. */
+      :is(a, button, [role]):not(input, [tabindex='-1']):focus-visible {
+        z-index: 1;
+        &::after {
+          content: '';
+          position: absolute;
+          inset: 0;
+          z-index: 1;
+          border: 2px solid light-dark(#047857, #34d399);
+          border-radius: inherit;
+          box-shadow: inset 0 0 0 2px light-dark(#ffffff, #000000);
+          pointer-events: none;
+        }
+      }
+      /* Whatever the keyboard scrolls to stays clear of the bottom bar. */
+      main div {
+        scroll-padding-bottom: 88px;
+      }
       [tabindex='-1']:focus-visible {
         outline: none;
       }

@@ -1,5 +1,6 @@
 import { IconBadge } from '@/components/Avatar';
 import { Column } from '@/components/layout';
+import { ListCell } from '@/components/list/ListCell';
 import { openSheet } from '@/components/overlays';
 import { PillTabs, type Tab } from '@/components/PillTabs';
 import { SearchBox } from '@/components/SearchBox';
@@ -86,6 +87,7 @@ function SearchSheet({ onClose }: { onClose(): void }) {
 
       <FlashList
         ref={list}
+        CellRendererComponent={ListCell}
         role={entries.length > 0 ? LIST_ROLE : 'group'}
         aria-label="Results"
         data={entries}
