@@ -9,7 +9,7 @@ export type Fields = Record<string, unknown>;
 type FieldOf<Row> = keyof Row & string;
 
 /** A field that holds the id, or ids, of other records. */
-export interface Link<Row> {
+interface Link<Row> {
   field: FieldOf<Row>;
   to: RecordType;
   /** The record is deleted, restored and purged with its parent. */

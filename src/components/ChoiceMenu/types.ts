@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { IconName } from '../Icon';
 import type { Ink } from '../Text';
 
-export interface MenuChoice<Value extends string> extends Option<Value> {
+interface MenuChoice<Value extends string> extends Option<Value> {
   icon?: IconName;
   ink?: Ink;
   destructive?: boolean;
