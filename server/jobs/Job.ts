@@ -15,7 +15,7 @@ export interface Job<Payload = never> {
 }
 
 interface Order<Payload> {
-  /** Ids only: payloads sit in the database and in backups. */
+  /** Ids, or sealed values: payloads sit in the database and in backups. */
   payload: Payload;
   runAt?: Date;
   /** Replaces the waiting job that has the same key. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Settings } from '../settings';
+import { unlessMissing } from './unlessMissing';
 
 /** Each team's files, by name. Removing what is not there is no fault. */
 export interface FileStore {
@@ -9,10 +10,6 @@ export interface FileStore {
   read(teamId: string, name: string): Promise<Buffer | undefined>;
   remove(teamId: string, name: string): Promise<void>;
   removeTeam(teamId: string): Promise<void>;
-}
-
-function unlessMissing(error: NodeJS.ErrnoException): undefined {
-  if (error.code !== 'ENOENT') throw error;
 }
 
 export const diskFileStore = ({ dataDir }: Settings): FileStore => ({

@@ -7,6 +7,7 @@ import { DAY } from '@domain/time';
 import { checkHost } from '@server/checkHost';
 import { connect } from '@server/db/connect';
 import { backups } from '@server/features/backups';
+import { inquiryLogPath } from '@server/features/backups/backupFiles';
 import { restoreBackup } from '@server/features/backups/restoreBackup';
 import { writeBackup } from '@server/features/backups/writeBackup';
 import { realServices } from '@server/realServices';
@@ -15,7 +16,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { addListingWithPhoto } from '../support/addListingWithPhoto';
 import { dumpOf } from '../support/dumpOf';
-import { openOffice, PASSWORD, Person } from '../support/Person';
+import { call, openOffice, PASSWORD, Person } from '../support/Person';
 import { prepareHost, startServer } from '../support/server';
 import { serverForFile } from '../support/serverForFile';
 
@@ -135,6 +136,61 @@ test('a restore revives nobody, and nor do the changes that devices send again',
   await expect(Person.signIn(restored, rejoined)).rejects.toThrow('401');
 });
 
+test('addresses replaced since the backup stay dead, and their successors work', async () => {
+  const { team, lead, agents } = await openOffice(server, ['Ana']);
+  await lead.apply(edits.update('team', team.id, { intakeEnabled: true }));
+  const newFeed = async (person) =>
+    (await person.ok('/calendar/feed', {})).feedUrl.split('/api')[1];
+  const newForm = async () => `/intake/${(await lead.ok('/teams/intake-key', {})).intakeKey}`;
+  const feeds = [await newFeed(lead), await newFeed(agents[0])];
+  const forms = [await newForm()];
+  const file = await backUp();
+  feeds.push(await newFeed(lead));
+  forms.push(await newForm(), await newForm());
+  await agents[0].ok('/calendar/feed/revoke', {});
+  await lead.ok('/teams/invite-code', {});
+  await server.runJobs();
+
+  const restored = await restoredFrom(file);
+  const statuses = (paths, body = undefined) =>
+    Promise.all(paths.map(async (path) => (await call(restored, path, body)).status));
+  expect(await statuses(feeds)).toEqual([404, 404, 200]);
+  expect(await statuses(forms, { name: 'Maya', phone: '07700 900123' })).toEqual([404, 404, 200]);
+  const stranger = await Person.signUp(restored, 'Sam');
+  expect((await stranger.call('/teams/join', { inviteCode: team.inviteCode })).status).toBe(404);
+});
+
+test('web inquiries since the backup come back, except those that were erased', async () => {
+  const { team, lead } = await openOffice(server);
+  await lead.apply(edits.update('team', team.id, { intakeEnabled: true }));
+  const { intakeKey } = await lead.get('team', team.id);
+  async function inquire(name, description = '') {
+    await call(server, `/intake/${intakeKey}`, {
+      name,
+      email: `${name}@home.example`,
+      description,
+    });
+    return (await lead.list('request')).at(-1);
+  }
+  const erase = ({ customerId }) => lead.ok(`/customers/${customerId}/erase`, {});
+  await inquire('Earlier');
+  await erase(await inquire('Quagga'));
+  const file = await backUp();
+  await inquire('Newcomer');
+  await inquire('Newcomer', 'And a garage');
+  await inquire('Earlier', 'Still looking');
+  await erase(await inquire('Quagga.Junior'));
+  await server.runJobs();
+  const log = inquiryLogPath(settings.backupDir, server.clock());
+  expect(await readFile(log, 'utf8')).not.toMatch(/@|newcomer/i);
+
+  const restored = await restoredFrom(file);
+  const lena = await Person.signIn(restored, lead);
+  for (const type of ['request', 'customer', 'leagueScore'])
+    expect(new Set(await lena.list(type))).toEqual(new Set(await lead.list(type)));
+  expect(await dumpOf(restored)).not.toMatch(/quagga/i);
+});
+
 test('a team whose successor joined after the backup waits for them', async () => {
   const { team, lead } = await openOffice(server);
   const requestId = await lead.logRequest({ status: 'won' });
@@ -188,7 +244,9 @@ test('one backup a day is kept for thirty days, and a lead sees the last that su
   const { lead, agents } = await openOffice(server, ['Ana']);
   const runHourly = () => backups.jobs.find(({ schedule }) => schedule).run(server.context);
   const kept = async () =>
-    (await readdir(settings.backupDir)).filter((name) => /(age|partial)$/.test(name));
+    (await readdir(settings.backupDir)).filter(
+      (name) => name !== 'revocations.log' && !name.endsWith('.damaged'),
+    );
   expect((await agents[0].call('/backups/last')).status).toBe(403);
 
   server.skipAhead(31 * DAY);

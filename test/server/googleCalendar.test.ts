@@ -56,16 +56,9 @@ async function book(person, fields = {}) {
   const read = () => lead.get('appointment', id);
   const change = async (edit) => {
     await person.apply(edit.op ? edit : edits.update('appointment', id, edit));
-    await runJobs();
+    await server.runJobs();
   };
   return { id, requestId, read, change };
-}
-
-/** One run can end while a team's queue is still being unlocked. */
-async function runJobs() {
-  const due = sql`select from graphile_worker.jobs
-    where queue_name like 'google:%' and run_at <= now() and attempts < max_attempts`;
-  while ((await due.execute(server.context.db)).rows.length > 0) await server.runJobs();
 }
 
 /** Lets a failed job's wait pass. */
@@ -74,7 +67,7 @@ async function retryJobs() {
     array(select id from graphile_worker.jobs where queue_name like 'google:%'), run_at := now())`.execute(
     server.context.db,
   );
-  await runJobs();
+  await server.runJobs();
 }
 
 const asServer = (work) =>
@@ -137,7 +130,7 @@ describe('linking', () => {
 
     account.accessTokens.clear();
     const { read, change } = await book(tom);
-    await runJobs();
+    await server.runJobs();
     await change({ place: 'The office' });
     expect((await read()).syncState).toBe('synced');
     expect(account.accessTokens.size).toBe(1);
@@ -147,12 +140,12 @@ describe('linking', () => {
     const account = await link(tom);
     await link(ann, account.email);
     await tom.ok('/google/unlink', {});
-    await runJobs();
+    await server.runJobs();
     expect(account.refreshTokens.size).toBe(2);
 
     account.mishaps.push({ on: 'revoke', status: 503 });
     expect(await ann.ok('/google/unlink', {})).toMatchObject({ googleEmail: null });
-    await runJobs();
+    await server.runJobs();
     await retryJobs();
     expect(account.refreshTokens.size).toBe(0);
   });
@@ -170,7 +163,7 @@ describe('events', () => {
     const { id, read, change } = await book(tom, { ...times, listingId, place: '1 Hill Street' });
     expect((await read()).syncState).toBe('pending');
 
-    await runJobs();
+    await server.runJobs();
     expect(await read()).toMatchObject({
       syncState: 'synced',
       externalEventId: account.liveEvents[0].id,
@@ -215,7 +208,7 @@ describe('events', () => {
     // The client meets a 403 by refreshing its token and asking once more.
     account.mishaps.push(...Array(mishap.status === 403 ? 2 : 1).fill(mishap));
     const { read } = await book(tom);
-    await runJobs();
+    await server.runJobs();
     expect((await read()).syncState).toBe('pending');
     await retryJobs();
     expect((await read()).syncState).toBe('synced');
@@ -224,7 +217,7 @@ describe('events', () => {
 
   test('a long silence shows as failed, and mends by itself', async () => {
     const account = await link(tom);
-    await runJobs();
+    await server.runJobs();
     account.mishaps.push(...Array(4).fill({ on: 'GET', reply: 'never' }));
     const { read } = await book(tom);
     server.context.googleEndpoints = { ...google.endpoints, timeout: 30 };
@@ -246,7 +239,7 @@ describe('events', () => {
       ...Array(status === 403 ? 2 : 1).fill({ on: 'POST', status, reason: 'forbidden' }),
     );
     const { read, change } = await book(tom);
-    await runJobs();
+    await server.runJobs();
     await retryJobs();
     expect(await read()).toMatchObject({
       syncState: 'failed',
@@ -259,7 +252,7 @@ describe('events', () => {
   test('a 409 or a 412 leads to another look, and what was added at Google survives', async () => {
     const account = await link(tom);
     const { change } = await book(tom);
-    await runJobs();
+    await server.runJobs();
     const [event] = account.liveEvents;
     account.mishaps.push(
       { on: 'GET', status: 404 },
@@ -282,12 +275,12 @@ describe('events', () => {
           .execute()
       ).length > 0;
     const [gone, unknown] = [await book(tom), await book(tom)];
-    await runJobs();
+    await server.runJobs();
     account.store((await gone.read()).externalEventId, { status: 'cancelled' });
     account.events.delete((await unknown.read()).externalEventId);
 
     await tom.apply(edits.delete('appointment', gone.id), edits.delete('appointment', unknown.id));
-    await runJobs();
+    await server.runJobs();
     expect([await isNoted(gone), await isNoted(unknown)]).toEqual([false, true]);
     await retryJobs();
     expect(await isNoted(unknown)).toBe(false);
@@ -296,7 +289,7 @@ describe('events', () => {
   test('revoked access fails, and linking again catches up without a second event', async () => {
     const account = await link(tom);
     const [kept, dropped] = [await book(tom), await book(tom)];
-    await runJobs();
+    await server.runJobs();
 
     account.revoke();
     await kept.change({ place: 'The office' });
@@ -308,7 +301,7 @@ describe('events', () => {
     await dropped.change(edits.delete('appointment', dropped.id));
 
     await link(tom, account.email);
-    await runJobs();
+    await server.runJobs();
     expect(account.liveEvents).toMatchObject([
       { id: (await kept.read()).externalEventId, location: 'The office' },
     ]);
@@ -318,7 +311,7 @@ describe('events', () => {
   test('the event follows a renamed customer and a reassigned request, and goes with a purge', async () => {
     const [toms, anns] = [await link(tom), await link(ann)];
     const { id, requestId, change } = await book(tom, hoursAhead(48));
-    await runJobs();
+    await server.runJobs();
     await change(
       edits.update('customer', (await tom.get('request', requestId)).customerId, {
         name: 'Maya Holt',
@@ -330,7 +323,7 @@ describe('events', () => {
     expect([toms.liveEvents.length, anns.liveEvents.length]).toEqual([0, 1]);
 
     await asServer((deed) => deed.purge('appointment', id));
-    await runJobs();
+    await server.runJobs();
     expect(anns.liveEvents).toEqual([]);
   });
 });
@@ -370,12 +363,12 @@ describe('leaving', () => {
     const account = await link(person);
     await book(person);
     const { feedUrl } = await person.ok('/calendar/feed', {});
-    await runJobs();
+    await server.runJobs();
     expect(account.liveEvents).toHaveLength(1);
 
     await leave();
     expect((await fetch(feedUrl)).status).toBe(404);
-    await runJobs();
+    await server.runJobs();
     expect([account.liveEvents.length, account.refreshTokens.size]).toEqual([0, 0]);
     for (const table of ['googleLinks', 'googleEvents']) {
       expect(

@@ -73,12 +73,17 @@ export async function startServer({
         context.db,
       );
       const quiet = new Logger(() => () => {});
-      await runOnce({
-        connectionString: settings.databaseUrl,
-        taskList: taskListOf(context),
-        noHandleSignals: true,
-        logger: quiet,
-      });
+      const due = sql`select from graphile_worker.jobs
+        where run_at <= now() and attempts < max_attempts and locked_at is null`;
+      // One run can end while a named queue is still being unlocked.
+      do {
+        await runOnce({
+          connectionString: settings.databaseUrl,
+          taskList: taskListOf(context),
+          noHandleSignals: true,
+          logger: quiet,
+        });
+      } while ((await due.execute(context.db)).rows.length > 0);
     },
     async stop() {
       const closed = Promise.all([site.close(), runner?.stop()]);

@@ -5,6 +5,7 @@ import type { Job } from '@server/jobs/Job';
 import { sql } from 'kysely';
 import { leadOf } from '../accounts/caller';
 import { dropOldBackups, lastBackupAt } from './backupFiles';
+import { appendInquiryJob } from './inquiryLog';
 import { logRevokingWrites } from './logRevokingWrites';
 import { appendRevocationJob } from './revocationLog';
 import { writeBackup } from './writeBackup';
@@ -32,6 +33,6 @@ export const backups: Feature = {
       return { at: (await lastBackupAt(settings.backupDir))?.toISOString() ?? null };
     });
   },
-  jobs: [dailyBackupJob, appendRevocationJob],
+  jobs: [dailyBackupJob, appendRevocationJob, appendInquiryJob],
   afterSave: logRevokingWrites,
 };

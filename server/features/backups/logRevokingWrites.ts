@@ -2,7 +2,7 @@ import type { AnyRecord, RecordType } from '@domain/records';
 import type { Write } from '@domain/store/Draft';
 import chunk from 'lodash/chunk.js';
 import type { TeamTransaction } from '../sync/writeTeam';
-import { logRevocation, type Revocation } from './revocationLog';
+import { loggedKeys, logRevocation, type Revocation } from './revocationLog';
 
 // These go with the record or the account that they belong to, and no device can create one.
 const FOLLOWERS: readonly RecordType[] = ['historyEvent', 'notification', 'leagueScore', 'user'];
@@ -11,12 +11,15 @@ const FOLLOWERS: readonly RecordType[] = ['historyEvent', 'notification', 'leagu
 const IDS_PER_LINE = 5000;
 
 export async function logRevokingWrites(transaction: TeamTransaction, writes: readonly Write[]) {
-  const { context, db, teamId } = transaction;
-  for (const revocation of revocationsIn(teamId, writes))
+  const { context, db } = transaction;
+  for await (const revocation of revocationsIn(transaction, writes))
     await logRevocation(context, db, revocation);
 }
 
-function* revocationsIn(teamId: string, writes: readonly Write[]): Generator<Revocation> {
+async function* revocationsIn(
+  { context, teamId }: TeamTransaction,
+  writes: readonly Write[],
+): AsyncGenerator<Revocation> {
   const purged = writes.filter(({ type, after }) => !after && !FOLLOWERS.includes(type));
   for (const some of chunk(purged, IDS_PER_LINE)) {
     const ids: Partial<Record<RecordType, string[]>> = {};
@@ -27,6 +30,12 @@ function* revocationsIn(teamId: string, writes: readonly Write[]): Generator<Rev
   for (const { type, id, before, after } of writes) {
     if (type === 'team' && before && before.inviteCode !== after?.inviteCode)
       yield { kind: 'inviteCode', teamId };
+    if (type === 'team' && before && after && before.intakeKey !== after.intakeKey)
+      yield {
+        kind: 'intakeKey',
+        teamId,
+        sealedKey: await loggedKeys.seal(context, after.intakeKey),
+      };
     // One with no address was erased, which is logged with their account.
     if (type === 'user' && after?.deletedAt && !before?.deletedAt && after.email)
       yield { kind: 'member', teamId, userId: id, successorId: successorIn(writes, id) };

@@ -3,13 +3,16 @@ import { RECORD_TYPES } from '@domain/records';
 import { membersOf } from '@domain/records/user';
 import type { Context } from '@server/Context';
 import { sql } from 'kysely';
+import { replaceFeed } from '../calendar/feedAddress';
 import { eraseAccount } from '../erasure/eraseAccount';
 import { eraseTeam } from '../erasure/eraseTeam';
+import { replaceIntakeKey } from '../intake/intakeKey';
 import { insertRows } from '../sync/saveRecords';
-import { writeTeam, type TeamTransaction } from '../sync/writeTeam';
+import type { TeamTransaction } from '../sync/writeTeam';
 import { replaceInviteCode } from '../teams/inviteCode';
-import { removeMember } from '../teams/removeMember';
-import type { LogEntry, Revocation } from './revocationLog';
+import { detachAccount, removeMember } from '../teams/removeMember';
+import { writeUnlessErased } from '../teams/writeUnlessErased';
+import { loggedKeys, type LogEntry, type Revocation } from './revocationLog';
 
 type Logged<Kind> = Extract<Revocation, { kind: Kind }>;
 
@@ -37,16 +40,15 @@ async function replay(context: Context, { at, revocation }: LogEntry) {
       .execute();
   }
 
-  const team = await db
-    .selectFrom('teams')
-    .select('id')
-    .where('id', '=', revocation.teamId)
-    .executeTakeFirst();
-  if (!team) return;
-  await writeTeam(context, team.id, async (transaction) => {
+  const key =
+    ('sealedKey' in revocation && (await loggedKeys.open(context, revocation.sealedKey))) || null;
+  await writeUnlessErased(context, revocation.teamId, async (transaction) => {
     if (revocation.kind === 'records') await purgeAgain(transaction, revocation, at);
     if (revocation.kind === 'member') await removeAgain(transaction, revocation);
     if (revocation.kind === 'inviteCode') await replaceInviteCode(transaction, null);
+    if (revocation.kind === 'intakeKey')
+      await replaceIntakeKey(transaction, null, key ?? undefined);
+    if (revocation.kind === 'calendarFeed') await replaceFeed(transaction, revocation.userId, key);
     if (revocation.kind === 'team') await eraseTeam(transaction);
   });
 }
@@ -71,7 +73,6 @@ async function purgeAgain(
 
 /** In the backup, the successor may not have joined yet, nor the lead who removed them been one. */
 async function removeAgain(transaction: TeamTransaction, removal: Logged<'member'>) {
-  const { db, context } = transaction;
   const { teamId, userId: memberId, successorId: named } = removal;
   const successorId = await transaction.act(null, (deed) => {
     const memberIds = membersOf(deed.records, teamId).map(({ id }) => id);
@@ -81,12 +82,6 @@ async function removeAgain(transaction: TeamTransaction, removal: Logged<'member
     if (needsSuccessor) deed.update('user', heir.id, { role: 'lead' });
     return memberIds.find((id) => id === named) ?? heir.id;
   });
-  if (successorId) return removeMember(transaction, { actorId: null, memberId, successorId });
-
-  await db
-    .updateTable('accounts')
-    .set({ teamId: null, removedAt: context.clock() })
-    .where('id', '=', memberId)
-    .where('teamId', '=', teamId)
-    .execute();
+  if (successorId) await removeMember(transaction, { actorId: null, memberId, successorId });
+  else await detachAccount(transaction, memberId);
 }

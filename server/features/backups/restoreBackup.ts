@@ -6,19 +6,21 @@ import { openContext } from '@server/openContext';
 import type { Settings } from '@server/settings';
 import { sql } from 'kysely';
 import { DUMP_FOLDER, FILES_FOLDER, readArchive } from './archive';
+import { replayInquiries } from './inquiryLog';
 import { loadDatabase } from './postgresTools';
 import { replayRevocations } from './replayRevocations';
 import { beginRestore, finishRestore } from './restoreTarget';
 import { readRevocations } from './revocationLog';
 
 const NO_LOG =
-  'No revocations.log was found, so any removal or erasure since the backup is undone.';
+  'No revocations.log was found, so any removal, erasure or change of a password, code or key since the backup is undone.';
 
 /** Gives what whoever ran it should be told. */
 export async function restoreBackup(services: Services, file: string) {
   const { settings } = services;
   await checkWhole(file, settings);
-  const revocations = await readRevocations([settings.backupDir, dirname(file)]);
+  const folders = [...new Set([settings.backupDir, dirname(file)])];
+  const revocations = await readRevocations(folders);
 
   const target = connect(settings.databaseUrl);
   await beginRestore(target).finally(() => target.destroy());
@@ -29,7 +31,11 @@ export async function restoreBackup(services: Services, file: string) {
   const context = await openContext(services);
   try {
     await startAfresh(context);
-    await replayRevocations(context, revocations ?? []);
+    if (revocations) {
+      // First, so that an inquiry whose agent has since left is handed over with the rest.
+      await replayInquiries(context, folders, revocations);
+      await replayRevocations(context, revocations);
+    }
     await finishRestore(context.db);
     return [...(revocations ? [] : [NO_LOG]), ...(await teamsLeftEmpty(context))];
   } finally {

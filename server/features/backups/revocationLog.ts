@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { appendFile, mkdir, open } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { RECORD_TYPES } from '@domain/records';
 import type { Context } from '@server/Context';
 import type { Database } from '@server/db/connect';
 import { enqueue, type Job } from '@server/jobs/Job';
+import { sealerFor } from '@server/sealing';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
+import { appendLines, readLines } from './jsonLines';
 
 declare module '@server/db/Tables' {
   interface Tables {
@@ -18,7 +19,10 @@ declare module '@server/db/Tables' {
 
 const id = z.guid();
 
-/** Something taken away that a restore must not give back. Ids only: the log is not encrypted. */
+/** The key that replaced another is logged too, as a website or a calendar may be using it. */
+export const loggedKeys = sealerFor<string | null>('logged keys');
+
+/** Something taken away that a restore must not give back. The log is not encrypted. */
 const revocation = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('records'),
@@ -29,6 +33,8 @@ const revocation = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('account'), userId: id, successorId: id.optional() }),
   z.object({ kind: z.literal('password'), userId: id }),
   z.object({ kind: z.literal('inviteCode'), teamId: id }),
+  z.object({ kind: z.literal('intakeKey'), teamId: id, sealedKey: z.string() }),
+  z.object({ kind: z.literal('calendarFeed'), teamId: id, userId: id, sealedKey: z.string() }),
   z.object({ kind: z.literal('team'), teamId: id }),
 ]);
 export type Revocation = z.infer<typeof revocation>;
@@ -36,7 +42,7 @@ export type Revocation = z.infer<typeof revocation>;
 const logEntry = z.object({ id, at: z.iso.datetime(), revocation });
 export type LogEntry = z.infer<typeof logEntry>;
 
-const logIn = (folder: string) => resolve(folder, 'revocations.log');
+export const revocationLogIn = (folder: string) => resolve(folder, 'revocations.log');
 
 /** A job writes the line, so the log holds exactly what was committed. */
 export async function logRevocation({ clock }: Context, db: Database, what: Revocation) {
@@ -48,30 +54,13 @@ export async function logRevocation({ clock }: Context, db: Database, what: Revo
 
 export const appendRevocationJob: Job<LogEntry> = {
   name: 'append_revocation',
-  // The break comes first, so that a line torn by a crash cannot spoil the next.
-  run: ({ settings }, entry) => appendToLog(settings.backupDir, `\n${JSON.stringify(entry)}`),
+  run: ({ settings }, entry) => appendLines(revocationLogIn(settings.backupDir), [entry]),
 };
 
-/** Creates the log if there is none. */
-export async function appendToLog(folder: string, text = '') {
-  await mkdir(folder, { recursive: true, mode: 0o700 });
-  await appendFile(logIn(folder), text, { mode: 0o600, flush: true });
-}
-
 /** The entries of the logs in these folders, oldest first. Nothing if there is no log. */
-export async function readRevocations(folders: string[]) {
-  const files = [...new Set(folders.map(logIn))].filter(existsSync);
+export async function readRevocations(folders: readonly string[]) {
+  const files = folders.map(revocationLogIn).filter(existsSync);
   if (files.length === 0) return undefined;
-  const entries: LogEntry[] = [];
-  for (const file of files) {
-    for await (const line of (await open(file)).readLines()) {
-      try {
-        entries.push(logEntry.parse(JSON.parse(line)));
-      } catch (error) {
-        // The job that tore a line was run again, and wrote it whole.
-        if (!(error instanceof SyntaxError)) throw error;
-      }
-    }
-  }
+  const entries = (await readLines(files)).map((line) => logEntry.parse(line));
   return sortBy(uniqBy(entries, 'id'), 'at');
 }

@@ -1,10 +1,12 @@
 import { readdir, readFile, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { unlessMissing } from '@server/services/unlessMissing';
 import type { Settings } from '@server/settings';
 import { DUMP_FOLDER, FILES_FOLDER, writeArchive, type Entry } from './archive';
 import { backupPath, dropOldBackups, UNFINISHED } from './backupFiles';
+import { appendLines } from './jsonLines';
 import { dumpDatabase } from './postgresTools';
-import { appendToLog } from './revocationLog';
+import { revocationLogIn } from './revocationLog';
 
 const PART_BYTES = 1024 * 1024;
 
@@ -13,7 +15,7 @@ export async function writeBackup(settings: Settings, now: Date) {
   const { backupDir, secret } = settings;
   const file = backupPath(backupDir, now);
   // An empty log tells a restore that nothing was revoked, and not that the log was lost.
-  await appendToLog(backupDir);
+  await appendLines(revocationLogIn(backupDir), []);
   try {
     await writeArchive(file + UNFINISHED, secret, everything(settings));
     await rename(file + UNFINISHED, file);
@@ -49,19 +51,15 @@ async function* inParts(dump: AsyncIterable<Buffer>) {
 }
 
 async function* filesUnder(folder: string, prefix: string, except: string): AsyncGenerator<Entry> {
-  for (const item of (await readdir(folder, { withFileTypes: true }).catch(ifGone)) ?? []) {
+  for (const item of (await readdir(folder, { withFileTypes: true }).catch(unlessMissing)) ?? []) {
     const path = join(folder, item.name);
     // A dot marks a file that is still being written.
     if (item.name.startsWith('.') || path === except) continue;
     if (item.isDirectory()) {
       yield* filesUnder(path, `${prefix}${item.name}/`, except);
     } else {
-      const content = await readFile(path).catch(ifGone);
+      const content = await readFile(path).catch(unlessMissing);
       if (content) yield { name: prefix + item.name, content };
     }
   }
-}
-
-function ifGone(error: NodeJS.ErrnoException): undefined {
-  if (error.code !== 'ENOENT') throw error;
 }

@@ -12,9 +12,10 @@ import { GoogleFault } from '@server/services/google/GoogleFault';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { memberOf } from '../accounts/caller';
-import { closeFeed, feedUrlOf, openFeed, writeFeed } from './feed';
+import { closeFeed, feedUrlOf, openFeed } from './feedAddress';
 import { linkOf, openGrant } from './grants';
 import { finishLinking, startLinking, unlinkGoogle } from './linkGoogle';
+import { writeFeed } from './writeFeed';
 
 const consentAnswer = z.object({ state: z.string().default(''), code: z.string().default('') });
 const feedAddress = z.object({ token: z.hex('There is no calendar at this address') });

@@ -1,12 +1,10 @@
 import type { Context } from '@server/Context';
 import type { Database } from '@server/db/connect';
+import { sealerFor } from '@server/sealing';
 import { ACCESS_ENDED, GoogleFault } from '@server/services/google/GoogleFault';
 import { googleClient, type GoogleClient } from '@server/services/google/oauth';
-import { EncryptJWT, jwtDecrypt } from 'jose';
 import pick from 'lodash/pick.js';
 import type { GoogleLink } from './tables';
-
-const KEY_PURPOSE = 'google grants';
 
 interface Grant {
   email: string;
@@ -19,17 +17,16 @@ export const googleQueue = (teamId: string) => `google:${teamId}`;
 export const linkOf = (db: Database, userId: string) =>
   db.selectFrom('googleLinks').selectAll().where('userId', '=', userId).executeTakeFirst();
 
-export const sealGrant = ({ keyFor }: Context, { email, tokens }: Grant) =>
-  new EncryptJWT({ email, tokens: pick(tokens, 'refresh_token', 'access_token', 'expiry_date') })
-    .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
-    .encrypt(keyFor(KEY_PURPOSE));
+const grants = sealerFor<Grant>('google grants');
 
-/** Nothing, if it was sealed under an earlier APP_SECRET. */
-export const openGrant = ({ keyFor }: Context, { sealedGrant }: GoogleLink) =>
-  jwtDecrypt<Grant>(sealedGrant, keyFor(KEY_PURPOSE)).then(
-    ({ payload }) => payload,
-    () => undefined,
-  );
+export const sealGrant = (context: Context, { email, tokens }: Grant) =>
+  grants.seal(context, {
+    email,
+    tokens: pick(tokens, 'refresh_token', 'access_token', 'expiry_date'),
+  });
+
+export const openGrant = (context: Context, { sealedGrant }: GoogleLink) =>
+  grants.open(context, sealedGrant);
 
 /** Calls Google as the linked account, and keeps the access token if it was renewed on the way. */
 export async function withGrant<Result>(

@@ -4,6 +4,7 @@ import type { Team } from '@domain/records/team';
 import { MINUTE } from '@domain/time';
 import type { Context } from '@server/Context';
 import { enqueue } from '@server/jobs/Job';
+import { logInquiry } from '../backups/inquiryLog';
 import { readTeam, writeTeam } from '../sync/writeTeam';
 import { alertLeadsJob } from './alertLeadsJob';
 
@@ -42,6 +43,7 @@ export function receiveInquiry(
       takeInquiry(deed, inquiry, rotation?.lastMemberId),
     );
     if (!taken) return;
+    await logInquiry(transaction, { inquiry, request: taken.request });
 
     const { id: requestId, assigneeId: lastMemberId, createdAt } = taken.request;
     if (taken.tookTurn) {

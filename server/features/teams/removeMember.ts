@@ -14,15 +14,23 @@ export async function removeMember(
   transaction: TeamTransaction,
   { actorId, memberId, successorId }: Removal,
 ) {
-  const { db, context } = transaction;
   const { name } = await transaction.act(actorId, (deed) =>
     endMembership(deed, memberId, successorId),
   );
   await replaceInviteCode(transaction, actorId);
+  await detachAccount(transaction, memberId, name);
+}
+
+/** `name` is the one that they last had in the team. */
+export async function detachAccount(
+  { db, context, teamId }: TeamTransaction,
+  id: string,
+  name?: string,
+) {
   await db
     .updateTable('accounts')
     .set({ teamId: null, removedAt: context.clock(), name })
-    .where('id', '=', memberId)
+    .where((column) => column.and({ id, teamId }))
     .execute();
-  await signal(memberId).execute(db);
+  await signal(id).execute(db);
 }
