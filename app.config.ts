@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins.js';
+import { withEntitlementsPlist, withGradleProperties } from 'expo/config-plugins.js';
 
 const BRAND = '#047857';
 
@@ -17,12 +17,20 @@ const withRoomForRecords = (base: ExpoConfig) =>
     return gradle;
   });
 
-export default withRoomForRecords({
+/** Every notification is raised on the phone, and a free Apple account cannot sign for push. */
+const withoutRemotePush = (base: ExpoConfig) =>
+  withEntitlementsPlist(base, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+
+const config: ExpoConfig = {
   name: 'Keyturn',
   slug: 'keyturn',
   scheme: 'keyturn',
   version: '0.1.0',
   icon: asset('icon.png'),
+  primaryColor: BRAND,
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'app.keyturn', supportsTablet: true },
   android: {
@@ -31,13 +39,20 @@ export default withRoomForRecords({
     allowBackup: false,
     // Without it a reminder may come an hour late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Expo's template asks to draw over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: asset('adaptive-icon.png'), backgroundColor: BRAND },
   },
   web: { output: 'single', favicon: asset('favicon.png'), themeColor: BRAND },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
-    'expo-localization',
+    'expo-image',
+    'expo-sharing',
+    'expo-status-bar',
+    'expo-web-browser',
+    // The app is in English, and would be mirrored on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
     'expo-background-task',
     ['expo-notifications', { icon: asset('notification-icon.png'), color: BRAND }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -60,4 +75,6 @@ export default withRoomForRecords({
       },
     ],
   ],
-});
+};
+
+export default withoutRemotePush(withRoomForRecords(config));

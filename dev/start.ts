@@ -46,7 +46,7 @@ const server = await buildServer(context, { logger: { level: 'warn' } });
 await startWorker(context, server.log);
 await server.listen({ host: settings.host, port: settings.port });
 
-const bundler = spawnExpo(['start', 'dev/app', '--web', '--port', APP_PORT], {
+const bundler = spawnExpo(['start', 'dev/app', '--web', '--dev-client', '--port', APP_PORT], {
   EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? settings.publicUrl,
   BROWSER: 'none',
   // Or Expo downloads its DevTools and advertises itself on the network.

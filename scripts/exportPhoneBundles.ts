@@ -1,15 +1,17 @@
+import { checkBundleSources } from './checkBundleSources';
 import { runExpo } from './expo';
+
+const OUTPUT = 'dist/phones';
+const PLATFORMS = ['ios', 'android'];
 
 // The JavaScript alone: it catches imports that only the web accepts.
 await runExpo([
   'export',
-  '--platform',
-  'ios',
-  '--platform',
-  'android',
+  ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
   '--no-bytecode',
   '--no-minify',
   '--source-maps',
   '--output-dir',
-  'dist/phones',
+  OUTPUT,
 ]);
+await checkBundleSources(OUTPUT, PLATFORMS.length);

@@ -1,8 +1,14 @@
 import memoize from 'lodash/memoize.js';
+import { isTimeZone } from '../isTimeZone';
 
 const calendarOf = memoize(
   (timeZone: string) =>
-    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit' }),
+    new Intl.DateTimeFormat('en-US', {
+      // An older phone knows Europe/Kyiv, say, only by a former name. Its own zone does instead.
+      timeZone: isTimeZone(timeZone) ? timeZone : undefined,
+      year: 'numeric',
+      month: '2-digit',
+    }),
 );
 
 /** The month, as `2027-03`, that a moment falls in for people in that zone. */

@@ -2,16 +2,9 @@ import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
 import { isLead, nobody, wholeTeam } from '../access';
 import { currency, id, listOf, optional, requiredText, trackedFields } from '../fields';
+import { isTimeZone } from '../isTimeZone';
 import { LIMITS } from '../limits';
 import { fieldNames, type RecordRules } from './RecordRules';
-
-function isTimeZone(timeZone: string) {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
-}
 
 export const teamBasics = {
   name: requiredText(LIMITS.name, 'Team name required'),

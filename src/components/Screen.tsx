@@ -2,7 +2,9 @@ import { CONTENT_WIDTH, GAP, GUTTER } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 import { router } from 'expo-router';
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FieldScroll } from './FieldScroll';
 import { IconButton } from './IconButton';
 import { Column, Inline } from './layout';
 import { ScreenTitle } from './ScreenTitle';
@@ -57,12 +59,12 @@ export function Page({ children }: { children: ReactNode }) {
 export function PageScroll({ children }: { children: ReactNode }) {
   const paddingBottom = useBottomClearance();
   return (
-    <ScrollView
+    <FieldScroll
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[useStyles().content, { paddingBottom }]}
     >
       {children}
-    </ScrollView>
+    </FieldScroll>
   );
 }
 
@@ -76,11 +78,12 @@ export function Screen({ children, ...header }: HeaderProps & { children: ReactN
   );
 }
 
-/** Wraps the whole window, so that every screen inside ends above the keyboard. */
+/** Wraps the whole window, so that every screen and sheet inside ends above the keyboard. */
 export function AboveKeyboard({ children }: { children: ReactNode }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={useStyles().page}>
-      {children}
+      {/* Measured afresh in here, so that no room is kept for a home bar that the keyboard hides. */}
+      <SafeAreaProvider>{children}</SafeAreaProvider>
     </KeyboardAvoidingView>
   );
 }

@@ -2,16 +2,16 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { GAP, GUTTER, RADIUS, SHADOW } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from './Backdrop';
+import { FieldScroll } from './FieldScroll';
 import { IconButton } from './IconButton';
 import { Inline } from './layout';
-import { NextSheet } from './overlays';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
-import { ToastHost } from './ToastHost';
 import { useSheetDrag } from './useSheetDrag';
 
 interface Props {
@@ -30,60 +30,47 @@ interface Props {
 export function Sheet({ title, onClose, children, footer, peeks = false, holdsList }: Props) {
   const styles = useStyles();
   const isWide = useIsWide();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const dismiss = () => onClose();
   const { drag, dragStyle } = useSheetDrag({ enabled: !isWide, peeks, onDismiss: dismiss });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={dismiss}
-    >
-      <GestureHandlerRootView style={styles.scrim}>
-        <Backdrop onPress={dismiss} />
-        <KeyboardAvoidingView behavior="padding" style={[styles.stage, isWide && styles.wideStage]}>
-          <Animated.View
-            style={[
-              styles.panel,
-              isWide ? styles.dialog : [{ paddingBottom: bottom }, dragStyle],
-              holdsList && styles.tall,
-            ]}
-          >
-            <GestureDetector gesture={drag}>
-              <View collapsable={false}>
-                {!isWide && <View style={styles.grip} />}
-                <Inline style={styles.head}>
-                  <Text variant="heading" level={2}>
-                    {title}
-                  </Text>
-                  <IconButton icon="close" label="Close" variant="plain" onPress={dismiss} />
-                </Inline>
-              </View>
-            </GestureDetector>
-            {holdsList ? (
-              <View style={[styles.content, styles.fill]}>{children}</View>
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            )}
-            {footer !== undefined && (
-              <Inline gap={GAP} wrap style={styles.footer}>
-                {footer}
+    <Overlay label={title} onClose={dismiss} style={styles.scrim}>
+      <Backdrop onPress={dismiss} />
+      <View style={[styles.stage, { marginTop: top }, isWide && styles.wideStage]}>
+        <Animated.View
+          style={[
+            styles.panel,
+            isWide ? styles.dialog : [{ paddingBottom: bottom }, dragStyle],
+            holdsList && styles.tall,
+          ]}
+        >
+          <GestureDetector gesture={drag}>
+            <View collapsable={false}>
+              {!isWide && <View style={styles.grip} />}
+              <Inline style={styles.head}>
+                <Text variant="heading" level={2}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label="Close" variant="plain" onPress={dismiss} />
               </Inline>
-            )}
-          </Animated.View>
-        </KeyboardAvoidingView>
-        <ToastHost />
-        <NextSheet />
-      </GestureHandlerRootView>
-    </Modal>
+            </View>
+          </GestureDetector>
+          {holdsList ? (
+            <View style={[styles.content, styles.fill]}>{children}</View>
+          ) : (
+            <FieldScroll keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </FieldScroll>
+          )}
+          {footer !== undefined && (
+            <Inline gap={GAP} wrap style={styles.footer}>
+              {footer}
+            </Inline>
+          )}
+        </Animated.View>
+      </View>
+    </Overlay>
   );
 }
 

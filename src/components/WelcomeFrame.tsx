@@ -1,8 +1,9 @@
 import { GUTTER, RADIUS } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { FieldScroll } from './FieldScroll';
 import { Column } from './layout';
 import { Logo } from './Logo';
 import { ScreenTitle } from './ScreenTitle';
@@ -24,7 +25,7 @@ export function WelcomeFrame({
     <SafeAreaView role="main" style={styles.page}>
       <View style={[styles.circle, styles.upperCircle]} />
       <View style={[styles.circle, styles.lowerCircle]} />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>
+      <FieldScroll keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>
         <Column gap={GUTTER} style={styles.column}>
           <Column gap={8} style={styles.head}>
             <Logo />
@@ -36,7 +37,7 @@ export function WelcomeFrame({
           </Column>
           {children}
         </Column>
-      </ScrollView>
+      </FieldScroll>
     </SafeAreaView>
   );
 }

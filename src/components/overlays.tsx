@@ -1,5 +1,6 @@
 import { focus } from '@/services/focus';
 import { createContext, Fragment, use, useEffect, type ReactNode } from 'react';
+import { Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
 
 interface Overlay {
@@ -15,6 +16,8 @@ export type Close<Result = void> = (result?: Result) => void;
 
 /** Shows a `Sheet` over everything. Resolves with what it closes with: nothing if dismissed. */
 export function openSheet<Result = void>(render: (close: Close<Result>) => ReactNode) {
+  // Or it would go on typing into a field behind the sheet.
+  if (Platform.OS !== 'web') Keyboard.dismiss();
   return new Promise<Result | undefined>((resolve) => {
     const id = ++lastId;
     const close: Close<Result> = (result) => {
@@ -29,7 +32,13 @@ export function openSheet<Result = void>(render: (close: Close<Result>) => React
 
 const DepthContext = createContext(0);
 
-/** Each sheet draws the next inside itself, as iOS stacks modals in no other way. */
+/** Whether a sheet is open above the one that asks or, asked outside any, at all. */
+export function useIsCovered() {
+  const depth = use(DepthContext);
+  return useOverlays(({ open }) => open.length > depth);
+}
+
+/** Each sheet draws the next inside itself. */
 export function NextSheet() {
   const depth = use(DepthContext);
   const overlay = useOverlays(({ open }) => open[depth]);

@@ -22,6 +22,9 @@ export const ScreenStack = memo(function ScreenStack() {
         headerShown: false,
         presentation: PRESENTATION,
         animation: isTabPath(pathOf(route.name)) ? 'none' : 'default',
+        gestureEnabled: !isTabPath(pathOf(route.name)),
+        // From iOS 26 a swipe anywhere goes back, which would take it from the inbox's cards.
+        fullScreenGestureEnabled: false,
       })}
       unstable_screenErrorBoundary={BrokenScreen}
       screenLayout={({ route, children }) => (

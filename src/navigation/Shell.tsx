@@ -12,13 +12,16 @@ import { ScreenStack } from './ScreenStack';
 import { SideRail } from './SideRail';
 import { SyncStrip } from './SyncStrip';
 
+// On a phone, screens scroll on under the bottom bar and the home bar.
+const EDGES_ABOVE_BAR = ['top', 'left', 'right'] as const;
+
 export function Shell() {
   const styles = useStyles();
   const isWide = useIsWide();
   const pathname = usePathname();
   useSearchShortcut();
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.window}>
+    <SafeAreaView edges={isWide ? undefined : EDGES_ABOVE_BAR} style={styles.window}>
       <SyncStrip />
       {/* Before the screen, as a keyboard would never get past an endless list. */}
       {!isWide && !isFormPath(pathname) && <BottomBar />}

@@ -1,12 +1,15 @@
+import { refetchOnReturn } from '@/api/refetchOnReturn';
 import { FirstSyncScreen } from '@/auth/screens/FirstSyncScreen';
 import { NewPasswordScreen } from '@/auth/screens/NewPasswordScreen';
 import { TeamSetupScreen } from '@/auth/screens/TeamSetupScreen';
 import { AccountContext, useSessionState } from '@/auth/useSession';
 import { resetListFilters } from '@/components/list/listFilters';
+import { UnderOverlays } from '@/components/Overlay';
 import { SheetHost } from '@/components/overlays';
 import { useSelect, useSync } from '@/sync/hooks';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { findFocusedRoute, useNavigationState } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Shell } from './Shell';
 
@@ -27,7 +30,9 @@ export function TeamLayout() {
 }
 
 function ToSignIn({ returnsHere }: { returnsHere: boolean }) {
-  const [next] = useState(useUnstableGlobalHref());
+  // On Android the router has no address until it has drawn a screen, only the link's own path.
+  const linkedPath = useNavigationState((state) => findFocusedRoute(state)?.path);
+  const [next] = useState(useUnstableGlobalHref() || linkedPath?.replace(/^\/?/, '/') || '/');
   return (
     <Redirect
       href={{ pathname: '/sign-in', params: returnsHere && next !== '/' ? { next } : {} }}
@@ -48,9 +53,10 @@ function AccountScope({ children }: { children: ReactNode }) {
       }),
   );
   useEffect(() => resetListFilters, []);
+  useEffect(() => refetchOnReturn(), []);
   return (
     <QueryClientProvider client={queries}>
-      {children}
+      <UnderOverlays>{children}</UnderOverlays>
       <SheetHost />
     </QueryClientProvider>
   );

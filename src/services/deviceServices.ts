@@ -8,14 +8,14 @@ import { openDeviceStorage } from './deviceStorage';
 import { setTimer } from './setTimer';
 import { tabs } from './tabs';
 
-export const deviceServices = (): Omit<AppServices, 'pushChannel'> => ({
-  apiUrl: apiUrl(),
-  openSocket: (url) => new WebSocket(url),
+export const deviceServices = (url = apiUrl()): Omit<AppServices, 'pushChannel'> => ({
+  apiUrl: url,
+  openSocket: (address) => new WebSocket(address),
   storage: openDeviceStorage(),
   files: deviceFiles,
   tokenStore,
   tabs,
-  watchConnectivity: deviceConnectivity(apiUrl()),
+  watchConnectivity: deviceConnectivity(url),
   clock: () => Date.now(),
   setTimer,
   newId: randomUUID,

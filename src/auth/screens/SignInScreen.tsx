@@ -7,6 +7,7 @@ import { CodeRequestForm } from '../components/CodeRequestForm';
 import { PasswordSignInForm } from '../components/PasswordSignInForm';
 import { SignUpForm } from '../components/SignUpForm';
 import type { SignInStep } from '../components/SignInStep';
+import { AfterIntroduction } from '../introduction/AfterIntroduction';
 import { useSessionState } from '../useSession';
 
 const STEPS = {
@@ -45,17 +46,19 @@ export function SignInScreen() {
 
   const { Form, ...heading } = STEPS[step.name];
   return (
-    <WelcomeFrame {...heading}>
-      {notice === 'expired' && (
-        <Notice
-          title="Please sign in again"
-          detail="Changes that were not yet sent are kept, and will sync once you are back."
-        />
-      )}
-      {notice === 'erased' && (
-        <Notice title="Your account was deleted" detail="This device has been cleared." />
-      )}
-      <Form step={step} goTo={setStep} />
-    </WelcomeFrame>
+    <AfterIntroduction>
+      <WelcomeFrame {...heading}>
+        {notice === 'expired' && (
+          <Notice
+            title="Please sign in again"
+            detail="Changes that were not yet sent are kept, and will sync once you are back."
+          />
+        )}
+        {notice === 'erased' && (
+          <Notice title="Your account was deleted" detail="This device has been cleared." />
+        )}
+        <Form step={step} goTo={setStep} />
+      </WelcomeFrame>
+    </AfterIntroduction>
   );
 }

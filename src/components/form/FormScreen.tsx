@@ -35,7 +35,7 @@ export function FormScreen({ title, backTo, saveLabel, form, children }: Props) 
       <PageScroll>
         <Card style={styles.card}>{children}</Card>
       </PageScroll>
-      <View style={[styles.foot, { paddingBottom: bottom }]}>
+      <View style={[styles.foot, !isWide && { paddingBottom: bottom }]}>
         <Column style={styles.actions}>
           <FormFailure form={form} />
           <Button

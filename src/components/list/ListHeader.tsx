@@ -1,4 +1,6 @@
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../IconButton';
@@ -35,6 +37,7 @@ export function ListHeader({ title, subtitle, search, add, filter, overflow }: P
     setSearching(false);
     search.onSearch('');
   }
+  useAndroidBack(useIsFocused() && isSearching, endSearch);
 
   if (isSearching) {
     return (

@@ -1,7 +1,7 @@
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { haptics } from '@/services/haptics';
 import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useCallback, useMemo, useState } from 'react';
 
 export type Selection<Item extends { id: string }> = ReturnType<typeof useSelection<Item>>;
 
@@ -19,15 +19,8 @@ export function useSelection<Item extends { id: string }>(items: readonly Item[]
     });
   }, []);
 
-  const catchesBack = useIsFocused() && isOn && Platform.OS === 'android';
-  useEffect(() => {
-    if (!catchesBack) return undefined;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIds(undefined);
-      return true;
-    });
-    return () => listener.remove();
-  }, [catchesBack]);
+  const end = () => setIds(undefined);
+  useAndroidBack(useIsFocused() && isOn, end);
 
   return {
     isOn,
@@ -38,6 +31,6 @@ export function useSelection<Item extends { id: string }>(items: readonly Item[]
     toggle,
     selectNone: () => setIds(new Set()),
     selectAll: () => setIds(new Set(items.map(({ id }) => id))),
-    end: () => setIds(undefined),
+    end,
   };
 }

@@ -1,5 +1,4 @@
 import { PHONE_RETURN_URL } from '@domain/appointments/calendarLinks';
-import { parse } from 'expo-linking';
 import { router } from 'expo-router';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
@@ -8,6 +7,7 @@ export const consentPage = {
   async open(url: string) {
     const result = await openAuthSessionAsync(url, PHONE_RETURN_URL);
     // Android may say "dismiss" after a success, but there the link reaches the router by itself.
-    if (result.type === 'success') router.setParams(parse(result.url).queryParams ?? {});
+    if (result.type === 'success')
+      router.setParams(Object.fromEntries(new URL(result.url).searchParams));
   },
 };

@@ -25,14 +25,16 @@ const timeout = 10 * MINUTE;
 export function transferCalls(api: ApiClient) {
   function upload<Answer>(
     url: string,
-    { file, uri, name, mimeType = 'application/octet-stream' }: DocumentPickerAsset,
+    { file, uri, name, mimeType }: DocumentPickerAsset,
     choices: ImportChoices,
     options: AxiosRequestConfig,
   ) {
     const form = new FormData();
     form.append('choices', JSON.stringify(choices));
+    // Android's picker may give null, and its networking refuses a file of no type.
+    const type = mimeType ?? 'application/octet-stream';
     // A phone has no File, and reads the bytes from their address as it sends them.
-    form.append('file', file ?? ({ uri, name, type: mimeType } as unknown as Blob));
+    form.append('file', file ?? ({ uri, name, type } as unknown as Blob));
     const headers = { 'content-type': 'multipart/form-data' };
     return api.post<Answer>(url, form, { ...options, headers, timeout });
   }

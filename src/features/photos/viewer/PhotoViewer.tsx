@@ -1,15 +1,15 @@
 import { IconButton } from '@/components/IconButton';
 import { Inline } from '@/components/layout';
-import { NextSheet, openSheet } from '@/components/overlays';
+import { Overlay } from '@/components/Overlay';
+import { openSheet } from '@/components/overlays';
 import { Text } from '@/components/Text';
 import { GUTTER } from '@/theme/metrics';
 import { dark } from '@/theme/palettes';
 import { ThemeContext } from '@/theme/useTheme';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { Modal, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { useArrowKeys } from './useArrowKeys';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
@@ -25,23 +25,16 @@ function PhotoViewer({
   first: number;
   onClose(): void;
 }) {
-  const { top, bottom } = useSafeAreaInsets();
   const [index, setIndex] = useState(first);
   const step = (by: number) => setIndex((current) => (current + by + ids.length) % ids.length);
   useArrowKeys(step);
   const place = `${index + 1} of ${ids.length}`;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Photo viewer"
-      onRequestClose={onClose}
-    >
+    <Overlay label="Photo viewer" onClose={onClose} style={styles.room}>
       <ThemeContext value={dark}>
         <StatusBar style="light" />
-        <GestureHandlerRootView style={[styles.room, { paddingTop: top, paddingBottom: bottom }]}>
+        <SafeAreaView style={styles.room}>
           <Inline style={[styles.bar, styles.top]}>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Inline>
@@ -63,10 +56,9 @@ function PhotoViewer({
               <IconButton icon="chevron-forward" label="Next photo" onPress={() => step(1)} />
             )}
           </Inline>
-        </GestureHandlerRootView>
+        </SafeAreaView>
       </ThemeContext>
-      <NextSheet />
-    </Modal>
+    </Overlay>
   );
 }
 
