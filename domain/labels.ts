@@ -68,4 +68,17 @@ export const REQUEST_FIELD_LABELS: Record<keyof typeof requestFields, string> = 
   commission: 'Commission',
 };
 
+/** A seller or landlord has a price and a property, where a buyer has a budget and wishes. */
+export const REQUEST_LABELS_BY_SIDE = {
+  seeking: REQUEST_FIELD_LABELS,
+  offering: {
+    ...REQUEST_FIELD_LABELS,
+    budgetMin: 'Minimum price',
+    budgetMax: 'Asking price',
+    targetArea: 'Location',
+    minRooms: 'Rooms',
+    minAreaM2: 'Size (m²)',
+  },
+};
+
 export const FORMER_MEMBER = 'Former member';

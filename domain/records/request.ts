@@ -69,6 +69,11 @@ export const isOpen = ({ status }: CustomerRequest) => status !== 'won' && statu
 /** Who may assign, share and delete a request. */
 export const managesRequest = leadOr('assigneeId');
 
+const MINIMUM_TOO_HIGH = {
+  seeking: 'Minimum budget cannot be above the maximum',
+  offering: 'Minimum price cannot be above the asking price',
+};
+
 export const requestRules: RecordRules<CustomerRequest> = {
   noun: 'request',
   schema,
@@ -101,7 +106,7 @@ export const requestRules: RecordRules<CustomerRequest> = {
     settle(request, { before, deed }) {
       const { budgetMin, budgetMax, status, lostReason, customerId } = request;
       if (budgetMin !== null && budgetMax !== null && budgetMin > budgetMax) {
-        throw new Refusal('invalid', 'Minimum budget cannot be above the maximum', 'budgetMin');
+        throw new Refusal('invalid', MINIMUM_TOO_HIGH[request.side], 'budgetMin');
       }
       if (status === 'lost' && !lostReason) {
         throw new Refusal('invalid', 'Reason required', 'lostReason');

@@ -16,13 +16,13 @@ export const describeRequest = (request: CustomerRequest) =>
   [describeNeed(request), request.targetArea].filter(Boolean).join(' · ');
 
 export function describeBudget(
-  { budgetMin, budgetMax, currency }: CustomerRequest,
+  { budgetMin, budgetMax, currency, side }: CustomerRequest,
   format = formatMoney,
 ) {
   const [from, to] = [budgetMin, budgetMax].map((amount) =>
     amount === null ? null : format(amount, currency),
   );
   if (from && to) return from === to ? to : `${from} – ${to}`;
-  if (to) return `Up to ${to}`;
+  if (to) return side === 'offering' ? to : `Up to ${to}`;
   return from ? `From ${from}` : null;
 }

@@ -1,3 +1,4 @@
+import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { useIsWide } from '@/hooks/useIsWide';
 import { GAP, GUTTER, RADIUS, SHADOW } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
@@ -28,6 +29,7 @@ interface Props {
 
 /** A bottom sheet on a phone, a dialog on a wide screen. Show it with `openSheet`. */
 export function Sheet({ title, onClose, children, footer, peeks = false, holdsList }: Props) {
+  useBrowserBack(onClose);
   const styles = useStyles();
   const isWide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();

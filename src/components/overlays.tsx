@@ -1,5 +1,5 @@
 import { focus } from '@/services/focus';
-import { createContext, Fragment, use, useEffect, type ReactNode } from 'react';
+import { createContext, Fragment, use, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
 
@@ -53,5 +53,8 @@ export function NextSheet() {
 /** Draws the open sheets, and dismisses them when it leaves the screen. */
 export function SheetHost() {
   useEffect(() => () => useOverlays.getState().open.forEach((overlay) => overlay.dismiss()), []);
-  return <NextSheet />;
+  // The host before this one dismisses its sheets only once this one has been drawn.
+  const [lastBefore] = useState(lastId);
+  const hasLeftovers = useOverlays(({ open }) => open.some(({ id }) => id <= lastBefore));
+  return hasLeftovers ? null : <NextSheet />;
 }

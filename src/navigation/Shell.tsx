@@ -1,5 +1,6 @@
 import { AlertListener } from '@/features/alerts/components/AlertListener';
 import { useSearchShortcut } from '@/features/search/useSearchShortcut';
+import { useRoleNews } from '@/features/team/hooks/useRoleNews';
 import { useIsWide } from '@/hooks/useIsWide';
 import { themedStyles } from '@/theme/useTheme';
 import { usePathname } from 'expo-router';
@@ -19,6 +20,7 @@ export function Shell() {
   const styles = useStyles();
   const isWide = useIsWide();
   const pathname = usePathname();
+  useRoleNews();
   useSearchShortcut();
   return (
     <SafeAreaView edges={isWide ? undefined : EDGES_ABOVE_BAR} style={styles.window}>

@@ -108,6 +108,8 @@ test('a selection is assigned and shared, and a removed agent’s work passes on
   await button(page, 'Save').click();
   await expect(card(toms, 'Cy Cedar')).toBeHidden();
 
+  // His sheet is still open when he loses the team.
+  await button(toms, 'Filters').click();
   await goTo(page, 'Team');
   await expect(text(page, team.inviteCode)).toBeVisible();
   await button(page, /^Tom Agent 2 open requests/).click();
@@ -117,7 +119,7 @@ test('a selection is assigned and shared, and a removed agent’s work passes on
   await button(dialog(page), /^Eve Agent/).click();
   await button(page, 'Hand over and remove').click();
 
-  await expect(text(toms, 'You were removed from your team')).toBeVisible();
+  await expect(text(toms, 'You are no longer in your team')).toBeVisible();
   await expect
     .poll(async () => JSON.stringify(await toms.context().storageState({ indexedDB: true })))
     .not.toContain('Ann Ash');

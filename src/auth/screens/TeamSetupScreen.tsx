@@ -27,7 +27,7 @@ export function TeamSetupScreen() {
       {wasRemoved && (
         <Notice
           tone="orange"
-          title="You were removed from your team"
+          title="You are no longer in your team"
           detail="Its records have been cleared from this device."
         />
       )}

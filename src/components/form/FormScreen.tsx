@@ -1,15 +1,17 @@
 import { useIsWide } from '@/hooks/useIsWide';
 import { CONTENT_WIDTH, GAP, GUTTER } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../Button';
 import { Card, Divider } from '../Card';
 import { Column } from '../layout';
+import { Notice } from '../Notice';
 import { Header, Page, PageScroll } from '../Screen';
 import { Text } from '../Text';
 import { FormFailure } from './FormFailure';
+import { FormWarningContext } from './FormWarning';
 import { useLeaveGuard } from './useLeaveGuard';
 import type { FormStatus } from './useZodForm';
 
@@ -27,7 +29,9 @@ export function FormScreen({ title, backTo, saveLabel, form, children }: Props) 
   const styles = useStyles();
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
+  const warning = use(FormWarningContext);
   useLeaveGuard(form.isDirty && !form.isSubmitting);
+  if (warning?.ifUntouched && !form.isDirty) return warning.ifUntouched;
 
   return (
     <Page>
@@ -37,6 +41,9 @@ export function FormScreen({ title, backTo, saveLabel, form, children }: Props) 
       </PageScroll>
       <View style={[styles.foot, !isWide && { paddingBottom: bottom }]}>
         <Column style={styles.actions}>
+          {warning && !form.failure && !form.isSubmitting && (
+            <Notice tone="orange" icon="warning" title={warning.title} detail={warning.detail} />
+          )}
           <FormFailure form={form} />
           <Button
             label={saveLabel}

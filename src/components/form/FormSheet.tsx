@@ -3,6 +3,7 @@ import { Button } from '../Button';
 import { FOOTER, Sheet } from '../Sheet';
 import { FormFailure } from './FormFailure';
 import { confirmDiscard } from './useLeaveGuard';
+import { useReloadGuard } from './useReloadGuard';
 import type { FormStatus } from './useZodForm';
 
 interface Props {
@@ -16,7 +17,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A short form in a sheet. A stray tap outside it asks before losing what was typed. */
+/** A short form in a sheet. Every way out of it asks before losing what was typed. */
 export function FormSheet({
   title,
   saveLabel = 'Save',
@@ -26,6 +27,7 @@ export function FormSheet({
   onClose,
   children,
 }: Props) {
+  useReloadGuard(form.isDirty);
   async function dismiss() {
     if (!form.isDirty || (await confirmDiscard())) onClose();
   }
@@ -35,7 +37,7 @@ export function FormSheet({
       onClose={dismiss}
       footer={
         <>
-          <Button variant="outlined" label={cancelLabel} onPress={onClose} style={FOOTER.other} />
+          <Button variant="outlined" label={cancelLabel} onPress={dismiss} style={FOOTER.other} />
           <Button
             variant={destructive ? 'danger' : 'primary'}
             label={saveLabel}

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-/** The router hears nothing of a reload or a closed tab, and of Back only when it is too late. */
+/** The router hears of Back and Forward only when it is too late. */
 export function guardBrowserExits(formPath: string | undefined, mayLeave: () => Promise<boolean>) {
   if (Platform.OS !== 'web') return undefined;
   const guard = new AbortController();
@@ -15,7 +15,6 @@ export function guardBrowserExits(formPath: string | undefined, mayLeave: () => 
     window.navigation.traverseTo(event.destination.key);
   }
 
-  window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
   window.navigation?.addEventListener('navigate', askBeforeGoingBack, { signal });
   return () => guard.abort();
 }

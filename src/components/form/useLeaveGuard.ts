@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { confirm } from '../confirm';
 import { guardBrowserExits } from './guardBrowserExits';
+import { useReloadGuard } from './useReloadGuard';
 
 export const confirmDiscard = () =>
   confirm({
@@ -18,6 +19,7 @@ export function useLeaveGuard(hasUnsaved: boolean) {
   const navigation = useNavigation();
   const pathname = usePathname();
   const formPath = useIsFocused() ? pathname : undefined;
+  useReloadGuard(hasUnsaved);
   usePreventRemove(hasUnsaved, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });

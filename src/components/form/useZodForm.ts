@@ -4,6 +4,7 @@ import {
   useForm,
   type Control,
   type DefaultValues,
+  type FieldError,
   type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
@@ -15,7 +16,7 @@ export interface FormStatus {
   submit(): Promise<void>;
   isDirty: boolean;
   isSubmitting: boolean;
-  /** An error that belongs to no field. */
+  /** An error that belongs to no field on screen. */
   failure: string | undefined;
 }
 
@@ -64,6 +65,8 @@ export function useZodForm<Values extends FieldValues, Output extends FieldValue
     submit,
     isDirty: isDirty && !isSubmitSuccessful,
     isSubmitting,
-    failure: errors.root?.message,
+    // An error has a `ref` only if an input was drawn for it.
+    failure: (Object.values(errors) as FieldError[]).find(({ message, ref }) => message && !ref)
+      ?.message,
   };
 }

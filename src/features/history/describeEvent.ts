@@ -6,7 +6,7 @@ import { STATUS_LOOK } from '@/features/requests/statusLook';
 import { memberName } from '@/sync/hooks';
 import type { RecordView } from '@/sync/SyncState';
 import type { Tone } from '@/theme/palettes';
-import { REQUEST_FIELD_LABELS, STATUS_LABELS } from '@domain/labels';
+import { REQUEST_LABELS_BY_SIDE, STATUS_LABELS } from '@domain/labels';
 import type { HistoryEvent, HistoryKind, HistoryPayloads } from '@domain/records/historyEvent';
 import type { CustomerRequest } from '@domain/records/request';
 
@@ -26,6 +26,12 @@ export type Describer<Kind extends HistoryKind> = (
 const names = (records: RecordView, ids: string[]) =>
   ids.map((id) => memberName(records, id)).join(', ');
 
+/** Fields that are set by a control of their own, and not in the form. */
+const EDITED_ALONE: Partial<Record<string, Pick<EventDescription, 'icon' | 'title'>>> = {
+  followUpAt: { icon: 'alarm', title: 'Follow-up changed' },
+  questionSetIds: { icon: 'help-circle', title: 'Questions chosen' },
+};
+
 const describeEdit: Describer<'edited'> = (
   { action, changes = {}, superseded },
   records,
@@ -42,7 +48,7 @@ const describeEdit: Describer<'edited'> = (
     const words = values.map(
       (value) => describeField(records, request, field as RequestField, value) || 'none',
     );
-    return `${REQUEST_FIELD_LABELS[field as RequestField] ?? field}: ${words.join(' → ')}`;
+    return `${REQUEST_LABELS_BY_SIDE[request.side][field as RequestField] ?? field}: ${words.join(' → ')}`;
   };
   if (superseded) {
     const lines = Object.entries(superseded).map(([field, value]) => line(field, value));
@@ -52,6 +58,7 @@ const describeEdit: Describer<'edited'> = (
     icon: 'create',
     tone: 'grey',
     title: 'Details edited',
+    ...EDITED_ALONE[Object.keys(changes).join()],
     lines: Object.entries(changes).map(([field, { from, to }]) => line(field, from, to)),
   };
 };

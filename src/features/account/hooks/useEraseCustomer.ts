@@ -18,6 +18,8 @@ export function useEraseCustomer() {
       destructive: true,
     });
     if (!agreed) return false;
+    // Waiting changes go first: refused afterwards, they would keep the customer's details here.
+    await sync.syncNow();
     await erasureCalls(api).eraseCustomer(id);
     void sync.syncNow();
     toast.success('Customer erased');

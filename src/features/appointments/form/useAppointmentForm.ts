@@ -11,6 +11,7 @@ import {
   END_BEFORE_START,
   type Appointment,
 } from '@domain/records/appointment';
+import { Refusal } from '@domain/Refusal';
 import type { RecordSource } from '@domain/store/RecordSource';
 import { edits } from '@domain/sync/edits';
 import { toInstant } from '@domain/time';
@@ -64,6 +65,9 @@ export function useAppointmentForm(
       syncToCalendar: initial.syncToCalendar,
     },
     async (values) => {
+      // It would be kept for a restore, but nobody would see it or be reminded.
+      if (readRecords().get('request', values.requestId)?.deletedAt)
+        throw new Refusal('conflict', 'This request was deleted. Restore it first', 'requestId');
       await save(
         ...(opened
           ? changesTo(opened, values, toInstant(clock()))

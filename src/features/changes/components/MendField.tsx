@@ -91,12 +91,14 @@ function LinkField({ change, ...frame }: Frame & { change: Change }) {
     const records = readRecords();
     const type = linkedType(records, change, frame.name);
     if (!type) return [];
-    const named = records.get(type, String(change.set?.[frame.name]));
+    const id = change.set?.[frame.name];
+    const named = records.get(type, String(id));
     const deleted = named && !isLive(named) ? [named] : [];
-    return [...deleted, ...records.list(type)].map((record) => ({
+    const held = [...deleted, ...records.list(type)].map((record) => ({
       value: record.id,
       label: `${nameRecord(records, type, record)}${isLive(record) ? '' : ' (removed)'}`,
     }));
+    return id && !named ? [{ value: String(id), label: 'No longer available' }, ...held] : held;
   }, [change, frame.name, readRecords]);
   return <PickerField {...frame} options={options} noneLabel="None" />;
 }

@@ -1,11 +1,14 @@
 import { Button } from '@/components/Button';
 import { MultipleChoice } from '@/components/Chip';
-import { SwitchField } from '@/components/form/ChoiceField';
+import { PickerField, SwitchField } from '@/components/form/ChoiceField';
 import { Field } from '@/components/form/Field';
 import { FormScreen, FormSection } from '@/components/form/FormScreen';
 import { EmailField, PhoneField, TextField } from '@/components/form/TextField';
 import { IconButton } from '@/components/IconButton';
 import { Column, Columns, Inline } from '@/components/layout';
+import { useMe, useMembers } from '@/sync/hooks';
+import { namedOptions } from '@/utils/options';
+import { leadOr } from '@domain/access';
 import { LIMITS } from '@domain/limits';
 import type { Customer } from '@domain/records/customer';
 import union from 'lodash/union.js';
@@ -16,6 +19,8 @@ import { useCustomerForm, type CustomerFormState } from './useCustomerForm';
 const TAGS_OFFERED = 12;
 
 export function CustomerForm({ customer }: { customer?: Customer }) {
+  const me = useMe();
+  const members = useMembers();
   const form = useCustomerForm(customer);
   return (
     <FormScreen
@@ -49,6 +54,17 @@ export function CustomerForm({ customer }: { customer?: Customer }) {
       <FormSection title="Tags">
         <TagFields form={form} held={customer?.tags ?? []} />
       </FormSection>
+      {customer && members.length > 1 && leadOr('ownerId')(me, customer) && (
+        <FormSection title="Handling">
+          <PickerField
+            form={form}
+            name="ownerId"
+            label="Owner"
+            hint="Their requests stay with the agents they are assigned to."
+            options={namedOptions(members)}
+          />
+        </FormSection>
+      )}
     </FormScreen>
   );
 }

@@ -21,6 +21,7 @@ const schemaFor = (country: string) =>
     phoneBoxes: z.array(z.object({ number: typedPhone(country) })),
     email: customerFields.email,
     doNotContact: customerFields.doNotContact,
+    ownerId: customerFields.ownerId.optional(),
     tags: customerFields.tags,
     newTags: z.string().transform((typed) => compact(typed.split(',').map((tag) => tag.trim()))),
   });
@@ -40,6 +41,7 @@ export function useCustomerForm(customer: Customer | undefined) {
     phoneBoxes: numbers.map((number) => ({ number })),
     email: opened?.email ?? '',
     doNotContact: opened?.doNotContact ?? false,
+    ownerId: opened?.ownerId,
     tags: opened?.tags ?? [],
     newTags: '',
   };

@@ -38,6 +38,7 @@ export function CustomerDetailScreen() {
 
 function CustomerDetail({ customer }: { customer: Customer }) {
   const { id, tags } = customer;
+  const seesAll = isLead(useMe());
   const owner = useMemberName(customer.ownerId);
   const requests = useLinked('request', 'customerId', id);
   const notes = useLinked('note', 'parentId', id);
@@ -50,6 +51,7 @@ function CustomerDetail({ customer }: { customer: Customer }) {
       <EmptyState
         icon="file-tray"
         title="No requests to show"
+        hint={seesAll ? undefined : 'A colleague’s request shows only if it is shared with you.'}
         action={<Button icon="add" label="Add a request" onPress={addRequest} />}
       />
     );

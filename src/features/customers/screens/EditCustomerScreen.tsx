@@ -1,10 +1,10 @@
-import { WithRecord } from '@/navigation/WithRecord';
+import { WithRecordToEdit } from '@/navigation/WithRecordToEdit';
 import { CustomerForm } from '../form/CustomerForm';
 
 export function EditCustomerScreen() {
   return (
-    <WithRecord type="customer" listPath="/customers" evenIfDeleted>
+    <WithRecordToEdit type="customer" listPath="/customers">
       {(customer) => <CustomerForm customer={customer} />}
-    </WithRecord>
+    </WithRecordToEdit>
   );
 }

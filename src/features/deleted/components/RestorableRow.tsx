@@ -3,19 +3,16 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Column, Inline } from '@/components/layout';
 import { Text } from '@/components/Text';
-import { toast } from '@/components/toast';
 import { useEraseCustomer } from '@/features/account/hooks/useEraseCustomer';
 import { Picture } from '@/features/photos/components/Picture';
 import { RECORD_LOOK } from '@/features/records/recordLook';
 import { useNow } from '@/hooks/useNow';
-import { useMe, useRecord, useSave, useSelect } from '@/sync/hooks';
+import { useMe, useRecord, useSelect } from '@/sync/hooks';
+import { useRestore } from '@/sync/useRestore';
 import { WaitingMark } from '@/sync/WaitingMark';
 import { RADIUS } from '@/theme/metrics';
 import { isLead } from '@domain/access';
-import { rulesFor } from '@domain/records';
-import { edits } from '@domain/sync/edits';
 import { countOf } from '@domain/text/plural';
-import upperFirst from 'lodash/upperFirst.js';
 import { StyleSheet } from 'react-native';
 import { daysLeft, describeCompany, type Restorable } from '../restorableRecords';
 
@@ -23,16 +20,11 @@ const FEW_DAYS = 3;
 
 export function RestorableRow({ item }: { item: Restorable }) {
   const { type, id, name, place } = item;
-  const save = useSave();
+  const restore = useRestore();
   const days = daysLeft(item, useNow());
   const company = useSelect((records) => describeCompany(records, item));
   const erase = useEraseCustomer();
   const erasable = useRecord('customer', isLead(useMe()) && type === 'customer' ? id : null);
-
-  async function restore() {
-    await save(edits.restore(type, id));
-    toast.success(`${upperFirst(rulesFor(type).noun)} restored`);
-  }
 
   return (
     <Inline role="article" aria-label={name} gap={12}>
@@ -64,7 +56,7 @@ export function RestorableRow({ item }: { item: Restorable }) {
           onPress={() => erase(erasable)}
         />
       )}
-      <Button variant="quiet" label="Restore" onPress={restore} />
+      <Button variant="quiet" label="Restore" onPress={() => restore(type, id)} />
     </Inline>
   );
 }

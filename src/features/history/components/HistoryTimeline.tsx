@@ -9,6 +9,7 @@ import { themedStyles } from '@/theme/useTheme';
 import { formatDayAndTime } from '@/utils/dates';
 import { isLive } from '@domain/records';
 import type { Customer } from '@domain/records/customer';
+import type { HistoryKind } from '@domain/records/historyEvent';
 import type { CustomerRequest } from '@domain/records/request';
 import { describeRequest } from '@domain/requests/describeRequest';
 import orderBy from 'lodash/orderBy.js';
@@ -21,9 +22,11 @@ interface Entry extends EventDescription {
   actorId: string | null;
   /** Which request it is about, where there are several. */
   subject?: string;
-  /** Orders entries made in one save: the customer, then the request, then the rest. */
+  /** Orders entries made in one save: the customer, the request, the rest, and the status that follows. */
   step?: number;
 }
+
+const STEPS: Partial<Record<HistoryKind, number>> = { created: 1, status: 3 };
 
 /** The history of these requests and, if given, of their customer, newest first. */
 export function HistoryTimeline({
@@ -81,7 +84,7 @@ const requestEntries = (records: RecordView, request: CustomerRequest, namesRequ
     ...event,
     ...describeEvent(event, records, request),
     subject: namesRequest ? describeRequest(request) : undefined,
-    step: event.kind === 'created' ? 1 : undefined,
+    step: STEPS[event.kind],
   }));
 
 const customerEntries = (records: RecordView, { id, createdAt, creatorId }: Customer): Entry[] => [

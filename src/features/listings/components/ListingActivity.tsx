@@ -5,6 +5,8 @@ import { Text } from '@/components/Text';
 import { AppointmentRow } from '@/features/appointments/components/AppointmentRow';
 import { openAppointmentSheet } from '@/features/appointments/openAppointmentSheet';
 import { RequestRow } from '@/features/requests/components/RequestRow';
+import { useMe } from '@/sync/hooks';
+import { isLead } from '@domain/access';
 import type { Appointment } from '@domain/records/appointment';
 import type { CustomerRequest } from '@domain/records/request';
 import { router } from 'expo-router';
@@ -18,6 +20,7 @@ interface Props {
 }
 
 export function ListingActivity({ listingId, requests, appointments }: Props) {
+  const seesAll = isLead(useMe());
   return (
     <>
       <Card
@@ -60,6 +63,11 @@ export function ListingActivity({ listingId, requests, appointments }: Props) {
           </ShowMore>
         </View>
       </Card>
+      {!seesAll && (
+        <Text variant="secondary" ink="supporting">
+          Colleagues’ requests and viewings show only if they are shared with you.
+        </Text>
+      )}
     </>
   );
 }

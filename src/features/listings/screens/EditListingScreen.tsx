@@ -1,10 +1,10 @@
-import { WithRecord } from '@/navigation/WithRecord';
+import { WithRecordToEdit } from '@/navigation/WithRecordToEdit';
 import { ListingForm } from '../form/ListingForm';
 
 export function EditListingScreen() {
   return (
-    <WithRecord type="listing" listPath="/listings" evenIfDeleted>
+    <WithRecordToEdit type="listing" listPath="/listings">
       {(listing) => <ListingForm listing={listing} />}
-    </WithRecord>
+    </WithRecordToEdit>
   );
 }

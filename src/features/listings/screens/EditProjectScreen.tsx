@@ -1,10 +1,10 @@
-import { WithRecord } from '@/navigation/WithRecord';
+import { WithRecordToEdit } from '@/navigation/WithRecordToEdit';
 import { ProjectForm } from '../form/ProjectForm';
 
 export function EditProjectScreen() {
   return (
-    <WithRecord type="project" listPath="/projects" evenIfDeleted>
+    <WithRecordToEdit type="project" listPath="/projects">
       {(project) => <ProjectForm project={project} />}
-    </WithRecord>
+    </WithRecordToEdit>
   );
 }

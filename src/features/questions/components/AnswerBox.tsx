@@ -1,3 +1,4 @@
+import { useReloadGuard } from '@/components/form/useReloadGuard';
 import { Text } from '@/components/Text';
 import { TextBox } from '@/components/TextBox';
 import { messageOf, toast } from '@/components/toast';
@@ -20,6 +21,7 @@ export function AnswerBox({ question: { text, type }, value, onAnswer }: Props) 
   const [error, setError] = useState<string>();
   const unsaved = useRef<string>(undefined);
   const isText = type === 'text';
+  useReloadGuard(typed !== undefined);
 
   function change(words: string) {
     unsaved.current = words;

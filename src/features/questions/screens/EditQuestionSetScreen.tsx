@@ -1,13 +1,13 @@
 import { LeadsOnly } from '@/navigation/LeadsOnly';
-import { WithRecord } from '@/navigation/WithRecord';
+import { WithRecordToEdit } from '@/navigation/WithRecordToEdit';
 import { QuestionSetForm } from '../form/QuestionSetForm';
 
 export function EditQuestionSetScreen() {
   return (
     <LeadsOnly title="Question sets">
-      <WithRecord type="questionSet" listPath="/question-sets" evenIfDeleted>
+      <WithRecordToEdit type="questionSet" listPath="/question-sets">
         {(set) => <QuestionSetForm set={set} />}
-      </WithRecord>
+      </WithRecordToEdit>
     </LeadsOnly>
   );
 }

@@ -6,7 +6,7 @@ import { LinkedListingCard } from '@/features/listings/components/LinkedListingC
 import { SharingButtons } from '@/features/sharing/components/SharingButtons';
 import { useSelect } from '@/sync/hooks';
 import { formatDayAndTime } from '@/utils/dates';
-import { REQUEST_FIELD_LABELS } from '@domain/labels';
+import { REQUEST_LABELS_BY_SIDE } from '@domain/labels';
 import type { CustomerRequest } from '@domain/records/request';
 import { describeField, type RequestField } from '../describeField';
 
@@ -32,7 +32,7 @@ const HANDLING: RequestField[] = [
 export function RequestOverview({ request }: { request: CustomerRequest }) {
   const records = useSelect((view) => view);
   const factOf = (field: RequestField): Fact => [
-    REQUEST_FIELD_LABELS[field],
+    REQUEST_LABELS_BY_SIDE[request.side][field],
     describeField(records, request, field, request[field]),
   ];
   return (

@@ -27,9 +27,7 @@ export function RequestField<Values extends FieldValues, Output>({
 }: FieldProps<Values, Output> & { noneLabel?: string }) {
   const { field, fieldState } = useController({ control: form.control, name });
   const chosen = useSelect((records) =>
-    field.value
-      ? (nameRequest(records, field.value) ?? 'A request that is not open to you')
-      : undefined,
+    field.value ? (nameRequest(records, field.value) ?? 'Deleted, or not open to you') : undefined,
   );
   async function pick() {
     const id = await openSheet<string | null>((close) => (

@@ -1,10 +1,10 @@
-import { WithRecord } from '@/navigation/WithRecord';
+import { WithRecordToEdit } from '@/navigation/WithRecordToEdit';
 import { RequestForm } from '../form/RequestForm';
 
 export function EditRequestScreen() {
   return (
-    <WithRecord type="request" listPath="/requests" evenIfDeleted>
+    <WithRecordToEdit type="request" listPath="/requests">
       {(request) => <RequestForm request={request} />}
-    </WithRecord>
+    </WithRecordToEdit>
   );
 }

@@ -1,12 +1,18 @@
+import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { useList } from '@/sync/hooks';
+import { useInvite } from '@/features/team/hooks/useInvite';
+import { useList, useTeam } from '@/sync/hooks';
 
 export function AloneNotice() {
-  if (useList('user').length > 1) return null;
+  const { inviteCode } = useTeam();
+  return useList('user').length === 1 && inviteCode ? <Invitation code={inviteCode} /> : null;
+}
+
+function Invitation({ code }: { code: string }) {
+  const { share } = useInvite(code);
   return (
-    <Notice
-      title="Nobody else is in your team yet"
-      detail="Give a colleague the invite code from the Team screen."
-    />
+    <Notice title="Nobody else is in your team yet" detail={`They join with the code ${code}.`}>
+      <Button variant="outlined" label="Invite a colleague" onPress={share} />
+    </Notice>
   );
 }

@@ -3,15 +3,16 @@ import { useNow } from '@/hooks/useNow';
 import { memberName, useList, useMe, useReadRecords } from '@/sync/hooks';
 import type { Task } from '@domain/records/task';
 import { matcherFor, searchText } from '@domain/text/search';
+import mapValues from 'lodash/mapValues.js';
 import { useMemo } from 'react';
 import { byUrgency, grouperAt, type TaskGroup } from '../dueDates';
 
-export type TaskTab = 'mine' | 'assigned';
+export type TaskTab = 'mine' | 'assigned' | 'team';
 
 /** A task, or the heading of its group. */
 export type TaskListItem = { id: string; group: TaskGroup } & ({ task: Task } | { count: number });
 
-const countOpen = (tasks: Task[]) => tasks.filter(({ done }) => !done).length;
+const countOpen = (tasks: readonly Task[]) => tasks.filter(({ done }) => !done).length;
 
 export function useTaskList(tab: TaskTab, query: string) {
   const { id: myId } = useMe();
@@ -25,6 +26,7 @@ export function useTaskList(tab: TaskTab, query: string) {
       assigned: tasks.filter(
         ({ assigneeId, creatorId }) => creatorId === myId && assigneeId !== myId,
       ),
+      team: tasks,
     }),
     [tasks, myId],
   );
@@ -44,7 +46,7 @@ export function useTaskList(tab: TaskTab, query: string) {
     return withHeadings(query.trim() ? sorted.filter(isFound) : sorted, now);
   }, [sorted, query, now, readRecords]);
 
-  return { items, open: { mine: countOpen(byTab.mine), assigned: countOpen(byTab.assigned) } };
+  return { items, open: useMemo(() => mapValues(byTab, countOpen), [byTab]) };
 }
 
 function withHeadings(sorted: Task[], now: number) {

@@ -5,8 +5,9 @@ import { ListHeader } from '@/components/list/ListHeader';
 import { PillTabs } from '@/components/PillTabs';
 import { Page } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
-import { useIsFilling } from '@/sync/hooks';
+import { useIsFilling, useList, useMe } from '@/sync/hooks';
 import { CONTENT_WIDTH } from '@/theme/metrics';
+import { isLead } from '@domain/access';
 import { countOf } from '@domain/text/plural';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -15,18 +16,28 @@ import { TaskListEntry } from '../components/TaskListEntry';
 import { openTaskSheet } from '../form/TaskSheet';
 import { useTaskList, type TaskTab } from '../hooks/useTaskList';
 
+const TABS = [
+  { key: 'mine', label: 'My tasks' },
+  { key: 'assigned', label: 'Assigned by me' },
+] as const;
+const LEAD_TABS = [...TABS, { key: 'team', label: 'Team' }] as const;
+
 const NONE_YET = {
   mine: { title: 'No tasks yet', hint: 'Note what needs doing, and tick it off in one tap.' },
   assigned: {
     title: 'Nothing assigned yet',
     hint: 'Give a task to a colleague, and follow it here.',
   },
+  team: { title: 'No tasks in the team yet', hint: 'Every member’s tasks show here for leads.' },
 };
 
 const addTask = () => openTaskSheet();
 
 export function TasksScreen() {
-  const tab: TaskTab = useLocalSearchParams().tab === 'assigned' ? 'assigned' : 'mine';
+  const hasColleagues = useList('user').length > 1;
+  const tabs = isLead(useMe()) && hasColleagues ? LEAD_TABS : TABS;
+  const asked = useLocalSearchParams().tab;
+  const tab = tabs.find(({ key }) => key === asked)?.key ?? 'mine';
   const [query, setQuery] = useState('');
   const { items, open } = useTaskList(tab, query);
   return (
@@ -44,10 +55,7 @@ export function TasksScreen() {
           renderCard={(item) => <TaskListEntry item={item} />}
           header={
             <PillTabs
-              tabs={[
-                { key: 'mine', label: 'My tasks', count: open.mine },
-                { key: 'assigned', label: 'Assigned by me', count: open.assigned },
-              ]}
+              tabs={tabs.map((each) => ({ ...each, count: open[each.key] }))}
               current={tab}
               onChange={(key) => router.setParams({ tab: key })}
             />
@@ -66,7 +74,7 @@ function NoTasks({ tab, isSearching }: { tab: TaskTab; isSearching: boolean }) {
       <EmptyState
         icon="search"
         title="No tasks match"
-        hint="Try another spelling, or the other tab."
+        hint="Try another spelling, or another tab."
       />
     );
   return (
