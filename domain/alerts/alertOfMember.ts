@@ -1,5 +1,4 @@
-import { isLead } from '../access';
-import { membersOf } from '../records/user';
+import { leadIdsOf } from '../records/user';
 import type { Effect } from '../sync/Effect';
 import { sendAlert } from './sendAlert';
 
@@ -7,10 +6,7 @@ import { sendAlert } from './sendAlert';
 export const alertOfMember: Effect = ({ type, op, after }, deed) => {
   if (type !== 'user' || op === 'update' || op === 'purge') return;
   const hasLeft = op === 'delete';
-  const leadIds = membersOf(deed.records, deed.teamId)
-    .filter(isLead)
-    .map(({ id }) => id);
-  sendAlert(deed, leadIds, {
+  sendAlert(deed, leadIdsOf(deed.records, deed.teamId), {
     kind: hasLeft ? 'member_left' : 'member_joined',
     title: `${after.name} ${hasLeft ? 'left' : 'joined'} the team`,
     body: after.email,

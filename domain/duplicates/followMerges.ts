@@ -33,7 +33,8 @@ export function followMerges(sent: Change, deed: Deed): Change {
   if (!customer) return change;
   const isLate = customer.id !== sent.recordId;
   if (isLate && sent.op === 'restore') {
-    throw new Refusal('conflict', `This customer was merged into ${customer.name}`);
+    // A refusal is kept with its receipt, where erasing a customer would not find their name.
+    throw new Refusal('conflict', 'This customer was merged into another');
   }
   if (sent.op !== 'update') return change;
 

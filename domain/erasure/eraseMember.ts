@@ -2,7 +2,7 @@ import { isLead } from '../access';
 import { sendAlert } from '../alerts/sendAlert';
 import { FORMER_MEMBER } from '../labels';
 import { isLive } from '../records';
-import { membersOf, type Member } from '../records/user';
+import { leadIdsOf, type Member } from '../records/user';
 import type { Deed } from '../sync/Deed';
 import { handOver } from '../team/handOver';
 import type { Holding } from './planErasure';
@@ -24,18 +24,13 @@ export function eraseMember(
 
   if (!isLead(heir)) deed.update('user', heir.id, { role: 'lead' });
   handOver(deed, userId, heir.id);
-  const leads = membersOf(deed.records, deed.teamId).filter(isLead);
-  sendAlert(
-    deed,
-    leads.map(({ id }) => id),
-    {
-      kind: 'member_left',
-      title: 'A member deleted their data',
-      body: `What they shared with the team has passed to ${heir.name}.`,
-      path: '/team',
-      subjectId: heir.id,
-    },
-  );
+  sendAlert(deed, leadIdsOf(deed.records, deed.teamId), {
+    kind: 'member_left',
+    title: 'A member deleted their data',
+    body: `What they shared with the team has passed to ${heir.name}.`,
+    path: '/team',
+    subjectId: heir.id,
+  });
 }
 
 function eraseTraces(deed: Deed, userId: string) {

@@ -1,11 +1,13 @@
 import difference from 'lodash/difference.js';
 import isEmpty from 'lodash/isEmpty.js';
 import isEqual from 'lodash/isEqual.js';
+import minBy from 'lodash/minBy.js';
 import type { HistoryEvent, HistoryKind, HistoryPayloads } from '../records/historyEvent';
 import { fieldNames } from '../records/RecordRules';
 import { requestFields, type CustomerRequest } from '../records/request';
 import type { Deed } from '../sync/Deed';
 import type { Effect } from '../sync/Effect';
+import { isLatest } from '../sync/mergeFields';
 
 export function addHistory<Kind extends HistoryKind>(
   deed: Deed,
@@ -32,7 +34,12 @@ export const writeRequestHistory: Effect = ({ type, op, before, after, lost }, d
     addHistory(deed, id, 'assigned', { from: before.assigneeId, to: assigneeId });
   }
   if (before.status !== status) {
-    addHistory(deed, id, 'status', { from: before.status, to: status, lostReason, assigneeId });
+    addHistory(deed, id, 'status', {
+      from: before.status,
+      to: status,
+      lostReason,
+      assigneeId: assigneeThen(deed, after),
+    });
   }
   const added = difference(after.sharedWith, before.sharedWith);
   const removed = difference(before.sharedWith, after.sharedWith);
@@ -42,6 +49,15 @@ export const writeRequestHistory: Effect = ({ type, op, before, after, lost }, d
   if (!isEmpty(changes)) addHistory(deed, id, 'edited', { changes });
   if (!isEmpty(lost)) addHistory(deed, id, 'edited', { superseded: lost });
 };
+
+/** A move that waited offline may arrive after the request has changed hands. */
+function assigneeThen({ records, at }: Deed, { id, assigneeId }: CustomerRequest) {
+  if (isLatest(at, records.stamps('request', id), 'assigneeId')) return assigneeId;
+  const since = records
+    .where('historyEvent', 'requestId', id)
+    .flatMap((event) => (event.kind === 'assigned' && event.at > at ? event : []));
+  return minBy(since, 'at')?.payload.from ?? assigneeId;
+}
 
 const PLAIN_FIELDS = difference(fieldNames(requestFields), [
   'status',

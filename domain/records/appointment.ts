@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { anyone, audienceOfItsRequest, leadOr } from '../access';
+import { anyone, audienceOfItsRequest, isInAudience, leadOr, requestAudience } from '../access';
 import { calendarStateOf } from '../appointments/calendarState';
 import { id, instant, optional, optionalText, trackedFields } from '../fields';
 import { LIMITS } from '../limits';
@@ -58,7 +58,8 @@ export const appointmentRules: RecordRules<Appointment> = {
         throw new Refusal('invalid', END_BEFORE_START, 'endAt');
       }
       checkOutcome(appointment, before, deed);
-      return { ...appointment, ...calendarStateOf(appointment, before, deed) };
+      const owned = { ...appointment, ownerId: ownerOf(appointment, before, deed) };
+      return { ...owned, ...calendarStateOf(owned, before, deed) };
     },
   },
 };
@@ -74,6 +75,21 @@ function pairTimes(change: Change): Change {
     throw new Refusal('invalid', 'Change the start and the end together', 'endAt');
   }
   return change;
+}
+
+/** A past appointment stays with someone who lost its request, until it is given a new time. */
+function ownerOf(
+  { ownerId, requestId, startAt }: Appointment,
+  before: Appointment | undefined,
+  { records, now }: Deed,
+) {
+  if (!before || before.startAt === startAt || startAt <= now) return ownerId;
+  const owner = records.get('user', ownerId);
+  const request = records.get('request', requestId);
+  if (!owner || !request) return ownerId;
+  return !owner.deletedAt && isInAudience(owner, requestAudience(request))
+    ? ownerId
+    : request.assigneeId;
 }
 
 function checkOutcome(

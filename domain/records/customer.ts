@@ -12,6 +12,7 @@ import {
   trackedFields,
 } from '../fields';
 import { LIMITS } from '../limits';
+import { readPhones } from '../sync/readAsTyped';
 import { fieldNames, type RecordRules } from './RecordRules';
 
 export const customerFields = {
@@ -62,6 +63,6 @@ export const customerRules: RecordRules<Customer> = {
           .every((request) => request.deletedAt || request.assigneeId === actor.id)),
     guarded: { ownerId: leadOr('ownerId') },
     imposed: (actor) => ({ ownerId: actor.id, creatorId: actor.id }),
-    prepare: followMerges,
+    prepare: (change, deed) => followMerges(readPhones(change, deed, 'phones'), deed),
   },
 };

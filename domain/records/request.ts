@@ -16,6 +16,7 @@ import {
 } from '../fields';
 import { LIMITS } from '../limits';
 import { Refusal } from '../Refusal';
+import type { RecordSource } from '../store/RecordSource';
 import { PROPERTY_TYPES, TRANSACTION_TYPES } from './property';
 import { fieldNames, type RecordRules } from './RecordRules';
 import { SOURCE_KINDS } from './source';
@@ -122,7 +123,23 @@ export const requestRules: RecordRules<CustomerRequest> = {
           'customerId',
         );
       }
-      return status === 'lost' ? request : { ...request, lostReason: null };
+      return {
+        ...request,
+        ...agreeingSource(request, before, deed.records),
+        lostReason: status === 'lost' ? lostReason : null,
+      };
     },
   },
 };
+
+/** A named source sets the kind, and a change of kind drops it, whoever's edits were merged. */
+function agreeingSource(
+  { source, sourceId }: CustomerRequest,
+  before: CustomerRequest | undefined,
+  records: RecordSource,
+) {
+  if (!sourceId || (sourceId === before?.sourceId && source === before.source)) return undefined;
+  const kind = records.get('source', sourceId)?.kind ?? source;
+  if (kind === source) return undefined;
+  return sourceId === before?.sourceId ? { sourceId: null } : { source: kind };
+}

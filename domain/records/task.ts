@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { anyone, leadOr } from '../access';
 import { id, instant, optional, requiredText, trackedFields } from '../fields';
 import { LIMITS } from '../limits';
+import { readDeadline } from '../sync/readAsTyped';
 import { fieldNames, type RecordRules } from './RecordRules';
 
 export const taskFields = {
@@ -36,6 +37,12 @@ export const taskRules: RecordRules<Task> = {
     mayDelete: leadOr('creatorId'),
     defaults: (actor) => ({ assigneeId: actor.id }),
     imposed: (actor) => ({ creatorId: actor.id }),
-    settle: (task, { deed }) => ({ ...task, doneAt: task.done ? (task.doneAt ?? deed.at) : null }),
+    prepare: (change, deed) => readDeadline(change, deed, 'dueAt'),
+    settle(task, { before, deed: { records, actorId, at } }) {
+      if (task.done) return { ...task, doneAt: task.doneAt ?? at };
+      // Done tasks stay with a member who leaves, so one passes to whoever opens it again.
+      const isOrphan = before?.done && records.get('user', task.assigneeId)?.deletedAt;
+      return { ...task, doneAt: null, assigneeId: isOrphan && actorId ? actorId : task.assigneeId };
+    },
   },
 };

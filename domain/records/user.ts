@@ -3,6 +3,7 @@ import { isLead, leadOr, nobody, wholeTeam, type Actor } from '../access';
 import { optional, personName, phone, trackedFields } from '../fields';
 import { Refusal } from '../Refusal';
 import type { RecordSource } from '../store/RecordSource';
+import { readPhones } from '../sync/readAsTyped';
 import { fieldNames, type RecordRules } from './RecordRules';
 
 export const ROLES = ['lead', 'agent'] as const;
@@ -31,6 +32,11 @@ export type Member = z.infer<typeof schema>;
 export const membersOf = (records: RecordSource, teamId: string) =>
   records.where('user', 'teamId', teamId).filter((member) => !member.deletedAt);
 
+export const leadIdsOf = (records: RecordSource, teamId: string) =>
+  membersOf(records, teamId)
+    .filter(isLead)
+    .map(({ id }) => id);
+
 const isSelf = (actor: Actor, member: Member) => actor.id === member.id;
 
 export const userRules: RecordRules<Member> = {
@@ -44,6 +50,7 @@ export const userRules: RecordRules<Member> = {
     mayEdit: leadOr('id'),
     mayDelete: nobody,
     guarded: { role: isLead, name: isSelf, phone: isSelf, pushOptIn: isSelf, emailOptIn: isSelf },
+    prepare: (change, deed) => readPhones(change, deed, 'phone'),
     settle(member, { before, deed }) {
       if (before && isLead(before) && !isLead(member)) {
         const others = membersOf(deed.records, deed.teamId).filter(({ id }) => id !== member.id);

@@ -7,11 +7,8 @@ export interface Job<Payload = never> {
   name: string;
   /** A crontab time, in UTC, for work that recurs. */
   schedule?: string;
-  run(
-    context: Context,
-    payload: Payload,
-    attempt: { isLast: boolean; number: number },
-  ): Promise<void>;
+  /** The first `attempt` is 1. */
+  run(context: Context, payload: Payload, attempt: number): Promise<void>;
 }
 
 interface Order<Payload> {

@@ -15,7 +15,7 @@ export function showSignOfLife(onError: (error: unknown) => void) {
 
 /** Left to itself, the queue waits four hours before it retries a killed process's jobs. */
 export const releaseAbandonedJobs: Job = {
-  name: 'release_abandoned_jobs',
+  name: 'releaseAbandonedJobs',
   schedule: '*/2 * * * *',
   async run({ db }) {
     await sql`

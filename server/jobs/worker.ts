@@ -18,10 +18,8 @@ export const taskListOf = (context: Context): TaskList =>
   Object.fromEntries(
     jobsOf(context).map((job) => [
       job.name,
-      (payload, { job: { attempts, max_attempts } }) =>
-        job
-          .run(context, payload as never, { number: attempts, isLast: attempts >= max_attempts })
-          .catch(rethrowWithoutValues),
+      (payload, { job: { attempts } }) =>
+        job.run(context, payload as never, attempts).catch(rethrowWithoutValues),
     ]),
   );
 

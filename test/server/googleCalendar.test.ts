@@ -381,8 +381,14 @@ describe('leaving', () => {
     }
   }
 
-  test('a member who left loses their feed, events and link', () =>
-    expectForgotten(ann, () => lead.ok(`/members/${ann.id}/remove`, { successorId: lead.id })));
+  test('a member who left loses their feed, events and link', async () => {
+    await expectForgotten(ann, () =>
+      lead.ok(`/members/${ann.id}/remove`, { successorId: lead.id }),
+    );
+    const [{ inviteCode }] = await lead.list('team');
+    await ann.ok('/teams/join', { inviteCode });
+    expect((await ann.get('user', ann.id)).googleLinked).toBe(false);
+  });
 
   test('so does a user whose whole team is erased', async () => {
     const solo = await openOffice(server);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { tierFor } from '@domain/league/points';
 import { REQUEST_STATUSES } from '@domain/records/request';
 import { edits } from '@domain/sync/edits';
-import { DAY, HOUR, toInstant } from '@domain/time';
+import { DAY, HOUR, MINUTE, toInstant } from '@domain/time';
 import { writeTeam } from '@server/features/sync/writeTeam';
 import fc from 'fast-check';
 import chunk from 'lodash/chunk.js';
@@ -46,6 +46,17 @@ test('a win earns its assignee 30 until it is taken back, and colleagues see onl
 
   await tom.apply(move(id, 'offer'), move(id, 'won'));
   expect(await pointsOf(tom)).toBe(42);
+});
+
+test('a win that waited offline goes to whoever held the request then', async () => {
+  const { lead, agents } = await openOffice(server, ['Tom', 'Priya']);
+  const [tom, priya] = agents;
+  const id = await tom.logRequest();
+  const win = madeAt(server.clock(), move(id, 'won'));
+  server.skipAhead(MINUTE);
+  await lead.apply(edits.update('request', id, { assigneeId: priya.id, sharedWith: [tom.id] }));
+  await tom.apply(win);
+  expect([await pointsOf(tom), await pointsOf(priya)]).toEqual([32, 0]);
 });
 
 test('imported and purged records score nothing, nor does someone who was erased', async () => {

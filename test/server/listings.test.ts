@@ -137,7 +137,7 @@ test('a new listing or a price cut alerts each agent with a new match, once', as
     );
   }
 
-  await act((deed) =>
+  const imported = await act((deed) =>
     deed.create('listing', {
       ...FLAT,
       ...rental,
@@ -156,4 +156,8 @@ test('a new listing or a price cut alerts each agent with a new match, once', as
     ['Price cut fits one of your requests'],
     [],
   ]);
+
+  for (const price of [9000, 900])
+    await lead.apply(edits.update('listing', imported.id, { price }));
+  expect((await alerts())[0]).toContain('Price cut fits 2 of your requests');
 });

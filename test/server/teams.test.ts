@@ -57,6 +57,22 @@ test('a removed member’s work passes on, and what they did keeps their name', 
   expect(await eve.list('note')).toMatchObject([{ text: 'Keen' }]);
 });
 
+test('what stayed with a removed member passes on once it is taken up again', async () => {
+  const { lead, agents } = await openOffice(server, ['Tom', 'Eve']);
+  const [tom, eve] = agents;
+  const requestId = await tom.logRequest();
+  const missed = await tom.create('appointment', slot(requestId, -DAY));
+  const done = await tom.create('task', { title: 'Send the keys', done: true });
+  await remove(lead, tom, eve);
+
+  await lead.apply(
+    edits.update('appointment', missed, slot(requestId, DAY)),
+    edits.update('task', done, { done: false }),
+  );
+  expect((await lead.get('appointment', missed)).ownerId).toBe(eve.id);
+  expect((await lead.get('task', done)).assigneeId).toBe(lead.id);
+});
+
 test('removal ends access at once, and only the new invite code lets anyone back', async () => {
   const {
     team,

@@ -16,7 +16,7 @@ function codeFor({ keyFor }: Context, nonce: string) {
 }
 
 export const mailCodeJob: Job<{ nonce: string }> = {
-  name: 'mail_code',
+  name: 'mailCode',
   async run(context, { nonce }) {
     const waiting = await context.db
       .selectFrom('mailedCodes')

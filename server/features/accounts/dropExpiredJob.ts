@@ -1,7 +1,7 @@
 import type { Job } from '@server/jobs/Job';
 
 export const dropExpiredJob: Job = {
-  name: 'drop_expired',
+  name: 'dropExpired',
   schedule: '47 * * * *',
   async run({ db, clock }) {
     await db.deleteFrom('sessions').where('expiresAt', '<', clock()).execute();

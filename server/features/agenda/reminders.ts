@@ -5,20 +5,18 @@ import type { Deed } from '@domain/sync/Deed';
 import { MINUTE, toInstant } from '@domain/time';
 import { enqueue, type Job } from '@server/jobs/Job';
 import difference from 'lodash/difference.js';
-import { readTeam, writeTeam, type TeamTransaction } from '../sync/writeTeam';
+import type { TeamTransaction } from '../sync/writeTeam';
+import { writeUnlessErased } from '../teams/writeUnlessErased';
 
 // Jobs fall due by the database's clock, which may be a little ahead of ours.
 const CLOCK_SLACK = MINUTE;
 
 export const remindJob: Job<{ teamId: string; id: string }> = {
   name: 'remindOfAppointment',
-  async run(context, { teamId, id }) {
-    const exists = await readTeam(context.db, teamId, (records) => records.get('appointment', id));
-    if (!exists) return;
-    await writeTeam(context, teamId, (transaction) =>
+  run: (context, { teamId, id }) =>
+    writeUnlessErased(context, teamId, (transaction) =>
       transaction.act(null, (deed) => remind(deed, id)),
-    );
-  },
+    ),
 };
 
 function remind(deed: Deed, id: string) {

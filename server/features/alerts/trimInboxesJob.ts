@@ -3,7 +3,7 @@ import { DAY } from '@domain/time';
 import type { Job } from '@server/jobs/Job';
 import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
-import { writeTeam } from '../sync/writeTeam';
+import { writeUnlessErased } from '../teams/writeUnlessErased';
 
 // The team's lock is let go between batches.
 const BATCH = 1000;
@@ -26,7 +26,7 @@ export const trimInboxesJob: Job<void> = {
 
     for (const { team, ids } of rows) {
       for (const batch of chunk(ids, BATCH)) {
-        await writeTeam(context, team, (transaction) =>
+        await writeUnlessErased(context, team, (transaction) =>
           transaction.act(null, (deed) => batch.forEach((id) => deed.purge('notification', id))),
         );
       }

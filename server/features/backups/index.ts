@@ -14,7 +14,7 @@ const dayOf = (time: Date | null) => time && Math.floor(time.getTime() / DAY);
 
 /** It looks every hour, so a server that was down at midnight still gets that day's backup. */
 const dailyBackupJob: Job = {
-  name: 'daily_backup',
+  name: 'dailyBackup',
   schedule: '17 * * * *',
   run: ({ db, settings, clock }) =>
     db.transaction().execute(async (lock) => {

@@ -53,7 +53,7 @@ export async function logRevocation({ clock }: Context, db: Database, what: Revo
 }
 
 export const appendRevocationJob: Job<LogEntry> = {
-  name: 'append_revocation',
+  name: 'appendRevocation',
   run: ({ settings }, entry) => appendLines(revocationLogIn(settings.backupDir), [entry]),
 };
 

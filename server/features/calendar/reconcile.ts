@@ -48,14 +48,14 @@ export const reconcileJob: Job<Target> = {
     } catch (error) {
       if (!(error instanceof GoogleFault)) throw error;
       if (error.kind === 'revoked' && link) await dropDeadLink(context, link);
-      if (error.kind !== 'temporary' || attempt.number > QUIET_ATTEMPTS)
+      if (error.kind !== 'temporary' || attempt > QUIET_ATTEMPTS)
         await report(failedBecause(error.message));
       if (error.kind === 'temporary') throw error;
     } finally {
       const isKept = ({ subject, userId }: SentEvent) =>
         link ? subject === link.subject : wanted?.entry && userId === wanted.ownerId;
       for (const event of await findSentEvents(db, target)) {
-        if (!isKept(event)) await withdrawStray(context, event, attempt.number > 1);
+        if (!isKept(event)) await withdrawStray(context, event, attempt > 1);
       }
     }
   },

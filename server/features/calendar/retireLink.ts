@@ -14,7 +14,7 @@ export const revokeLinkJob: Job<{ linkId: string }> = {
     if (!link) return;
 
     const events = await findSentEvents(db, { retiredLinkId: linkId });
-    await withdrawEvents(context, link, events, attempt.number > 1).catch(ignoreIfFinal);
+    await withdrawEvents(context, link, events, attempt > 1).catch(ignoreIfFinal);
 
     // Revoking ends the Google account's whole grant, so it is left to that account's last link.
     const other = await links

@@ -60,8 +60,7 @@ function alertOnce(deed: Deed, { listingId, formerPrice }: News, counts: Record<
   const listing = deed.records.get('listing', listingId);
   const told = deed.records.where('notification', 'subjectId', listingId);
   for (const [agentId, count] of Object.entries(counts)) {
-    const isMember = deed.records.get('user', agentId)?.deletedAt === null;
-    if (!listing || !isMember || told.some(({ recipientId }) => recipientId === agentId)) continue;
+    if (!listing || told.some(({ recipientId }) => recipientId === agentId)) continue;
     sendAlert(deed, [agentId], {
       kind: 'match',
       title: `${formerPrice === undefined ? 'New listing' : 'Price cut'} fits ${count === 1 ? 'one' : count} of your requests`,

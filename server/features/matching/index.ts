@@ -9,7 +9,7 @@ import { alertToMatches } from './alertToMatches';
 const OFFERED_BY = 'offeredBy:';
 
 const isNews = (before: Listing | undefined, after: Listing) =>
-  !after.importId && (!before || after.price < before.price);
+  before ? after.price < before.price : !after.importId;
 
 /** A save may hold several people's deeds, so the one to leave out of the alert is noted here. */
 const rememberWhoOffered: Effect = ({ type, before, after }, deed) => {

@@ -67,7 +67,7 @@ async function attachAccount({ db, teamId }: TeamTransaction, { accountId }: Cal
 }
 
 function addMember(deed: Deed, { user }: Caller, role: Role, name = user.name) {
-  const member = { id: user.id, name, email: user.email, role };
+  const member = { id: user.id, name, email: user.email, role, googleLinked: false };
   if (deed.records.get('user', user.id)) {
     deed.update('user', user.id, member);
     deed.restore('user', user.id);

@@ -1,6 +1,6 @@
-import { DAY, HOUR, MINUTE, toInstant } from '@domain/time';
+import { DAY, HOUR, toInstant } from '@domain/time';
 import type { DateOrder } from '@domain/transfer/imports';
-import memoize from 'lodash/memoize.js';
+import { fromWallClock, toWallClock } from '@domain/wallClock';
 import moment from 'moment';
 
 const TWO_WAY = /^(\d{1,2})[/.-](\d{1,2})[/.-](\d{4}|\d{2})(?!\d)/;
@@ -42,12 +42,10 @@ export function readDate(text: string, order: DateOrder | undefined, timeZone: s
 }
 
 /** `2025-03-01 14:30:00`, which spreadsheets read as a date in every language. */
-export function writeDate(instant: string, timeZone: string) {
-  const time = Date.parse(instant);
-  return toInstant(time + offsetAt(time, timeZone))
+export const writeDate = (instant: string, timeZone: string) =>
+  toInstant(toWallClock(Date.parse(instant), timeZone))
     .slice(0, 19)
     .replace('T', ' ');
-}
 
 function readWallClock(text: string, order: DateOrder | undefined) {
   if (/^[2-7]\d{4}([.,]\d+)?$/.test(text)) {
@@ -78,18 +76,4 @@ function readDay(text: string, order: DateOrder | undefined) {
   const [day, month] = a > 12 || (b <= 12 && order === 'dayFirst') ? [a, b] : [b, a];
   const fullYear = year.length === 2 ? moment.parseTwoDigitYear(year) : Number(year);
   return moment.utc([fullYear, month - 1, day]).valueOf();
-}
-
-// Twice, since the clocks may change between the first guess and the answer.
-const fromWallClock = (wall: number, timeZone: string) =>
-  wall && wall - offsetAt(wall - offsetAt(wall, timeZone), timeZone);
-
-const offsetFormat = memoize(
-  (timeZone: string) => new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' }),
-);
-
-function offsetAt(time: number, timeZone: string) {
-  const [, sign, hours = 0, minutes = 0] =
-    /GMT([+-])(\d+):(\d+)/.exec(offsetFormat(timeZone).format(time)) ?? [];
-  return (sign === '-' ? -1 : 1) * (Number(hours) * HOUR + Number(minutes) * MINUTE);
 }
