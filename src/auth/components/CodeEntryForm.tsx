@@ -4,10 +4,10 @@ import { useZodForm } from '@/components/form/useZodForm';
 import { Columns } from '@/components/layout';
 import { mailedCode, newPassword } from '@domain/accounts';
 import { z } from 'zod';
+import type { StepProps } from '../SignInStep';
 import { useSession } from '../useSession';
 import { CodeField, NewPasswordField } from './accountFields';
 import { ResendCodeButton } from './ResendCodeButton';
-import type { StepProps } from './SignInStep';
 
 const schema = z.object({ code: mailedCode, newPassword: newPassword.optional() });
 

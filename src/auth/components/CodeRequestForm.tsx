@@ -3,8 +3,8 @@ import { SubmitButton } from '@/components/form/SubmitButton';
 import { EmailField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { codeRequestBody } from '@domain/accounts';
+import type { StepProps } from '../SignInStep';
 import { useSession } from '../useSession';
-import type { StepProps } from './SignInStep';
 
 export function CodeRequestForm({ step, goTo }: StepProps) {
   const session = useSession();

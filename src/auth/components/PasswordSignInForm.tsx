@@ -6,8 +6,8 @@ import { Columns } from '@/components/layout';
 import { givenPassword } from '@domain/accounts';
 import { email } from '@domain/fields';
 import { z } from 'zod';
+import type { SignInStep, StepProps } from '../SignInStep';
 import { useSession } from '../useSession';
-import type { SignInStep, StepProps } from './SignInStep';
 
 const schema = z.object({ email, password: givenPassword });
 

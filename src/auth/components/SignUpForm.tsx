@@ -3,9 +3,9 @@ import { SubmitButton } from '@/components/form/SubmitButton';
 import { EmailField, TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { signUpBody } from '@domain/accounts';
+import type { StepProps } from '../SignInStep';
 import { useSession } from '../useSession';
 import { NewPasswordField } from './accountFields';
-import type { StepProps } from './SignInStep';
 
 export function SignUpForm({ step, goTo }: StepProps) {
   const session = useSession();

@@ -6,8 +6,8 @@ import { CodeEntryForm } from '../components/CodeEntryForm';
 import { CodeRequestForm } from '../components/CodeRequestForm';
 import { PasswordSignInForm } from '../components/PasswordSignInForm';
 import { SignUpForm } from '../components/SignUpForm';
-import type { SignInStep } from '../components/SignInStep';
 import { AfterIntroduction } from '../introduction/AfterIntroduction';
+import type { SignInStep } from '../SignInStep';
 import { useSessionState } from '../useSession';
 
 const STEPS = {

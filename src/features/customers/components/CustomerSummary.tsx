@@ -2,6 +2,7 @@ import { Avatar } from '@/components/Avatar';
 import { Card, Divider } from '@/components/Card';
 import { Column, Inline } from '@/components/layout';
 import { Notice } from '@/components/Notice';
+import { QuickAction } from '@/components/QuickAction';
 import { Text } from '@/components/Text';
 import { callAndLog } from '@/features/followUps/callAndLog';
 import { useIsCramped } from '@/hooks/useIsCramped';
@@ -11,7 +12,6 @@ import { formatPhone } from '@domain/text/phone';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { mailCustomer, messageCustomer } from '../contactCustomer';
-import { QuickAction } from './QuickAction';
 
 interface Props {
   customer: Customer;

@@ -13,7 +13,7 @@ import compact from 'lodash/compact.js';
 import difference from 'lodash/difference.js';
 import { useMemo, useState } from 'react';
 import { z } from 'zod';
-import { askAboutDuplicate } from '../components/DuplicateSheet';
+import { askAboutDuplicate } from '../askAboutDuplicate';
 
 const schemaFor = (country: string) =>
   z.object({

@@ -4,6 +4,7 @@ import { confirm } from '@/components/confirm';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
+import { QuickAction } from '@/components/QuickAction';
 import { goBack, Screen } from '@/components/Screen';
 import { TabbedPanels } from '@/components/TabbedPanels';
 import { FollowMerge } from '@/features/duplicates/components/FollowMerge';
@@ -24,7 +25,6 @@ import { isOpen } from '@domain/records/request';
 import { countOf } from '@domain/text/plural';
 import { router } from 'expo-router';
 import { CustomerSummary } from '../components/CustomerSummary';
-import { QuickAction } from '../components/QuickAction';
 
 export function CustomerDetailScreen() {
   return (

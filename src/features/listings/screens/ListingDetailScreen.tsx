@@ -1,6 +1,6 @@
 import { Screen } from '@/components/Screen';
 import { TabbedPanels } from '@/components/TabbedPanels';
-import { useMatchingRequests } from '@/features/matching/matchPanels';
+import { useMatchingRequests } from '@/features/matching/hooks/useMatches';
 import { PhotosCard } from '@/features/photos/gallery/Gallery';
 import { WithRecord } from '@/navigation/WithRecord';
 import { useLinked, usePermissions } from '@/sync/hooks';

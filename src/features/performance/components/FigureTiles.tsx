@@ -8,7 +8,7 @@ import chunk from 'lodash/chunk.js';
 import { useWindowDimensions } from 'react-native';
 import { FIGURES, textOf, type Figure } from '../figures';
 import type { Performance } from '../hooks/usePerformance';
-import { listEntries } from './listEntries';
+import { listEntries } from '../listEntries';
 
 /** In pairs, so that no tile is left alone on a line. */
 export function FigureTiles({

@@ -8,7 +8,7 @@ import { useMemo } from 'react';
 import { activityOf } from '../activity';
 import { FIGURES } from '../figures';
 import type { Performance } from '../hooks/usePerformance';
-import { figureColumn, nameColumn } from './columns';
+import { figureColumn, nameColumn } from '../tableColumns';
 
 export function MemberTable({ performance: { entries, records } }: { performance: Performance }) {
   const rows = useMemo(() => {

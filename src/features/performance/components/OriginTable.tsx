@@ -10,7 +10,7 @@ import { useMemo } from 'react';
 import { FIGURES, type Figure } from '../figures';
 import type { Performance } from '../hooks/usePerformance';
 import { originReport, type Amounts, type Origin, type OriginRow } from '../originReport';
-import { figureColumn, nameColumn } from './columns';
+import { figureColumn, nameColumn } from '../tableColumns';
 
 const HEADS = { source: 'Source', campaign: 'Campaign' };
 

@@ -12,8 +12,8 @@ import { StyleSheet } from 'react-native';
 import { FUNNEL, type Entry } from '../activity';
 import { FIGURES } from '../figures';
 import type { Performance } from '../hooks/usePerformance';
+import { listEntries } from '../listEntries';
 import { FigureTiles } from './FigureTiles';
-import { listEntries } from './listEntries';
 import { TrendCard } from './TrendCard';
 
 export function PerformanceOverview({ performance }: { performance: Performance }) {

@@ -5,8 +5,8 @@ import moment from 'moment';
 import { useMemo, useState } from 'react';
 import { FIGURES } from '../figures';
 import type { Performance } from '../hooks/usePerformance';
+import { listEntries } from '../listEntries';
 import { trendOf } from '../trendOf';
-import { listEntries } from './listEntries';
 
 const TABS = (['requests', 'appointments', 'offers', 'wins'] as const).map((key) => ({
   key,

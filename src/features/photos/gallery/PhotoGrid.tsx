@@ -4,7 +4,7 @@ import clamp from 'lodash/clamp.js';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Album } from '../hooks/useAlbum';
-import { Draggable } from './Draggable';
+import { DraggableTile } from './DraggableTile';
 import { PhotoTile } from './PhotoTile';
 
 const SPACE = 8;
@@ -39,14 +39,14 @@ export function PhotoGrid({ album, mayEdit = false, preparing = 0 }: Props) {
       style={styles.grid}
     >
       {album.ids.map((id, index) => (
-        <Draggable
+        <DraggableTile
           key={id}
           enabled={mayEdit}
           onDrop={(right, down) => drop(index, right, down)}
           style={cell}
         >
           {(wasDragged) => <PhotoTile {...{ album, id, index, mayEdit, wasDragged }} />}
-        </Draggable>
+        </DraggableTile>
       ))}
       {Array.from({ length: preparing }, (_, index) => (
         <View key={index} role="listitem" style={cell}>

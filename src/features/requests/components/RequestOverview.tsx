@@ -1,7 +1,7 @@
 import { Card } from '@/components/Card';
 import { Facts, type Fact } from '@/components/Facts';
 import { Text } from '@/components/Text';
-import { ClosingCard } from '@/features/closing/ClosingCard';
+import { ClosingCard } from '@/features/closing/components/ClosingCard';
 import { LinkedListingCard } from '@/features/listings/components/LinkedListingCard';
 import { SharingButtons } from '@/features/sharing/components/SharingButtons';
 import { useSelect } from '@/sync/hooks';

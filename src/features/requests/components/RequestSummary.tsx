@@ -1,6 +1,6 @@
 import { Pill } from '@/components/Pill';
+import { QuickAction } from '@/components/QuickAction';
 import { CustomerSummary } from '@/features/customers/components/CustomerSummary';
-import { QuickAction } from '@/features/customers/components/QuickAction';
 import { FollowUpChip } from '@/features/followUps/components/FollowUpChip';
 import { useRecord } from '@/sync/hooks';
 import { WaitingMark } from '@/sync/WaitingMark';

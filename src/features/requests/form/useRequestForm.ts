@@ -1,6 +1,6 @@
 import { useZodForm } from '@/components/form/useZodForm';
 import { goBack } from '@/components/Screen';
-import { askAboutDuplicate } from '@/features/customers/components/DuplicateSheet';
+import { askAboutDuplicate } from '@/features/customers/askAboutDuplicate';
 import { useServices } from '@/services/AppServices';
 import { haptics } from '@/services/haptics';
 import { useMe, useReadRecords, useSave, useTeam } from '@/sync/hooks';

@@ -1,4 +1,4 @@
-import { offerClosing } from '@/features/closing/ClosingSheet';
+import { offerClosing } from '@/features/closing/components/ClosingSheet';
 import { useSave } from '@/sync/hooks';
 import type { CustomerRequest, RequestStatus } from '@domain/records/request';
 import { edits } from '@domain/sync/edits';

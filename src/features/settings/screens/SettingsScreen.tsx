@@ -7,9 +7,9 @@ import { PasswordRow } from '@/features/account/components/PasswordRow';
 import { YourDataGroup } from '@/features/account/components/YourDataGroup';
 import { AlertSettings } from '@/features/alerts/components/AlertSettings';
 import { CalendarLinksRow } from '@/features/calendarLinks/components/CalendarLinksRow';
+import { SyncStatusRow } from '@/features/changes/components/SyncStatusRow';
 import { RecentlyDeletedRow } from '@/features/deleted/components/RecentlyDeletedRow';
 import { ProfileCard } from '../components/ProfileCard';
-import { SyncStatusRow } from '../components/SyncStatusRow';
 import { ThemeRow } from '../components/ThemeRow';
 
 export function SettingsScreen() {

@@ -1,9 +1,9 @@
 import { confirm } from '@/components/confirm';
 import { Inline } from '@/components/layout';
 import type { Selection } from '@/components/list/useSelection';
+import { QuickAction } from '@/components/QuickAction';
 import { useBottomClearance } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { QuickAction } from '@/features/customers/components/QuickAction';
 import { useMe } from '@/sync/hooks';
 import { useDelete } from '@/sync/useDelete';
 import { GUTTER } from '@/theme/metrics';

@@ -2,7 +2,7 @@ import { Button } from '@/components/Button';
 import { Columns } from '@/components/layout';
 import { useList } from '@/sync/hooks';
 import type { CustomerRequest } from '@domain/records/request';
-import { useSharingActions } from '../useSharingActions';
+import { useSharingActions } from '../hooks/useSharingActions';
 
 export function SharingButtons({ request }: { request: CustomerRequest }) {
   const actions = useSharingActions(request);

@@ -1,11 +1,11 @@
 import { hasCode } from '@/api/ApiError';
+import type { ImportJob } from '@/api/transferCalls';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { useTheme } from '@/theme/useTheme';
 import { ActivityIndicator } from 'react-native';
 import { useImport } from '../hooks/useImport';
-import type { ImportJob } from '../transferCalls';
 import { ImportProgress } from './ImportProgress';
 import { ImportReview } from './ImportReview';
 import { ImportSummary } from './ImportSummary';

@@ -1,10 +1,10 @@
+import type { ImportJob } from '@/api/transferCalls';
 import { Card } from '@/components/Card';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { SECOND } from '@domain/time';
 import { useQuery } from '@tanstack/react-query';
 import { useTransferCalls } from '../hooks/useTransferCalls';
-import type { ImportJob } from '../transferCalls';
 
 export function ImportProgress({ job: { id, kind } }: { job: ImportJob }) {
   const calls = useTransferCalls();

@@ -1,3 +1,4 @@
+import type { ImportJob } from '@/api/transferCalls';
 import { IconBadge } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -11,7 +12,6 @@ import { MIME_TYPES } from '@domain/transfer/exports';
 import type { ImportResult } from '@domain/transfer/imports';
 import { router } from 'expo-router';
 import { KINDS } from '../kinds';
-import type { ImportJob } from '../transferCalls';
 import { OutcomeTiles } from './OutcomeTiles';
 import { UndoButton } from './UndoButton';
 

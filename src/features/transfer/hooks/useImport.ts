@@ -1,9 +1,9 @@
+import type { ImportJob } from '@/api/transferCalls';
 import { haptics } from '@/services/haptics';
 import { useSync } from '@/sync/hooks';
 import type { ImportChoices, ImportPreview } from '@domain/transfer/imports';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { ImportJob } from '../transferCalls';
 import { PAST_IMPORTS, useTransferCalls } from './useTransferCalls';
 
 /** What the parts of the review show and change. */

@@ -1,5 +1,5 @@
+import { transferCalls } from '@/api/transferCalls';
 import { useAccount } from '@/auth/useSession';
-import { transferCalls } from '../transferCalls';
 
 export const PAST_IMPORTS = { queryKey: ['imports'] };
 

@@ -1,3 +1,4 @@
+import type { ImportJob } from '@/api/transferCalls';
 import { PillTabs } from '@/components/PillTabs';
 import { Screen } from '@/components/Screen';
 import { useServices } from '@/services/AppServices';
@@ -10,7 +11,6 @@ import { FileChooser } from '../components/FileChooser';
 import { ImportFlow } from '../components/ImportFlow';
 import { PastImports } from '../components/PastImports';
 import { KINDS } from '../kinds';
-import type { ImportJob } from '../transferCalls';
 
 const TABS = TRANSFER_KINDS.map((key) => ({ key, label: KINDS[key].label }));
 

@@ -13,7 +13,7 @@ import { formatMoney } from '@domain/text/formatMoney';
 import { countOf } from '@domain/text/plural';
 import { router } from 'expo-router';
 import orderBy from 'lodash/orderBy.js';
-import type { Entry } from '../activity';
+import type { Entry } from './activity';
 
 const NOUNS: Partial<Record<Entry['kind'], string>> = {
   appointment: 'appointment',

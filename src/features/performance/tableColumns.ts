@@ -1,7 +1,7 @@
 import type { TableColumn } from '@/components/charts/FigureTable';
 import { searchText } from '@domain/text/search';
-import type { Activity } from '../activity';
-import { textOf, type Figure } from '../figures';
+import type { Activity } from './activity';
+import { textOf, type Figure } from './figures';
 import { listEntries } from './listEntries';
 
 type Column = TableColumn<{ id: string; name: string; activity: Activity }>;

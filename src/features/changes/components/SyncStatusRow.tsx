@@ -1,7 +1,7 @@
 import { Row } from '@/components/Row';
-import { SYNC_PATH, syncStatus } from '@/features/changes/syncStatus';
 import { useSyncState } from '@/sync/hooks';
 import { router } from 'expo-router';
+import { SYNC_PATH, syncStatus } from '../syncStatus';
 
 export function SyncStatusRow() {
   const { words, ...look } = useSyncState(syncStatus);

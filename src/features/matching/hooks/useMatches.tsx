@@ -13,7 +13,7 @@ import {
 import type { Listing } from '@domain/records/listing';
 import type { CustomerRequest } from '@domain/records/request';
 import { useMemo, type ReactNode } from 'react';
-import { MatchCard } from './MatchCard';
+import { MatchCard } from '../components/MatchCard';
 
 /** The tab of listings that fit, for a request that is still looking. */
 export function useMatchingListings(request: CustomerRequest) {

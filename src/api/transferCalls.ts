@@ -1,4 +1,3 @@
-import type { ApiClient } from '@/api/ApiClient';
 import { MINUTE } from '@domain/time';
 import type { ExportFormat } from '@domain/transfer/exports';
 import type {
@@ -11,6 +10,7 @@ import type {
 import type { TransferKind } from '@domain/transfer/slots';
 import type { AxiosRequestConfig } from 'axios';
 import type { DocumentPickerAsset } from 'expo-document-picker';
+import type { ApiClient } from './ApiClient';
 
 /** A file on its way in. */
 export interface ImportJob {

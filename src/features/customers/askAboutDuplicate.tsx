@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import type { RecordView } from '@/sync/SyncState';
 import { isLive } from '@domain/records';
 import { router } from 'expo-router';
-import { CustomerRow } from './CustomerRow';
+import { CustomerRow } from './components/CustomerRow';
 
 /**
  * If a customer already has one of these phones, asks what to do. Gives that customer if they are

@@ -1,8 +1,8 @@
-import { Icon, type IconName } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { RADIUS } from '@/theme/metrics';
 import { StyleSheet } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export function QuickAction({
   icon,

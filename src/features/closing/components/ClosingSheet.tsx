@@ -16,7 +16,7 @@ import { parseAmount } from '@domain/text/money';
 import { typedAmount } from '@domain/text/typedFields';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { useListingToClose } from './useListingToClose';
+import { useListingToClose } from '../hooks/useListingToClose';
 
 const SALE_RATES = [1, 1.5, 2, 3];
 

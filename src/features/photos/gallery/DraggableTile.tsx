@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** An item of a grid that can be lifted and put down elsewhere. */
-export function Draggable({ enabled, onDrop, style, children }: Props) {
+export function DraggableTile({ enabled, onDrop, style, children }: Props) {
   const offset = useSharedValue<{ x: number; y: number } | null>(null);
 
   const drag = Gesture.Pan()
