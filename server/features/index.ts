@@ -10,6 +10,7 @@ import { intake } from './intake';
 import { images } from './images';
 import { matching } from './matching';
 import { purge } from './purge';
+import { statistics } from './statistics';
 import { sync } from './sync';
 import { teams } from './teams';
 import { league } from './league';
@@ -33,4 +34,5 @@ export const FEATURES: readonly Feature[] = [
   images,
   matching,
   transfer,
+  statistics,
 ];
