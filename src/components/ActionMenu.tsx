@@ -10,6 +10,13 @@ export interface MenuAction {
   onPress(): unknown;
 }
 
+export const deleteAction = (onPress: () => unknown): MenuAction => ({
+  label: 'Delete',
+  icon: 'trash',
+  destructive: true,
+  onPress,
+});
+
 interface Props {
   label?: string;
   /** Falsy entries are left out; with none left there is no button. */

@@ -1,5 +1,6 @@
 import { GUTTER, RADIUS } from '@/theme/metrics';
 import { themedStyles, useTheme } from '@/theme/useTheme';
+import clamp from 'lodash/clamp.js';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -39,7 +40,7 @@ export function SwipeCard({ label, menuLabel, actions, tinted, onPress, children
     .failOffsetY([-12, 12])
     .onStart(() => setSwiping(true))
     .onChange(({ translationX }) =>
-      offset.set(Math.max(-1.5 * ACTS_FROM, Math.min(1.5 * ACTS_FROM, translationX))),
+      offset.set(clamp(translationX, -1.5 * ACTS_FROM, 1.5 * ACTS_FROM)),
     )
     .onEnd(({ translationX }, isFinished) => {
       if (isFinished && Math.abs(translationX) > ACTS_FROM)

@@ -20,6 +20,9 @@ export const useSyncState = <Value>(select: (state: SyncState) => Value) =>
 export const useSelect = <Value>(select: (records: RecordView) => Value) =>
   useSyncState(({ records }) => select(records));
 
+/** All records. It redraws whenever any of them changes. */
+export const useRecords = () => useSelect((records) => records);
+
 /** Reads the records at the time of the call, as an event handler should, without subscribing. */
 export function useReadRecords() {
   const { state } = useSync();

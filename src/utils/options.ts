@@ -10,3 +10,7 @@ export const optionsFrom = <Value extends string>(labels: Record<Value, string>)
 
 export const namedOptions = (records: readonly { id: string; name: string }[]): Option[] =>
   records.map(({ id, name }) => ({ value: id, label: name }));
+
+/** For values that are their own labels. */
+export const plainOptions = (values: readonly string[]): Option[] =>
+  values.map((value) => ({ value, label: value }));

@@ -1,7 +1,6 @@
-import type { Tone } from '@/theme/palettes';
 import { optionsFrom } from '@/utils/options';
 import sum from 'lodash/sum.js';
-import type { IconName } from '../Icon';
+import type { Look } from '../Look';
 import { SidewaysRow } from '../SidewaysRow';
 import { CounterTile } from './CounterTile';
 import type { ListFilters } from './listFilters';
@@ -9,7 +8,7 @@ import type { ListFilters } from './listFilters';
 interface Props<Status extends string> {
   filters: Pick<ListFilters<'status'>, 'chosen' | 'choose'>;
   labels: Record<Status, string>;
-  looks: Record<Status, { icon: IconName; tone: Tone }>;
+  looks: Record<Status, Look>;
   counts: Record<string, number>;
 }
 

@@ -1,24 +1,17 @@
-import type { IconName } from '@/components/Icon';
-import type { Tone } from '@/theme/palettes';
+import type { LabelledLook } from '@/components/Look';
 import type { Appointment, Outcome } from '@domain/records/appointment';
 import { toInstant } from '@domain/time';
 import { awaitsOutcome } from './schedule';
 
-interface Look {
-  label: string;
-  icon: IconName;
-  tone: Tone;
-}
-
-export const OUTCOME_LOOK: Record<Outcome, Look> = {
+export const OUTCOME_LOOK: Record<Outcome, LabelledLook> = {
   planned: { label: 'Planned', icon: 'calendar', tone: 'blue' },
   held: { label: 'Held', icon: 'checkmark-circle', tone: 'green' },
   no_show: { label: 'No-show', icon: 'person-remove', tone: 'red' },
   cancelled: { label: 'Cancelled', icon: 'close-circle', tone: 'grey' },
 };
 
-const UNDER_WAY: Look = { label: 'Now', icon: 'time', tone: 'purple' };
-const UNMARKED: Look = { label: 'No outcome', icon: 'help-circle', tone: 'orange' };
+const UNDER_WAY: LabelledLook = { label: 'Now', icon: 'time', tone: 'purple' };
+const UNMARKED: LabelledLook = { label: 'No outcome', icon: 'help-circle', tone: 'orange' };
 
 /** Its outcome or, while it has none, where it stands in time. */
 export function lookOf(appointment: Appointment, time: number) {

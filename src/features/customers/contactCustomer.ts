@@ -6,17 +6,15 @@ import { openURL } from 'expo-linking';
 
 /** Hands over to the phone or mail app. False if the user backs out. */
 async function reach({ name, doNotContact }: Customer, url: string) {
-  const message = `${name} has asked not to be contacted.`;
-  if (
-    doNotContact &&
-    !(await confirm({
+  const agreed =
+    !doNotContact ||
+    (await confirm({
       title: 'Do not contact',
-      message,
+      message: `${name} has asked not to be contacted.`,
       confirmLabel: 'Contact anyway',
       destructive: true,
-    }))
-  )
-    return false;
+    }));
+  if (!agreed) return false;
   await openURL(url).catch(() => {
     throw new Error('This device has no app for that');
   });

@@ -1,9 +1,9 @@
 import type { IconName } from '@/components/Icon';
-import type { Tone } from '@/theme/palettes';
+import type { Look } from '@/components/Look';
 import type { ListingStatus } from '@domain/records/listing';
 import type { PropertyType } from '@domain/records/property';
 
-export const LISTING_STATUS_LOOK: Record<ListingStatus, { icon: IconName; tone: Tone }> = {
+export const LISTING_STATUS_LOOK: Record<ListingStatus, Look> = {
   active: { icon: 'checkmark-circle', tone: 'green' },
   reserved: { icon: 'bookmark', tone: 'yellow' },
   sold: { icon: 'ribbon', tone: 'blue' },

@@ -1,8 +1,7 @@
-import type { IconName } from '@/components/Icon';
-import type { Tone } from '@/theme/palettes';
+import type { Look } from '@/components/Look';
 import type { RecordType } from '@domain/records';
 
-export const RECORD_LOOK: Record<RecordType, { icon: IconName; tone: Tone }> = {
+export const RECORD_LOOK: Record<RecordType, Look> = {
   team: { icon: 'people-circle', tone: 'teal' },
   user: { icon: 'person-circle', tone: 'teal' },
   campaign: { icon: 'megaphone', tone: 'orange' },

@@ -1,8 +1,7 @@
-import type { IconName } from '@/components/Icon';
-import type { Tone } from '@/theme/palettes';
+import type { Look } from '@/components/Look';
 import type { RequestStatus } from '@domain/records/request';
 
-export const STATUS_LOOK: Record<RequestStatus, { icon: IconName; tone: Tone }> = {
+export const STATUS_LOOK: Record<RequestStatus, Look> = {
   new: { icon: 'sparkles', tone: 'blue' },
   contacted: { icon: 'call', tone: 'purple' },
   appointment_set: { icon: 'calendar', tone: 'yellow' },

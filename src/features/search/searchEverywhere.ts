@@ -1,4 +1,5 @@
 import { contactLine } from '@/features/customers/contactLine';
+import { customerName } from '@/features/customers/customerName';
 import { customerSearchText, searchCustomers } from '@/features/customers/searchCustomers';
 import { searchListings, searchProjects } from '@/features/listings/searchListings';
 import { searchRequests } from '@/features/requests/searchRequests';
@@ -76,7 +77,7 @@ export const SOURCES = [
     path: `/customers/${customer.id}`,
   })),
   source('request', 'Requests', searchRequests, (request, records) => ({
-    title: records.get('customer', request.customerId)?.name ?? 'Customer',
+    title: customerName(records, request.customerId),
     detail: describeRequest(request),
     path: `/requests/${request.id}`,
     status: request.status,

@@ -1,4 +1,4 @@
-import { useSelect } from '@/sync/hooks';
+import { useRecords } from '@/sync/hooks';
 import type { RecordView } from '@/sync/SyncState';
 import uniqBy from 'lodash/uniqBy.js';
 import { useEffect, useMemo, useState } from 'react';
@@ -32,7 +32,7 @@ const headed = (heading: string, entries: readonly Entry[]) =>
   entries.map((entry, index) => (index === 0 ? { ...entry, heading } : entry));
 
 export function useSearch(query: string) {
-  const records = useSelect((view) => view);
+  const records = useRecords();
   const recent = useRecent();
   const [chosenScope, setScope] = useState<Scope>('all');
   const isIdle = query.trim() === '';

@@ -11,6 +11,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useMe, useMembers, useTeam } from '@/sync/hooks';
 import type { Tone } from '@/theme/palettes';
+import { namedOptions } from '@/utils/options';
 import { BACKUP_DAYS, type ErasurePreview, type RecordCounts } from '@domain/erasure/terms';
 import { FORMER_MEMBER } from '@domain/labels';
 import { RECORD_TYPES, rulesFor } from '@domain/records';
@@ -32,9 +33,7 @@ export function DeleteMyDataScreen() {
 function Consequences({ erased, passedOn, erasesTeam, needsSuccessor }: ErasurePreview) {
   const me = useMe();
   const team = useTeam();
-  const colleagues = useMembers()
-    .filter(({ id }) => id !== me.id)
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const colleagues = namedOptions(useMembers().filter(({ id }) => id !== me.id));
   const { download, isDownloading } = useDownloadMyData();
 
   const askToDelete = () =>

@@ -1,3 +1,4 @@
+import { deleteAction } from '@/components/ActionMenu';
 import { IconBadge } from '@/components/Avatar';
 import { Column, Inline } from '@/components/layout';
 import { SwipeCard } from '@/components/SwipeCard';
@@ -43,12 +44,7 @@ export function AlertCard({ alert }: { alert: InboxAlert }) {
               icon: 'mail-unread',
               onPress: () => save(edits.update('notification', id, { readAt: null })),
             },
-        {
-          label: 'Delete',
-          icon: 'trash',
-          destructive: true,
-          onPress: () => remove('notification', id),
-        },
+        deleteAction(() => remove('notification', id)),
       ]}
     >
       <Inline gap={GAP} style={styles.content}>

@@ -1,4 +1,4 @@
-import { ActionMenu } from '@/components/ActionMenu';
+import { ActionMenu, deleteAction } from '@/components/ActionMenu';
 import { Button } from '@/components/Button';
 import { Inset } from '@/components/Card';
 import { Column, Inline } from '@/components/layout';
@@ -83,12 +83,7 @@ function EntryMenu({ appointment, hasStarted }: { appointment: Appointment; hasS
         outcome === 'planned'
           ? !hasStarted && { label: 'Cancel appointment', icon: 'close-circle', onPress: mark }
           : { label: 'Change outcome', icon: 'checkmark-circle', onPress: mark },
-        mayDelete && {
-          label: 'Delete',
-          icon: 'trash',
-          destructive: true,
-          onPress: () => remove('appointment', id),
-        },
+        mayDelete && deleteAction(() => remove('appointment', id)),
       ]}
     />
   );

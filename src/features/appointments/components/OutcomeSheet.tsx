@@ -5,11 +5,10 @@ import { useZodForm } from '@/components/form/useZodForm';
 import { openSheet } from '@/components/overlays';
 import { Text } from '@/components/Text';
 import { useNow } from '@/hooks/useNow';
-import { haptics } from '@/services/haptics';
-import { useSave, useSelect } from '@/sync/hooks';
+import { useSelect } from '@/sync/hooks';
+import { useSaveRecord } from '@/sync/useSaveRecord';
 import { appointmentTitle } from '@domain/appointments/describeAppointment';
 import { appointmentFields, needsStart, type Appointment } from '@domain/records/appointment';
-import { edits } from '@domain/sync/edits';
 import { z } from 'zod';
 import { OUTCOME_LOOK } from '../outcomeLook';
 import { formatDayAndTimes } from '../times';
@@ -25,7 +24,7 @@ export const askOutcome = (appointment: Appointment) =>
   openSheet((close) => <OutcomeSheet appointment={appointment} onClose={close} />);
 
 function OutcomeSheet({ appointment, onClose }: { appointment: Appointment; onClose(): void }) {
-  const save = useSave();
+  const saveOutcome = useSaveRecord('appointment', appointment);
   const title = useSelect((records) => appointmentTitle(records, appointment));
   const hasStarted = Date.parse(appointment.startAt) <= useNow();
   const isMarked = appointment.outcome !== 'planned';
@@ -36,8 +35,7 @@ function OutcomeSheet({ appointment, onClose }: { appointment: Appointment; onCl
     schema,
     { outcome: isMarked ? appointment.outcome : offered[0], feedback: appointment.feedback ?? '' },
     async (values) => {
-      await save(...edits.changedSince('appointment', appointment, values));
-      haptics.success();
+      await saveOutcome(values);
       onClose();
     },
   );

@@ -1,11 +1,11 @@
 import { PickerField, SwitchField } from '@/components/form/ChoiceField';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
+import { useListingOptions } from '@/features/listings/hooks/useListingOptions';
 import { RequestField } from '@/features/requests/form/RequestField';
-import { useList, useMe, useRecord } from '@/sync/hooks';
+import { useMe, useRecord } from '@/sync/hooks';
 import type { Appointment } from '@domain/records/appointment';
 import type { Member } from '@domain/records/user';
-import { useMemo } from 'react';
 import { OverlapWarning } from './OverlapWarning';
 import { TimeFields } from './TimeFields';
 import { useAppointmentForm, type AppointmentFormState, type Booking } from './useAppointmentForm';
@@ -59,16 +59,7 @@ function syncHint({ id, name, googleLinked }: Member, me: Member) {
 }
 
 function ListingField({ form }: { form: AppointmentFormState }) {
-  const listings = useList('listing');
-  const options = useMemo(
-    () =>
-      listings.map(({ id, title, addressText }) => ({
-        value: id,
-        label: title,
-        hint: addressText,
-      })),
-    [listings],
-  );
+  const options = useListingOptions();
   if (options.length === 0) return null;
 
   function fillPlace(listingId: string) {

@@ -37,13 +37,13 @@ function OpenFeed({ url }: { url: string }) {
   const revoking = useLinksCall('/calendar/feed/revoke');
 
   async function revoke() {
-    const isSure = await confirm({
+    const agreed = await confirm({
       title: 'Revoke this address?',
       message: 'Calendars that use it stop updating. You can create a new one at any time.',
       confirmLabel: 'Revoke address',
       destructive: true,
     });
-    if (isSure) await revoking.mutateAsync();
+    if (agreed) await revoking.mutateAsync();
   }
 
   return (

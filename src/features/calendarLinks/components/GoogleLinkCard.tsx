@@ -18,14 +18,14 @@ export function GoogleLinkCard({
   const unlinking = useLinksCall('/google/unlink');
 
   async function unlink() {
-    const isSure = await confirm({
+    const agreed = await confirm({
       title: 'Unlink Google?',
       message:
         'Events stay in your calendar, but stop following their appointments until you link again.',
       confirmLabel: 'Unlink',
       destructive: true,
     });
-    if (isSure) await unlinking.mutateAsync();
+    if (agreed) await unlinking.mutateAsync();
   }
 
   return (

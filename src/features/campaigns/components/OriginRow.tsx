@@ -1,4 +1,4 @@
-import { ActionMenu } from '@/components/ActionMenu';
+import { ActionMenu, deleteAction } from '@/components/ActionMenu';
 import type { IconName } from '@/components/Icon';
 import { Column, Inline } from '@/components/layout';
 import { Row, RowGroup } from '@/components/Row';
@@ -82,12 +82,7 @@ export function OriginRow({ type, origin: { id, name, active }, icon, detail, on
             icon: active ? 'archive' : 'arrow-undo',
             onPress: toggle,
           },
-          uses === 0 && {
-            label: 'Delete',
-            icon: 'trash',
-            destructive: true,
-            onPress: () => remove(type, id),
-          },
+          uses === 0 && deleteAction(() => remove(type, id)),
         ]}
       />
     </Inline>

@@ -3,14 +3,14 @@ import { Column } from '@/components/layout';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { RECORD_LOOK } from '@/features/records/recordLook';
-import { useSelect } from '@/sync/hooks';
+import { useRecords } from '@/sync/hooks';
 import { formatDayAndTime } from '@/utils/dates';
 import type { Change } from '@domain/sync/change';
 import { describeChange } from '../describeChange';
 
 /** One change in the queue, with all that was typed into it. */
 export function ChangeEntry({ change }: { change: Change }) {
-  const records = useSelect((view) => view);
+  const records = useRecords();
   const { action, name, facts } = describeChange(records, change);
   const isNamedBelow = facts.some(([, words]) => words === name);
   return (

@@ -9,10 +9,11 @@ import { NoMatches } from '@/components/list/NoMatches';
 import { openSheet } from '@/components/overlays';
 import { Page } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { useMemberFacet } from '@/features/team/hooks/useMemberFacet';
 import { ImportButton } from '@/features/transfer/components/ImportButton';
 import { transferActions } from '@/features/transfer/transferActions';
-import { useIsFilling, useMembers } from '@/sync/hooks';
-import { namedOptions } from '@/utils/options';
+import { useIsFilling } from '@/sync/hooks';
+import { plainOptions } from '@/utils/options';
 import { countOf } from '@domain/text/plural';
 import { router } from 'expo-router';
 import { useCustomerFilters, useFilteredCustomers } from '../hooks/useFilteredCustomers';
@@ -80,7 +81,7 @@ function NoCustomersYet() {
 
 function CustomerFilterSheet({ onClose }: { onClose(): void }) {
   const filters = useCustomerFilters();
-  const members = useMembers();
+  const members = useMemberFacet();
   const tags = useTags().slice(0, TAGS_OFFERED);
   return (
     <FilterSheet
@@ -88,8 +89,8 @@ function CustomerFilterSheet({ onClose }: { onClose(): void }) {
       filters={filters}
       onClose={onClose}
       facets={[
-        { facet: 'tags', label: 'Tags', options: tags.map((tag) => ({ value: tag, label: tag })) },
-        { facet: 'ownerId', label: 'Owner', options: namedOptions(members) },
+        { facet: 'tags', label: 'Tags', options: plainOptions(tags) },
+        { facet: 'ownerId', label: 'Owner', options: members },
       ]}
     />
   );

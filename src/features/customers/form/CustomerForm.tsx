@@ -7,7 +7,7 @@ import { EmailField, PhoneField, TextField } from '@/components/form/TextField';
 import { IconButton } from '@/components/IconButton';
 import { Column, Columns, Inline } from '@/components/layout';
 import { useMe, useMembers } from '@/sync/hooks';
-import { namedOptions } from '@/utils/options';
+import { namedOptions, plainOptions } from '@/utils/options';
 import { leadOr } from '@domain/access';
 import { LIMITS } from '@domain/limits';
 import type { Customer } from '@domain/records/customer';
@@ -117,7 +117,7 @@ function TagFields({ form, held }: { form: CustomerFormState; held: string[] }) 
         <Field label="Tags in use" error={error?.message}>
           <MultipleChoice
             label="Tags in use"
-            options={offered.map((tag) => ({ value: tag, label: tag }))}
+            options={plainOptions(offered)}
             value={value}
             onChange={onChange}
           />

@@ -1,5 +1,4 @@
 import { useSelect } from '@/sync/hooks';
+import { customerName } from '../customerName';
 
-/** During a first sync a request can arrive ahead of its customer. */
-export const useCustomerName = (id: string) =>
-  useSelect((records) => records.get('customer', id)?.name ?? 'Customer');
+export const useCustomerName = (id: string) => useSelect((records) => customerName(records, id));

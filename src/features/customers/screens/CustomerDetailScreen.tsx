@@ -1,4 +1,4 @@
-import { ActionMenu } from '@/components/ActionMenu';
+import { ActionMenu, deleteAction } from '@/components/ActionMenu';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/confirm';
 import { EmptyState } from '@/components/EmptyState';
@@ -102,17 +102,15 @@ function CustomerActions({ customer, requestCount }: { customer: Customer; reque
   const erase = useEraseCustomer();
 
   async function deleteCustomer() {
-    const message = `Their ${countOf(requestCount, 'request')} will go too. All can be restored for ${LIMITS.restorableDays} days.`;
-    if (
-      requestCount > 0 &&
-      !(await confirm({
+    const agreed =
+      requestCount === 0 ||
+      (await confirm({
         title: `Delete ${customer.name}?`,
-        message,
+        message: `Their ${countOf(requestCount, 'request')} will go too. All can be restored for ${LIMITS.restorableDays} days.`,
         confirmLabel: 'Delete',
         destructive: true,
-      }))
-    )
-      return;
+      }));
+    if (!agreed) return;
     await remove('customer', customer.id);
     goBack('/customers');
   }
@@ -128,12 +126,7 @@ function CustomerActions({ customer, requestCount }: { customer: Customer; reque
         label="Customer actions"
         actions={[
           vCardAction(me, customer),
-          mayDelete && {
-            label: 'Delete',
-            icon: 'trash',
-            destructive: true,
-            onPress: deleteCustomer,
-          },
+          mayDelete && deleteAction(deleteCustomer),
           isLead(me) && {
             label: 'Erase for good',
             icon: 'close-circle',

@@ -6,20 +6,23 @@ import { SearchBox } from '@/components/SearchBox';
 import { ShowMore } from '@/components/ShowMore';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
-import { useIsFilling, useMe, useSelect } from '@/sync/hooks';
+import { useIsFilling, useMe, useRecords } from '@/sync/hooks';
+import { searchBy } from '@/utils/searchBy';
 import { LIMITS } from '@domain/limits';
 import { rulesFor } from '@domain/records';
 import { DELETABLE_TYPES } from '@domain/restorable';
-import { matcherFor, searchText } from '@domain/text/search';
+import { searchText } from '@domain/text/search';
 import countBy from 'lodash/countBy.js';
 import upperFirst from 'lodash/upperFirst.js';
 import { Fragment, useMemo, useState } from 'react';
 import { RestorableRow } from '../components/RestorableRow';
 import { restorableRecords, type Restorable } from '../restorableRecords';
 
+const searchDeleted = searchBy(({ name, place }: Restorable) => searchText(name, place));
+
 export function RecentlyDeletedScreen() {
   const me = useMe();
-  const records = useSelect((view) => view);
+  const records = useRecords();
   const items = useMemo(() => restorableRecords(records, me), [me, records]);
   return (
     <Screen
@@ -37,10 +40,8 @@ function RestorableList({ items }: { items: readonly Restorable[] }) {
   const [chosenType, chooseType] = useState('all');
   const counts = countBy(items, 'type');
   const shownType = chosenType in counts ? chosenType : 'all';
-  const matches = matcherFor(query);
-  const shown = items.filter(
-    ({ type, name, place }) =>
-      (shownType === 'all' || type === shownType) && (!query || matches(searchText(name, place))),
+  const shown = searchDeleted(items, query).filter(
+    ({ type }) => shownType === 'all' || type === shownType,
   );
   const tabs = DELETABLE_TYPES.filter((type) => type in counts).map((type) => ({
     key: type,

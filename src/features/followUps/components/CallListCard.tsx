@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { RequestRow } from '@/features/requests/components/RequestRow';
 import { showRequests } from '@/features/requests/hooks/useRequestFilters';
 import { useNow } from '@/hooks/useNow';
-import { useMe, useRecord, useSelect, useSyncState } from '@/sync/hooks';
+import { useMe, useRecord, useRecords, useSyncState } from '@/sync/hooks';
 import { formatAge, formatDay } from '@/utils/dates';
 import { optionsFrom } from '@/utils/options';
 import { isLive } from '@domain/records';
@@ -33,7 +33,7 @@ const WAITS: Record<Urgency, (request: CustomerRequest, now: number) => string> 
 export function CallListCard() {
   const me = useMe();
   const now = useNow();
-  const records = useSelect((view) => view);
+  const records = useRecords();
   const hasCopy = useSyncState((state) => state.hasCopy);
   const due = useMemo(
     () =>

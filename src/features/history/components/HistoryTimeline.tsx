@@ -3,7 +3,7 @@ import { Card, Inset } from '@/components/Card';
 import { Column } from '@/components/layout';
 import { ShowMore } from '@/components/ShowMore';
 import { Text } from '@/components/Text';
-import { memberName, useIsFilling, useSelect } from '@/sync/hooks';
+import { memberName, useIsFilling, useRecords } from '@/sync/hooks';
 import type { RecordView } from '@/sync/SyncState';
 import { themedStyles } from '@/theme/useTheme';
 import { formatDayAndTime } from '@/utils/dates';
@@ -37,7 +37,7 @@ export function HistoryTimeline({
   customer?: Customer;
 }) {
   const styles = useStyles();
-  const records = useSelect((view) => view);
+  const records = useRecords();
   const isFilling = useIsFilling();
   const all = [
     ...requests.flatMap((request) => requestEntries(records, request, Boolean(customer))),

@@ -1,3 +1,4 @@
+import { teamCalls } from '@/api/teamCalls';
 import { useAccount } from '@/auth/useSession';
 import { confirm } from '@/components/confirm';
 import { Icon } from '@/components/Icon';
@@ -19,17 +20,14 @@ export function IntakeLinks({ intakeKey }: { intakeKey: string }) {
   const frame = `<iframe src="${linkFor()}" title="Inquiry form" width="100%" height="820" style="border:0"></iframe>`;
 
   async function replaceKey() {
-    const message = 'Every link and embedded form that you have handed out stops working at once.';
-    if (
-      !(await confirm({
-        title: 'Replace the link?',
-        message,
-        confirmLabel: 'Replace',
-        destructive: true,
-      }))
-    )
-      return;
-    await api.post('/teams/intake-key');
+    const agreed = await confirm({
+      title: 'Replace the link?',
+      message: 'Every link and embedded form that you have handed out stops working at once.',
+      confirmLabel: 'Replace',
+      destructive: true,
+    });
+    if (!agreed) return;
+    await teamCalls(api).replaceIntakeKey();
     await sync.syncNow();
   }
 

@@ -3,7 +3,8 @@ import { Columns } from '@/components/layout';
 import { FilterGroup, FilterSheet } from '@/components/list/FilterSheet';
 import { openSheet } from '@/components/overlays';
 import { TextBox } from '@/components/TextBox';
-import { useList, useMembers, useTeam } from '@/sync/hooks';
+import { useMemberFacet } from '@/features/team/hooks/useMemberFacet';
+import { useList, useTeam } from '@/sync/hooks';
 import { namedOptions, optionsFrom } from '@/utils/options';
 import { PROPERTY_LABELS, TRANSACTION_LABELS } from '@domain/labels';
 import { LISTING_FIELD_LABELS as LABELS } from '@domain/listings/labels';
@@ -22,7 +23,7 @@ export const openListingFilters = () =>
 function ListingFilterSheet({ onClose }: { onClose(): void }) {
   const filters = useListingFilters();
   const { chosen, choose } = filters;
-  const members = useMembers();
+  const members = useMemberFacet();
   const projects = useList('project');
   const { currency } = useTeam();
   return (
@@ -41,11 +42,7 @@ function ListingFilterSheet({ onClose }: { onClose(): void }) {
           label: LABELS.propertyType,
           options: optionsFrom(PROPERTY_LABELS),
         },
-        {
-          facet: 'ownerId',
-          label: LABELS.ownerId,
-          options: members.length > 1 ? namedOptions(members) : [],
-        },
+        { facet: 'ownerId', label: LABELS.ownerId, options: members },
         { facet: 'projectId', label: LABELS.projectId, options: namedOptions(projects) },
       ]}
     >

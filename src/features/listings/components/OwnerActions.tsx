@@ -1,4 +1,4 @@
-import { ActionMenu } from '@/components/ActionMenu';
+import { ActionMenu, deleteAction } from '@/components/ActionMenu';
 import { IconButton } from '@/components/IconButton';
 import { goBack } from '@/components/Screen';
 import { useDelete } from '@/sync/useDelete';
@@ -19,10 +19,7 @@ export function OwnerActions({ type, id }: { type: 'listing' | 'project'; id: st
         label={`Edit ${type}`}
         onPress={() => router.push(`/${type}s/${id}/edit`)}
       />
-      <ActionMenu
-        label={`${upperFirst(type)} actions`}
-        actions={[{ label: 'Delete', icon: 'trash', destructive: true, onPress: deleteIt }]}
-      />
+      <ActionMenu label={`${upperFirst(type)} actions`} actions={[deleteAction(deleteIt)]} />
     </>
   );
 }

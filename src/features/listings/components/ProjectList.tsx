@@ -8,8 +8,9 @@ import { NoMatches } from '@/components/list/NoMatches';
 import { openSheet } from '@/components/overlays';
 import { Page } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
-import { useIsFilling, useList, useMembers, useSelect } from '@/sync/hooks';
-import { namedOptions, optionsFrom } from '@/utils/options';
+import { useMemberFacet } from '@/features/team/hooks/useMemberFacet';
+import { useIsFilling, useList, useSelect } from '@/sync/hooks';
+import { optionsFrom } from '@/utils/options';
 import { isOnOffer } from '@domain/listings/matching';
 import { countOf } from '@domain/text/plural';
 import { router } from 'expo-router';
@@ -59,7 +60,7 @@ export function ProjectList({ openId }: { openId?: string }) {
 }
 
 function ProjectFilterSheet({ onClose }: { onClose(): void }) {
-  const members = useMembers();
+  const members = useMemberFacet();
   return (
     <FilterSheet
       title="Filter projects"
@@ -67,11 +68,7 @@ function ProjectFilterSheet({ onClose }: { onClose(): void }) {
       onClose={onClose}
       facets={[
         { facet: 'stock', label: 'Listings', options: STOCK },
-        {
-          facet: 'ownerId',
-          label: 'Agent',
-          options: members.length > 1 ? namedOptions(members) : [],
-        },
+        { facet: 'ownerId', label: 'Agent', options: members },
       ]}
     />
   );

@@ -10,6 +10,7 @@ import type { Listing } from '@domain/records/listing';
 import { edits } from '@domain/sync/edits';
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import { listingOption } from '../hooks/useListingOptions';
 import { ListingRow } from './ListingRow';
 
 export function ProjectListings({
@@ -28,11 +29,7 @@ export function ProjectListings({
   async function addExisting() {
     const id = await pickOption({
       title: 'Add to this project',
-      options: loose.map(({ id: value, title: label, addressText: hint }) => ({
-        value,
-        label,
-        hint,
-      })),
+      options: loose.map(listingOption),
     });
     if (id) await save(edits.update('listing', id, { projectId }));
   }

@@ -1,4 +1,4 @@
-import { ActionMenu } from '@/components/ActionMenu';
+import { ActionMenu, deleteAction } from '@/components/ActionMenu';
 import { Inset } from '@/components/Card';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
@@ -45,12 +45,7 @@ export function NoteEntry({ note }: { note: Note }) {
             icon: 'time',
             onPress: showHistory,
           },
-          mayDelete && {
-            label: 'Delete',
-            icon: 'trash',
-            destructive: true,
-            onPress: () => remove('note', note.id),
-          },
+          mayDelete && deleteAction(() => remove('note', note.id)),
         ]}
       />
     </Inset>

@@ -1,4 +1,4 @@
-import { ActionMenu } from '@/components/ActionMenu';
+import { ActionMenu, deleteAction } from '@/components/ActionMenu';
 import { IconButton } from '@/components/IconButton';
 import { useDelete } from '@/sync/useDelete';
 import type { QuestionSet } from '@domain/records/questionSet';
@@ -27,12 +27,7 @@ export function QuestionSetActions({
             icon: 'copy',
             onPress: () => router.push(`/question-sets/new?copyOf=${id}`),
           },
-          {
-            label: 'Delete',
-            icon: 'trash',
-            destructive: true,
-            onPress: () => remove('questionSet', id).then(onDeleted),
-          },
+          deleteAction(() => remove('questionSet', id).then(onDeleted)),
         ]}
       />
     </>

@@ -3,17 +3,18 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { openSheet } from '@/components/overlays';
+import { plainOptions } from '@/utils/options';
 import { requestFields } from '@domain/records/request';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
-const COMMON_REASONS = [
+const COMMON_REASONS = plainOptions([
   'Went with another agent',
   'No response',
   'Over budget',
   'Nothing suitable',
   'Plans changed',
-].map((reason) => ({ value: reason, label: reason }));
+]);
 
 const schema = z.object({ lostReason: requestFields.lostReason });
 

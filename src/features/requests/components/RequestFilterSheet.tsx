@@ -1,7 +1,8 @@
 import { FilterSheet } from '@/components/list/FilterSheet';
 import { openSheet } from '@/components/overlays';
 import { URGENCY_LABELS } from '@/features/followUps/urgency';
-import { useList, useMembers } from '@/sync/hooks';
+import { useMemberFacet } from '@/features/team/hooks/useMemberFacet';
+import { useList } from '@/sync/hooks';
 import { namedOptions, optionsFrom } from '@/utils/options';
 import { PROPERTY_LABELS, SOURCE_LABELS, STATUS_LABELS, TRANSACTION_LABELS } from '@domain/labels';
 import { useRequestFilters } from '../hooks/useRequestFilters';
@@ -11,7 +12,7 @@ export const openRequestFilters = ({ byStatus = true } = {}) =>
 
 function RequestFilterSheet({ byStatus, onClose }: { byStatus: boolean; onClose(): void }) {
   const filters = useRequestFilters();
-  const members = useMembers();
+  const members = useMemberFacet();
   const campaigns = useList('campaign');
   const sources = useList('source');
   return (
@@ -32,11 +33,7 @@ function RequestFilterSheet({ byStatus, onClose }: { byStatus: boolean; onClose(
           label: 'Transaction type',
           options: optionsFrom(TRANSACTION_LABELS),
         },
-        {
-          facet: 'assigneeId',
-          label: 'Agent',
-          options: members.length > 1 ? namedOptions(members) : [],
-        },
+        { facet: 'assigneeId', label: 'Agent', options: members },
         { facet: 'campaignId', label: 'Campaign', options: namedOptions(campaigns) },
         { facet: 'propertyType', label: 'Property type', options: optionsFrom(PROPERTY_LABELS) },
         { facet: 'source', label: 'Source', options: optionsFrom(SOURCE_LABELS) },

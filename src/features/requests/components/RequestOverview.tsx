@@ -4,7 +4,7 @@ import { Text } from '@/components/Text';
 import { ClosingCard } from '@/features/closing/components/ClosingCard';
 import { LinkedListingCard } from '@/features/listings/components/LinkedListingCard';
 import { SharingButtons } from '@/features/sharing/components/SharingButtons';
-import { useSelect } from '@/sync/hooks';
+import { useRecords } from '@/sync/hooks';
 import { formatDayAndTime } from '@/utils/dates';
 import { REQUEST_LABELS_BY_SIDE } from '@domain/labels';
 import type { CustomerRequest } from '@domain/records/request';
@@ -30,7 +30,7 @@ const HANDLING: RequestField[] = [
 ];
 
 export function RequestOverview({ request }: { request: CustomerRequest }) {
-  const records = useSelect((view) => view);
+  const records = useRecords();
   const factOf = (field: RequestField): Fact => [
     REQUEST_LABELS_BY_SIDE[request.side][field],
     describeField(records, request, field, request[field]),

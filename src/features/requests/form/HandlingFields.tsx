@@ -1,11 +1,11 @@
 import { ChoiceField, PickerField, SwitchField } from '@/components/form/ChoiceField';
 import { Columns } from '@/components/layout';
+import { useListingOptions } from '@/features/listings/hooks/useListingOptions';
 import { useList, useMe, useMembers } from '@/sync/hooks';
 import { namedOptions, optionsFrom } from '@/utils/options';
 import { isLead } from '@domain/access';
 import { REQUEST_FIELD_LABELS as LABELS, SOURCE_LABELS } from '@domain/labels';
 import { managesRequest, type CustomerRequest } from '@domain/records/request';
-import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { RequestFormState } from './useRequestForm';
 
@@ -18,7 +18,7 @@ export function HandlingFields({
 }) {
   const me = useMe();
   const members = useMembers();
-  const listings = useList('listing');
+  const listingOptions = useListingOptions();
   const [sourceKind, assigneeId] = useWatch({
     control: form.control,
     name: ['source', 'assigneeId'],
@@ -29,15 +29,6 @@ export function HandlingFields({
   );
   const sources = useList('source').filter(
     ({ id, active, kind }) => kind === sourceKind && (active || id === request?.sourceId),
-  );
-  const listingOptions = useMemo(
-    () =>
-      listings.map(({ id, title, addressText }) => ({
-        value: id,
-        label: title,
-        hint: addressText,
-      })),
-    [listings],
   );
 
   const mayAssign = members.length > 1 && (!request || managesRequest(me, request));
@@ -69,7 +60,7 @@ export function HandlingFields({
             options={namedOptions(campaigns)}
           />
         )}
-        {listings.length > 0 && (
+        {listingOptions.length > 0 && (
           <PickerField
             form={form}
             name="listingId"

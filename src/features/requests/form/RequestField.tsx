@@ -8,6 +8,7 @@ import { Row } from '@/components/Row';
 import { SearchBox } from '@/components/SearchBox';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { customerName } from '@/features/customers/customerName';
 import { useList, useReadRecords, useSelect } from '@/sync/hooks';
 import { isOpen } from '@domain/records/request';
 import { describeRequest } from '@domain/requests/describeRequest';
@@ -68,7 +69,7 @@ function RequestSheet({ noneLabel, close }: { noneLabel?: string; close: Close<s
         data={found}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => {
-          const customer = readRecords().get('customer', item.customerId)?.name ?? 'Customer';
+          const customer = customerName(readRecords(), item.customerId);
           return (
             <Row
               leading={<Avatar name={customer} size={36} />}

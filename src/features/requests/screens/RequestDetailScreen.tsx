@@ -1,4 +1,4 @@
-import { ActionMenu } from '@/components/ActionMenu';
+import { ActionMenu, deleteAction } from '@/components/ActionMenu';
 import { IconButton } from '@/components/IconButton';
 import { goBack, Screen } from '@/components/Screen';
 import { TabbedPanels } from '@/components/TabbedPanels';
@@ -90,15 +90,7 @@ function RequestActions({ request }: { request: CustomerRequest }) {
       />
       <ActionMenu
         label="Request actions"
-        actions={[
-          ...sharingActions,
-          mayDelete && {
-            label: 'Delete',
-            icon: 'trash',
-            destructive: true,
-            onPress: deleteRequest,
-          },
-        ]}
+        actions={[...sharingActions, mayDelete && deleteAction(deleteRequest)]}
       />
     </>
   );

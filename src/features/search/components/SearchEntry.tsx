@@ -1,22 +1,14 @@
 import { Avatar, IconBadge } from '@/components/Avatar';
-import type { IconName } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { RECORD_LOOK } from '@/features/records/recordLook';
 import { StatusPill } from '@/features/requests/components/StatusChip';
 import { RADIUS, TOUCH } from '@/theme/metrics';
-import type { Tone } from '@/theme/palettes';
 import { themedStyles } from '@/theme/useTheme';
 import { countOf } from '@domain/text/plural';
-import type { Hit, SearchedType } from '../searchEverywhere';
+import type { Hit } from '../searchEverywhere';
 import type { Entry } from '../useSearch';
-
-const LOOKS: Record<Exclude<SearchedType, 'customer'>, { icon: IconName; tone: Tone }> = {
-  request: { icon: 'file-tray-full', tone: 'blue' },
-  listing: { icon: 'home', tone: 'green' },
-  project: { icon: 'business', tone: 'teal' },
-  note: { icon: 'document-text', tone: 'purple' },
-};
 
 export const optionId = ({ id }: Entry) => `result-${id}`;
 
@@ -63,7 +55,11 @@ function HitRow({ type, title, detail, status }: Hit) {
   return (
     <Row
       leading={
-        type === 'customer' ? <Avatar name={title} size={36} /> : <IconBadge {...LOOKS[type]} />
+        type === 'customer' ? (
+          <Avatar name={title} size={36} />
+        ) : (
+          <IconBadge {...RECORD_LOOK[type]} />
+        )
       }
       title={title}
       detail={detail}

@@ -1,16 +1,14 @@
-import { Icon } from '@/components/Icon';
+import { Tick } from '@/components/Tick';
 import { toast } from '@/components/toast';
 import { Touchable } from '@/components/Touchable';
 import { haptics } from '@/services/haptics';
 import { useSave } from '@/sync/hooks';
 import { RADIUS, TOUCH } from '@/theme/metrics';
-import { themedStyles } from '@/theme/useTheme';
 import type { Task } from '@domain/records/task';
 import { edits } from '@domain/sync/edits';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 export function TaskTick({ task: { id, title, done } }: { task: Task }) {
-  const styles = useStyles();
   const save = useSave();
   const mark = (isDone: boolean) => save(edits.update('task', id, { done: isDone }));
 
@@ -33,21 +31,18 @@ export function TaskTick({ task: { id, title, done } }: { task: Task }) {
       onPress={toggle}
       style={styles.target}
     >
-      <View style={[styles.ring, done && styles.ticked]}>
-        {done && <Icon name="checkmark" size={16} ink="onPrimary" />}
-      </View>
+      <Tick checked={done} />
     </Touchable>
   );
 }
 
-const CENTRED = {
-  alignItems: 'center',
-  justifyContent: 'center',
-  borderRadius: RADIUS.round,
-} as const;
-
-const useStyles = themedStyles((theme) => ({
-  target: { ...CENTRED, width: TOUCH, height: TOUCH, marginLeft: -8 },
-  ring: { ...CENTRED, width: 24, height: 24, borderWidth: 2, borderColor: theme.fieldOutline },
-  ticked: { borderColor: theme.primary, backgroundColor: theme.primary },
-}));
+const styles = StyleSheet.create({
+  target: {
+    width: TOUCH,
+    height: TOUCH,
+    marginLeft: -8,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+});

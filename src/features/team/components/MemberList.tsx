@@ -2,12 +2,15 @@ import { Divider } from '@/components/Card';
 import { SearchBox } from '@/components/SearchBox';
 import { ShowMore } from '@/components/ShowMore';
 import { Text } from '@/components/Text';
+import { searchBy } from '@/utils/searchBy';
 import type { Member } from '@domain/records/user';
-import { matcherFor, searchText } from '@domain/text/search';
+import { searchText } from '@domain/text/search';
 import { Fragment, useState, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 const SEARCHABLE_FROM = 9;
+
+const searchMembers = searchBy(({ name, email }: Member) => searchText(name, email));
 
 interface Props extends Pick<ViewProps, 'role' | 'aria-label'> {
   members: readonly Member[];
@@ -17,8 +20,7 @@ interface Props extends Pick<ViewProps, 'role' | 'aria-label'> {
 /** A row for each member, under a search box in a large team. */
 export function MemberList({ members, children, ...aria }: Props) {
   const [query, setQuery] = useState('');
-  const matches = matcherFor(query);
-  const found = members.filter(({ name, email }) => !query || matches(searchText(name, email)));
+  const found = searchMembers(members, query);
   return (
     <>
       {members.length >= SEARCHABLE_FROM && <SearchBox label="Find a member" onSearch={setQuery} />}

@@ -1,5 +1,5 @@
 import { RowGroup } from '@/components/Row';
-import { optionsFrom } from '@/utils/options';
+import { optionsFrom, plainOptions } from '@/utils/options';
 import { slotLabel, slotsOf } from '@domain/transfer/slots';
 import type { Review } from '../hooks/useImport';
 import { ChoiceRow } from './ChoiceRow';
@@ -36,7 +36,7 @@ export function ColumnsPanel(review: Review) {
           <ChoiceRow
             title="Sheet"
             detail={`One of ${sheets.length} is imported at a time`}
-            options={sheets.map((name) => ({ value: name, label: name }))}
+            options={plainOptions(sheets)}
             chosen={choices.sheet ?? sheet}
             onChoose={(name) => choose({ sheet: name, columns: {} })}
           />

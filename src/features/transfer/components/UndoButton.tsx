@@ -21,13 +21,13 @@ export function UndoButton({ id, fileName, label = 'Undo', onUndone }: Props) {
   });
 
   async function undo() {
-    const isSure = await confirm({
+    const agreed = await confirm({
       title: 'Undo this import?',
       message: `What ${fileName} added is removed for good. Records that anyone has worked on since will stay.`,
       confirmLabel: 'Undo import',
       destructive: true,
     });
-    if (!isSure) return;
+    if (!agreed) return;
     const { removed, kept } = await mutateAsync(id);
     void sync.syncNow();
     const stayed = kept > 0 ? `, ${kept.toLocaleString()} kept as worked on` : '';
