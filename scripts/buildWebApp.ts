@@ -2,6 +2,7 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { checkBundleSources } from './checkBundleSources';
 import { runExpo } from './expo';
 import { writeServiceWorker } from './writeServiceWorker';
 
@@ -15,7 +16,8 @@ async function precompress(file: string) {
   }
 }
 
-await runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT]);
+await runExpo(['export', '--platform', 'web', '--source-maps', '--output-dir', OUTPUT]);
+await checkBundleSources(OUTPUT, 1);
 
 const files = await readdir(OUTPUT, { recursive: true });
 await Promise.all(
