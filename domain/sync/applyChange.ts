@@ -112,5 +112,8 @@ const VERBS = {
   restore: 'restore',
 };
 
-const forbidden = ({ op, type }: Change) =>
-  new Refusal('forbidden', `You may not ${VERBS[op]} this ${rulesFor(type).noun}`);
+function forbidden({ op, type }: Change) {
+  const { noun, writes } = rulesFor(type);
+  const reason = op === 'delete' ? writes?.whoDeletes : undefined;
+  return new Refusal('forbidden', reason ?? `You may not ${VERBS[op]} this ${noun}`);
+}

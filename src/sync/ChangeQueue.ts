@@ -9,6 +9,8 @@ const entrySchema = z.object({
   format: z.literal(1),
   order: z.number(),
   change: changeSchema,
+  /** Whom it was for, to tell the user if it is refused because they have lost the request. */
+  customerId: z.string().optional(),
   refusal: z
     .object({ code: z.string(), message: z.string(), field: z.string().optional() })
     .optional(),

@@ -11,6 +11,7 @@ import type { ChangeResult } from '@domain/sync/wire';
 import { toInstant } from '@domain/time';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ChangeQueue, reasonOf } from './ChangeQueue';
+import { customerBehind } from './customerBehind';
 import { RecordCache, type ReceivedPage } from './RecordCache';
 import { RESEND_TERM, SentLog } from './SentLog';
 import { SortedLists } from './SortedLists';
@@ -44,8 +45,8 @@ export class LocalStore {
   ) {
     this.queue = new ChangeQueue(device.storage, queuePrefix(owner));
     this.sent = new SentLog(device.storage, sentPrefix(owner));
-    this.cache = new RecordCache(device.storage, cachePrefix(owner), (type, id) =>
-      this.lists.markChanged(type, id),
+    this.cache = new RecordCache(device.storage, cachePrefix(owner), (type, record) =>
+      this.lists.markChanged(type, record),
     );
     this.overlay = new Draft(this.cache.records);
     this.state = createStore<SyncState>(() => ({
@@ -96,7 +97,9 @@ export class LocalStore {
       for (const change of changes) this.applyTo(trial, change);
 
       await this.queue
-        .add(changes.map((change) => ({ change })))
+        .add(
+          changes.map((change) => ({ change, customerId: customerBehind(this.overlay, change) })),
+        )
         .catch((cause) => Promise.reject(new StorageFull(cause)));
       this.replay(changes);
       this.onWritten?.();
@@ -167,15 +170,14 @@ export class LocalStore {
     await Promise.all([this.flush(), this.inTurn(async () => {})]);
   }
 
-  private loadTypes(types: readonly RecordType[], loaded: SyncState['loaded']) {
-    return this.inTurn(async () => {
-      // The queue first: a change that has left it by then is in the records.
-      await this.queue.load();
-      // Half a copy under a whole copy's cursor would never be made good.
-      await this.cache.load(types).catch(() => this.cache.clear());
-      this.rebuild();
-      this.state.setState({ loaded });
-    });
+  /** Saving does not wait for it: a large office's history takes seconds to read. */
+  private async loadTypes(types: readonly RecordType[], loaded: SyncState['loaded']) {
+    // The queue first: a change that has left it by then is in the records.
+    await this.inTurn(() => this.queue.load());
+    // Half a copy under a whole copy's cursor would never be made good.
+    await this.cache.load(types).catch(() => this.cache.clear());
+    this.rebuild();
+    this.state.setState({ loaded });
   }
 
   private changeQueue(work: () => Promise<void>) {
@@ -222,7 +224,10 @@ export class LocalStore {
   }
 
   private markOverlayChanged() {
-    for (const { type, id } of this.overlay.writes.values()) this.lists.markChanged(type, id);
+    for (const { type, id, after } of this.overlay.writes.values()) {
+      this.lists.markChanged(type, this.cache.records.get(type, id));
+      this.lists.markChanged(type, after);
+    }
   }
 
   private everyRecord(type: RecordType): AnyRecord[] {

@@ -4,12 +4,16 @@ import { RECORD_TYPES, rulesFor, type AnyRecord, type RecordType } from '@domain
 import { derivedId } from '@domain/derivedId';
 import { RecordSet } from '@domain/store/RecordSet';
 import type { Page } from '@domain/sync/wire';
+import inBatches from 'lodash/chunk.js';
 import clamp from 'lodash/clamp.js';
 import { z } from 'zod';
 import { ChunkMap, type Chunk } from './ChunkMap';
 
 // Android refuses a value near 2 MB, and a character takes up to three bytes.
 const MAX_CHUNK_CHARACTERS = 500_000;
+
+// Between two reads the screen can answer a tap.
+const CHUNKS_PER_READ = 40;
 
 /** Changes with any record's fields, so that a new version of the app fetches them afresh. */
 const FORMAT = derivedId(
@@ -56,7 +60,7 @@ export class RecordCache {
   constructor(
     private readonly storage: KeyValueStore,
     private readonly prefix: string,
-    private readonly onChanged: (type: RecordType, id: string) => void,
+    private readonly onChanged: (type: RecordType, record: AnyRecord | undefined) => void,
   ) {}
 
   apply({ page, askedAt = -Infinity, receivedAt }: ReceivedPage) {
@@ -79,7 +83,8 @@ export class RecordCache {
   }
 
   clear() {
-    for (const { type, ids } of this.chunks.all) for (const id of ids) this.onChanged(type, id);
+    for (const { type, ids } of this.chunks.all)
+      for (const id of ids) this.onChanged(type, this.records.get(type, id));
     this.records = new RecordSet();
     this.chunks = new ChunkMap();
     this.position = undefined;
@@ -98,26 +103,30 @@ export class RecordCache {
       (manifest.chunks[type] ?? []).map((serial) => ({ type, serial })),
     );
     const wanted = listed.filter(({ serial }) => !heldSerials.has(serial));
-    const stored = await this.storage.getMany(wanted.map(({ serial }) => this.prefix + serial));
-    const read = wanted.map((chunk) => ({
-      ...chunk,
-      records: parseStored(chunkSchema, stored[this.prefix + chunk.serial]),
-    }));
-
-    if (read.some(({ records }) => !records)) {
-      // Either another tab has moved on since the manifest was read, or the copy is damaged.
-      const movedOn = (await readValue(this.storage, this.manifestKey)) !== manifestText;
-      return movedOn ? this.load(types) : this.clear();
-    }
-
     const listedSerials = new Set<number | undefined>(listed.map(({ serial }) => serial));
-    for (const chunk of held.filter(({ serial }) => !listedSerials.has(serial))) {
-      for (const id of chunk.ids) this.drop(chunk.type, id);
-      this.chunks.discard(chunk);
-    }
-    for (const { type, serial, records = [] } of read) {
-      for (const record of records) this.put(type, record);
-      this.chunks.add({ type, serial, ids: records.map(({ id }) => id) });
+    const stale = held.filter(({ serial }) => !listedSerials.has(serial));
+
+    // What replaces stale chunks comes in one batch, so that no record vanishes in between.
+    for (const batch of stale.length > 0 ? [wanted] : inBatches(wanted, CHUNKS_PER_READ)) {
+      const stored = await this.storage.getMany(batch.map(({ serial }) => this.prefix + serial));
+      const read = batch.map((chunk) => ({
+        ...chunk,
+        records: parseStored(chunkSchema, stored[this.prefix + chunk.serial]),
+      }));
+      if (read.some(({ records }) => !records)) {
+        // Either another tab has moved on since the manifest was read, or the copy is damaged.
+        const movedOn = (await readValue(this.storage, this.manifestKey)) !== manifestText;
+        return movedOn ? this.load(types) : this.clear();
+      }
+
+      for (const chunk of stale) {
+        for (const id of chunk.ids) this.drop(chunk.type, id);
+        this.chunks.discard(chunk);
+      }
+      for (const { type, serial, records = [] } of read) {
+        for (const record of records) this.put(type, record);
+        this.chunks.add({ type, serial, ids: records.map(({ id }) => id) });
+      }
     }
     this.position = manifest.position;
   }
@@ -169,12 +178,13 @@ export class RecordCache {
   }
 
   private put(type: RecordType, record: AnyRecord) {
+    this.onChanged(type, this.records.get(type, record.id));
+    this.onChanged(type, record);
     this.records.put(type, record);
-    this.onChanged(type, record.id);
   }
 
   private drop(type: RecordType, id: string) {
+    this.onChanged(type, this.records.get(type, id));
     this.records.drop(type, id);
-    this.onChanged(type, id);
   }
 }

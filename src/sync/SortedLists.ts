@@ -9,43 +9,63 @@ function timeOf(record: AnyRecord) {
 export function newestFirst(a: AnyRecord, b: AnyRecord) {
   const timeA = timeOf(a);
   const timeB = timeOf(b);
-  if (timeA === timeB) return a.id < b.id ? -1 : 1;
-  return timeA > timeB ? -1 : 1;
+  if (timeA !== timeB) return timeA > timeB ? -1 : 1;
+  if (a.id === b.id) return 0;
+  return a.id < b.id ? -1 : 1;
+}
+
+interface List {
+  records: AnyRecord[];
+  /** For each place in the order that may have changed, a record that belongs or belonged there. */
+  stale: Map<string, AnyRecord>;
 }
 
 /** Each type's live records, newest first: sorted when first asked for, and patched after that. */
 export class SortedLists {
-  private readonly lists: Partial<
-    Record<RecordType, { records: AnyRecord[]; staleIds: Set<string> }>
-  > = {};
+  private readonly lists: Partial<Record<RecordType, List>> = {};
 
-  markChanged(type: RecordType, id: string) {
-    this.lists[type]?.staleIds.add(id);
+  /** To be told of a record both as it was and as it is. */
+  markChanged(type: RecordType, record: AnyRecord | undefined) {
+    if (record) this.lists[type]?.stale.set(timeOf(record) + record.id, record);
   }
 
   /** The same array for as long as none of the type's records changes. */
   get<Type extends RecordType>(type: Type, source: RecordSource, everyRecord: () => AnyRecord[]) {
     const list = (this.lists[type] ??= {
       records: everyRecord().filter(isLive).sort(newestFirst),
-      staleIds: new Set(),
+      stale: new Map(),
     });
-    if (list.staleIds.size > 0) {
-      const fresh = [...list.staleIds].flatMap((id): AnyRecord | [] => source.get(type, id) ?? []);
-      const kept = list.records.filter(({ id }) => !list.staleIds.has(id));
-      list.records = mergeSorted(kept, fresh.filter(isLive).sort(newestFirst));
-      list.staleIds.clear();
+    if (list.stale.size > 0) {
+      list.records = patch(list, (id) => source.get(type, id));
+      list.stale.clear();
     }
     return list.records as RecordOf<Type>[];
   }
 }
 
-function mergeSorted(many: AnyRecord[], few: AnyRecord[]) {
-  const merged: AnyRecord[] = [];
+/** Looks at no record but those on the way to each stale place. */
+function patch({ records, stale }: List, current: (id: string) => AnyRecord | undefined) {
+  const patched: AnyRecord[] = [];
   let taken = 0;
-  for (const record of few) {
-    for (let next = many[taken]; next && newestFirst(next, record) < 0; next = many[++taken])
-      merged.push(next);
-    merged.push(record);
+  for (const place of [...stale.values()].sort(newestFirst)) {
+    const index = indexFor(place, records, taken);
+    for (const record of records.slice(taken, index)) patched.push(record);
+    taken = isAt(place, records[index]) ? index + 1 : index;
+    const record = current(place.id);
+    if (record && isAt(place, record) && isLive(record)) patched.push(record);
   }
-  return merged.concat(many.slice(taken));
+  return patched.concat(records.slice(taken));
+}
+
+const isAt = (place: AnyRecord, record: AnyRecord | undefined) =>
+  record !== undefined && newestFirst(record, place) === 0;
+
+function indexFor(place: AnyRecord, records: AnyRecord[], from: number) {
+  let [low, high] = [from, records.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (newestFirst(records[middle] ?? place, place) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }

@@ -1,43 +1,40 @@
 import type { Actor } from '@domain/access';
-import { LOAD_GROUPS } from '@domain/records';
+import { LOAD_GROUPS, type RecordType } from '@domain/records';
 import type { Database } from '@server/db/connect';
+import type { Tables } from '@server/db/Tables';
 import { HttpError } from '@server/http/errors';
+import { CompiledQuery, type Selectable } from 'kysely';
 import { removedFromTeam } from '../accounts/caller';
 
-/** How far a device has read: one version for removals, and one for each group of record types. */
-export interface Cursor {
+/** Removals come first, then each group of record types. */
+export const STREAMS: readonly (readonly (RecordType | 'removals')[])[] = [
+  ['removals'],
+  ...LOAD_GROUPS,
+];
+
+/** How far a device has read: one version for each of the streams. */
+interface Cursor {
   scope: string;
-  removals: number;
-  groups: number[];
+  positions: number[];
 }
 
-export type Standing = Awaited<ReturnType<typeof readStanding>>;
+export type Standing = Actor & Selectable<Tables['teamCounters']> & { syncEpoch: string };
+
+const SELECT_STANDING = `
+  select users.id, users.team_id, role, sync_epoch, counter.version, latest, removals_from
+  from users join accounts using (id) join team_counters counter on counter.team_id = users.team_id
+  where users.team_id = $1 and users.id = $2 and users.deleted_at is null`;
 
 /** The member's role and the team's counter, as of one moment. */
 export async function readStanding(db: Database, { id, teamId }: Actor) {
-  const standing = await db
-    .selectFrom('users')
-    .innerJoin('accounts', 'accounts.id', 'users.id')
-    .innerJoin('teamCounters', 'teamCounters.teamId', 'users.teamId')
-    .select([
-      'users.id',
-      'users.teamId',
-      'users.role',
-      'syncEpoch',
-      'teamCounters.version',
-      'latest',
-      'removalsFrom',
-    ])
-    .where('users.teamId', '=', teamId)
-    .where('users.id', '=', id)
-    .where('users.deletedAt', 'is', null)
-    .executeTakeFirst();
-  if (!standing) throw removedFromTeam();
-  return standing;
+  const { rows } = await db.executeQuery<Standing>(
+    CompiledQuery.raw(SELECT_STANDING, [teamId, id]),
+  );
+  if (!rows[0]) throw removedFromTeam();
+  return rows[0];
 }
 
-export const formatCursor = ({ scope, removals, groups }: Cursor) =>
-  [scope, removals, ...groups].join('.');
+export const formatCursor = ({ scope, positions }: Cursor) => [scope, ...positions].join('.');
 
 class CursorExpired extends HttpError {
   constructor() {
@@ -54,26 +51,21 @@ const scopeOf = ({ role, syncEpoch }: Standing) => `${role}-${syncEpoch}`;
 
 /** The cursor of a device that has read everything. */
 export const cursorAtEnd = (standing: Standing) =>
-  formatCursor({
-    scope: scopeOf(standing),
-    removals: standing.version,
-    groups: LOAD_GROUPS.map(() => standing.version),
-  });
+  formatCursor({ scope: scopeOf(standing), positions: STREAMS.map(() => standing.version) });
 
 export function parseCursor(text: string | null | undefined, standing: Standing): Cursor {
   const scope = scopeOf(standing);
   // A fresh copy has nothing to remove.
-  if (!text) return { scope, removals: standing.version, groups: LOAD_GROUPS.map(() => 0) };
+  if (!text) return { scope, positions: [standing.version, ...LOAD_GROUPS.map(() => 0)] };
 
   const [givenScope, ...parts] = text.split('.');
-  const [removals = NaN, ...groups] = parts.map(Number);
+  const positions = parts.map(Number);
+  const [removals = NaN] = positions;
   const isCurrent =
     givenScope === scope &&
-    groups.length === LOAD_GROUPS.length &&
+    positions.length === STREAMS.length &&
     removals >= standing.removalsFrom &&
-    [removals, ...groups].every(
-      (version) => Number.isSafeInteger(version) && version <= standing.version,
-    );
+    positions.every((version) => Number.isSafeInteger(version) && version <= standing.version);
   if (!isCurrent) throw new CursorExpired();
-  return { scope, removals, groups };
+  return { scope, positions };
 }

@@ -1,88 +1,100 @@
+// Written as plain text: every socket runs these for every change, and the query builder
+// is slow to put them together. Only names from the schemas and numbers are spliced in.
 import { audienceKeys, isLead, type Actor } from '@domain/access';
 import { RECORD_TYPES, type RecordType } from '@domain/records';
 import { LEAD_ONLY_TEAM_FIELDS } from '@domain/records/team';
 import type { Database } from '@server/db/connect';
-import { sql, type RawBuilder } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import type { Standing } from './cursor';
 import { asRecord, tableOf } from './recordTables';
+
+/** Tables that are read as one, in the order of their versions. */
+interface Stream {
+  sources: readonly (RecordType | 'removals')[];
+  after: number;
+}
 
 /** One type's share of a page. */
 export interface Part {
   type: string;
-  /** JSON values with commas between. */
+  /** JSON values with commas between. PostgreSQL writes them, so a page is never parsed here. */
   items: string;
   count: number;
   /** The highest version among them. */
   last: number;
 }
 
-// Hidden from the planner, a number cannot sway it, so one plan along the index is kept for all.
-const unplanned = (value: number) => sql`(select ${value}::bigint)`;
+const IN_AUDIENCE = '(t.audience is null or t.audience && $2)';
+const VISIBLE = `t.team_id = $1 and ${IN_AUDIENCE}`;
 
-const visibleTo = (viewer: Actor) =>
-  sql`t.team_id = ${viewer.teamId} and (t.audience is null or t.audience && ${audienceKeys(viewer)})`;
+// In a subquery a number cannot sway the planner, so one plan along the index is kept for all.
+const LIMIT = 'limit (select $4::bigint)';
+const isNewTo = (stream: number) => `t.version > (select ($5::bigint[])[${stream + 1}])`;
 
-const typesInUse = ({ latest }: Standing) => RECORD_TYPES.filter((type) => type in latest);
+// A record that has come back into sight is sent, and must not be dropped as well.
+const IS_BACK = RECORD_TYPES.map(
+  (type) => `when '${type}' then
+    (select ${IN_AUDIENCE} from ${tableOf(type)} t where t.team_id = $1 and t.id = gone.record_id)`,
+).join(' ');
 
-/** PostgreSQL writes the JSON, so a page is never parsed here. */
-export function selectRecords(viewer: Actor, type: RecordType, after: number) {
+const selectRemovals = (stream: number) => `
+  select type, version, to_json(record_id)::text as item
+  from (select * from removals t where ${VISIBLE} and ${isNewTo(stream)}) gone
+  where case type ${IS_BACK} end is not true`;
+
+function selectRecords(viewer: Actor, type: RecordType, stream: number) {
   const withheld = type === 'team' && !isLead(viewer) ? LEAD_ONLY_TEAM_FIELDS : [];
-  return sql`
-    select ${sql.lit(type)} as type, t.version, row_to_json(record)::text as item
-    from ${sql.id(tableOf(type))} t, lateral ${sql.raw(asRecord(type, withheld))}
-    where ${visibleTo(viewer)} and t.version > ${unplanned(after)}`;
+  return `
+    select '${type}' as type, t.version, row_to_json(record)::text as item
+    from ${tableOf(type)} t, lateral ${asRecord(type, withheld)}
+    where ${VISIBLE} and ${isNewTo(stream)}`;
 }
 
-export function selectRemovals(viewer: Standing, after: number) {
-  // A record that has come back into sight is sent, and must not be dropped as well.
-  const isBack = RECORD_TYPES.map(
-    (type) => `when '${type}' then (
-      select t.audience is null or t.audience && removal.keys from ${tableOf(type)} t
-      where t.team_id = removal.team_id and t.id = removal.record_id)`,
-  );
-  return sql`
-    select type, version, to_json(record_id)::text as item
-    from (
-      select *, ${audienceKeys(viewer)}::uuid[] as keys from removals t
-      where ${visibleTo(viewer)} and t.version > ${unplanned(after)}
-    ) removal
-    where case type ${sql.raw(isBack.join(' '))} end is not true`;
-}
-
-/**
- * Reads `limit` items from the streams in turn, each stream being its selects merged by version.
- * Gives nothing if the team has changed since `standing` was read.
- */
-export async function readParts(
-  db: Database,
-  { teamId, version }: Standing,
-  limit: number,
-  streams: RawBuilder<unknown>[][],
-): Promise<Part[][] | undefined> {
-  const first = sql`order by version limit ${unplanned(limit)}`;
-  const merged = streams.flatMap((selects, index) => {
+function selectStream(viewer: Actor, { sources }: Stream, stream: number) {
+  const tables = sources
+    .map((source) =>
+      source === 'removals' ? selectRemovals(stream) : selectRecords(viewer, source, stream),
+    )
     // Ordered one by one, the tables are merged from their indexes and none is read to its end.
-    const ordered = selects.map((select) => sql`(${select} ${first})`);
-    if (ordered.length === 0) return [];
-    return sql`(select ${sql.lit(index)} as stream, * from (${sql.join(ordered, sql` union all `)}) merged ${first})`;
-  });
-  if (merged.length === 0) return [];
+    .map((select) => `(${select} order by version ${LIMIT})`)
+    .join(' union all ');
+  return `(select ${stream} as stream, * from (${tables}) merged order by version ${LIMIT})`;
+}
 
-  const { rows } = await sql<Part & { stream: number | null }>`
+/** Reads `limit` items from the streams in turn, or nothing if the team has moved past `viewer`. */
+export async function readParts(db: Database, viewer: Standing, streams: Stream[], limit: number) {
+  const selects = streams.flatMap((stream, index) =>
+    stream.sources.length > 0 ? selectStream(viewer, stream, index) : [],
+  );
+  if (selects.length === 0) return [];
+  const text = `
     select parts.* from team_counters left join (
       select stream, type, string_agg(item, ',') as items, count(*) as count, max(version) as last
-      from (select * from (${sql.join(merged, sql` union all `)}) streams limit ${unplanned(limit)}) page
+      from (select * from (${selects.join(' union all ')}) streams ${LIMIT}) page
       group by stream, type
     ) parts on true
-    where team_id = ${teamId} and version = ${version}`.execute(db);
+    where team_id = $1 and version = $3`;
+  const values = [
+    viewer.teamId,
+    audienceKeys(viewer),
+    viewer.version,
+    limit,
+    streams.map(({ after }) => after),
+  ];
+  const { rows } = await db.executeQuery<Part & { stream: number | null }>(
+    CompiledQuery.raw(text, values),
+  );
   if (rows.length === 0) return undefined;
-  return streams.map((_selects, index) => rows.filter(({ stream }) => stream === index));
+  return streams.map((_stream, index) => rows.filter(({ stream }) => stream === index));
 }
 
-export async function countVisible(db: Database, viewer: Standing) {
-  const counts = typesInUse(viewer).map(
-    (type) => sql`(select count(*) from ${sql.id(tableOf(type))} t where ${visibleTo(viewer)})`,
+export async function countVisible(db: Database, viewer: Actor) {
+  const counts = RECORD_TYPES.map(
+    (type) => `(select count(*) from ${tableOf(type)} t where ${VISIBLE})`,
   );
-  const total = sql<{ total: number }>`select ${sql.join(counts, sql` + `)} as total`;
-  return (await total.execute(db)).rows[0]?.total;
+  const query = CompiledQuery.raw(`select ${counts.join(' + ')} as total`, [
+    viewer.teamId,
+    audienceKeys(viewer),
+  ]);
+  return (await db.executeQuery<{ total: number }>(query)).rows[0]?.total;
 }

@@ -1,10 +1,10 @@
 import type { Actor } from '@domain/access';
-import { LOAD_GROUPS } from '@domain/records';
 import type { Context } from '@server/Context';
 import type { Database } from '@server/db/connect';
+import maxBy from 'lodash/maxBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { cursorAtEnd, formatCursor, parseCursor, readStanding } from './cursor';
-import { countVisible, readParts, selectRecords, selectRemovals, type Part } from './pageQueries';
+import { cursorAtEnd, formatCursor, parseCursor, readStanding, STREAMS } from './cursor';
+import { countVisible, readParts, type Part } from './pageQueries';
 
 export interface PageRequest {
   cursor?: string | null;
@@ -27,32 +27,19 @@ export function readPage({ db }: Context, member: Actor, request: PageRequest) {
 
 async function readUnlessOvertaken(db: Database, member: Actor, request: PageRequest) {
   const standing = await readStanding(db, member);
-  const { scope, removals, groups } = parseCursor(request.cursor, standing);
-  const hasNews = (name: string, after = 0) => (standing.latest[name] ?? 0) > after;
+  const { scope, positions } = parseCursor(request.cursor, standing);
+  const streams = STREAMS.map((sources, index) => {
+    const after = positions[index] ?? 0;
+    return { after, sources: sources.filter((source) => (standing.latest[source] ?? 0) > after) };
+  });
+  const parts = await readParts(db, standing, streams, request.limit);
+  if (!parts) throw new Overtaken();
 
-  const streams = await readParts(db, standing, request.limit, [
-    hasNews('removals', removals) ? [selectRemovals(standing, removals)] : [],
-    ...LOAD_GROUPS.map((group, index) =>
-      group
-        .filter((type) => hasNews(type, groups[index]))
-        .map((type) => selectRecords(standing, type, groups[index] ?? 0)),
-    ),
-  ]);
-  if (!streams) throw new Overtaken();
-
-  const [removed = [], ...records] = streams;
-  const count = sumBy(streams.flat(), 'count');
+  const [removed = [], ...records] = parts;
+  const count = sumBy(parts.flat(), 'count');
   const more = count === request.limit;
-  const reached = (from: number, parts: Part[] = []) =>
-    Math.max(from, ...parts.map(({ last }) => last));
-  const cursor = more
-    ? formatCursor({
-        scope,
-        removals: reached(removals, removed),
-        groups: groups.map((from, index) => reached(from, records[index])),
-      })
-    : cursorAtEnd(standing);
-
+  const reached = positions.map((from, index) => maxBy(parts[index], 'last')?.last ?? from);
+  const cursor = more ? formatCursor({ scope, positions: reached }) : cursorAtEnd(standing);
   const total = more && !request.cursor ? await countVisible(db, standing) : undefined;
   return { cursor, more, total, records: records.flat(), removed, isEmpty: count === 0, standing };
 }
