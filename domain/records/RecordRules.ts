@@ -30,6 +30,8 @@ export interface WriteRules<Row> {
   mayCreate: Permission<Row>;
   mayEdit: Permission<Row>;
   mayDelete: Permission<Row>;
+  /** Explains a refused delete, where a device cannot foresee it. */
+  whoDeletes?: string;
   /** Fields that need more than `mayEdit`. */
   guarded?: { [Field in FieldOf<Row>]?: Permission<Row> };
   /** Accepted from someone who wrote it before they lost sight of the parent request. */

@@ -61,6 +61,7 @@ export const customerRules: RecordRules<Customer> = {
         records
           .where('request', 'customerId', customer.id)
           .every((request) => request.deletedAt || request.assigneeId === actor.id)),
+    whoDeletes: 'Only a lead can delete a customer whom a colleague looks after',
     guarded: { ownerId: leadOr('ownerId') },
     imposed: (actor) => ({ ownerId: actor.id, creatorId: actor.id }),
     prepare: (change, deed) => followMerges(readPhones(change, deed, 'phones'), deed),
