@@ -136,7 +136,7 @@ test('a restore revives nobody, and nor do the changes that devices send again',
   await expect(Person.signIn(restored, rejoined)).rejects.toThrow('401');
 });
 
-test('addresses replaced since the backup stay dead, and their successors work', async () => {
+test('a restore gives back no replaced address or lost role, and the new addresses work', async () => {
   const { team, lead, agents } = await openOffice(server, ['Ana']);
   await lead.apply(edits.update('team', team.id, { intakeEnabled: true }));
   const newFeed = async (person) =>
@@ -144,7 +144,10 @@ test('addresses replaced since the backup stay dead, and their successors work',
   const newForm = async () => `/intake/${(await lead.ok('/teams/intake-key', {})).intakeKey}`;
   const feeds = [await newFeed(lead), await newFeed(agents[0])];
   const forms = [await newForm()];
+  const makeAna = (role) => lead.apply(edits.update('user', agents[0].id, { role }));
+  await makeAna('lead');
   const file = await backUp();
+  await makeAna('agent');
   feeds.push(await newFeed(lead));
   forms.push(await newForm(), await newForm());
   await agents[0].ok('/calendar/feed/revoke', {});
@@ -158,6 +161,7 @@ test('addresses replaced since the backup stay dead, and their successors work',
   expect(await statuses(forms, { name: 'Maya', phone: '07700 900123' })).toEqual([404, 404, 200]);
   const stranger = await Person.signUp(restored, 'Sam');
   expect((await stranger.call('/teams/join', { inviteCode: team.inviteCode })).status).toBe(404);
+  expect((await Person.signIn(restored, agents[0])).session.user.role).toBe('agent');
 });
 
 test('web inquiries since the backup come back, except those that were erased', async () => {

@@ -36,6 +36,8 @@ async function* revocationsIn(
         teamId,
         sealedKey: await loggedKeys.seal(context, after.intakeKey),
       };
+    if (type === 'user' && before?.role === 'lead' && after?.role === 'agent')
+      yield { kind: 'leadRole', teamId, userId: id };
     // One with no address was erased, which is logged with their account.
     if (type === 'user' && after?.deletedAt && !before?.deletedAt && after.email)
       yield { kind: 'member', teamId, userId: id, successorId: successorIn(writes, id) };

@@ -1,6 +1,6 @@
 import { successionOf } from '@domain/erasure/succession';
 import { RECORD_TYPES } from '@domain/records';
-import { membersOf } from '@domain/records/user';
+import { leadIdsOf, membersOf } from '@domain/records/user';
 import type { Context } from '@server/Context';
 import { sql } from 'kysely';
 import { replaceFeed } from '../calendar/feedAddress';
@@ -45,6 +45,7 @@ async function replay(context: Context, { at, revocation }: LogEntry) {
   await writeUnlessErased(context, revocation.teamId, async (transaction) => {
     if (revocation.kind === 'records') await purgeAgain(transaction, revocation, at);
     if (revocation.kind === 'member') await removeAgain(transaction, revocation);
+    if (revocation.kind === 'leadRole') await demoteAgain(transaction, revocation);
     if (revocation.kind === 'inviteCode') await replaceInviteCode(transaction, null);
     if (revocation.kind === 'intakeKey')
       await replaceIntakeKey(transaction, null, key ?? undefined);
@@ -70,6 +71,14 @@ async function purgeAgain(
     ${insertRows('erased_records', rows)}
     on conflict (team_id, id) do update set erased_at = excluded.erased_at`.execute(transaction.db);
 }
+
+/** The backup's only lead stays one, until their device sends the promotion that came first. */
+const demoteAgain = (transaction: TeamTransaction, { teamId, userId }: Logged<'leadRole'>) =>
+  transaction.act(null, (deed) => {
+    const leadIds = leadIdsOf(deed.records, teamId);
+    if (leadIds.includes(userId) && leadIds.length > 1)
+      deed.update('user', userId, { role: 'agent' });
+  });
 
 /** In the backup, the successor may not have joined yet, nor the lead who removed them been one. */
 async function removeAgain(transaction: TeamTransaction, removal: Logged<'member'>) {

@@ -30,6 +30,7 @@ const revocation = z.discriminatedUnion('kind', [
     ids: z.partialRecord(z.enum(RECORD_TYPES), z.array(id)),
   }),
   z.object({ kind: z.literal('member'), teamId: id, userId: id, successorId: id.optional() }),
+  z.object({ kind: z.literal('leadRole'), teamId: id, userId: id }),
   z.object({ kind: z.literal('account'), userId: id, successorId: id.optional() }),
   z.object({ kind: z.literal('password'), userId: id }),
   z.object({ kind: z.literal('inviteCode'), teamId: id }),
