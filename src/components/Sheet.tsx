@@ -51,7 +51,7 @@ export function Sheet({ title, onClose, children, footer, peeks = false, holdsLi
             <View collapsable={false}>
               {!isWide && <View style={styles.grip} />}
               <Inline style={styles.head}>
-                <Text variant="heading" level={2}>
+                <Text variant="heading" level={2} maxFontSizeMultiplier={1.5} style={styles.title}>
                   {title}
                 </Text>
                 <IconButton icon="close" label="Close" variant="plain" onPress={dismiss} />
@@ -112,7 +112,9 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS.round,
     backgroundColor: theme.fieldOutline,
   },
+  title: { paddingVertical: 10 },
   head: {
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     paddingLeft: GUTTER,
     paddingRight: 6,

@@ -1,10 +1,9 @@
 import type { Option } from '@/utils/options';
 import { matcherFor, searchText } from '@domain/text/search';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
-import { ListCell } from './list/ListCell';
+import { RowList } from './list/RowList';
 import { openSheet, type Close } from './overlays';
 import { Row } from './Row';
 import { SearchBox } from './SearchBox';
@@ -55,13 +54,10 @@ function OptionSheet<Value extends string>({
   return (
     <Sheet title={title} onClose={close} holdsList>
       <SearchBox label="Search" autoFocus onSearch={setQuery} />
-      <FlashList
-        CellRendererComponent={ListCell}
+      <RowList
         data={found}
         keyExtractor={({ value }) => value}
         renderItem={({ item }) => rowFor(item)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<Text ink="supporting">Nothing matches. Try another spelling.</Text>}
       />
     </Sheet>

@@ -25,7 +25,7 @@ function MenuSheet({ onClose }: { onClose(): void }) {
         {found.map(({ path, label, icon, tone, Badge }) => (
           <DestinationLink key={path} path={path} onFollow={onClose} style={styles.entry}>
             <IconBadge icon={icon} tone={tone} size={60} round />
-            <Text variant="chip" style={styles.label}>
+            <Text variant="chip" maxFontSizeMultiplier={1.3} style={styles.label}>
               {label}
             </Text>
             {Badge && (

@@ -41,8 +41,19 @@ export const countryOptions = memoize((): Option[] =>
 
 const withFirst = (first: string, values: string[]) => [...new Set([first, ...values.sort()])];
 
+// A phone's engine has no such names, and shows the codes alone.
+const currencyNames = memoize(() =>
+  'DisplayNames' in Intl
+    ? new Intl.DisplayNames('en', { type: 'currency', fallback: 'none' })
+    : undefined,
+);
+
 export const currencyOptions = memoize((current: string): Option[] =>
-  withFirst(current, Object.values(CURRENCY_OF)).map((code) => ({ value: code, label: code })),
+  withFirst(current, Object.values(CURRENCY_OF)).map((code) => ({
+    value: code,
+    label: code,
+    hint: currencyNames()?.of(code),
+  })),
 );
 
 export const timeZoneOptions = memoize((current: string): Option[] =>

@@ -48,6 +48,12 @@ export async function chooseFromMenu(page, opener, choice) {
   await page.getByRole('menuitem', { name: choice, exact: true }).click();
 }
 
+export async function chooseFile(page, name, content) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a file').click();
+  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+}
+
 /** Goes by the side rail, the bottom bar or its menu, whichever this width has. */
 export async function goTo(page, name) {
   await page.getByRole('navigation').waitFor();

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { openOffice } from '../support/Person';
 import {
   button,
+  chooseFile,
   chooseFromMenu,
   expect,
   field,
@@ -11,12 +12,6 @@ import {
   test,
   text,
 } from './fixtures';
-
-async function chooseFile(page, name, content) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
-  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
-}
 
 async function downloadedBy(page, action) {
   const [download] = await Promise.all([page.waitForEvent('download'), action()]);

@@ -25,7 +25,7 @@ export function CounterTile({ label, count, icon, tone, chosen, onPress }: Props
       onPress={onPress}
       style={[styles.tile, chosen && { borderColor: hue, backgroundColor: wash }]}
     >
-      <Inline gap={14} style={styles.figure}>
+      <Inline gap={8} style={styles.figure}>
         <Text variant="heading">{count.toLocaleString()}</Text>
         <Icon name={icon} size={16} ink={tone} />
       </Inline>
@@ -39,8 +39,8 @@ export function CounterTile({ label, count, icon, tone, chosen, onPress }: Props
 const useStyles = themedStyles((theme) => ({
   tile: {
     flexGrow: 1,
-    minWidth: 84,
-    paddingHorizontal: 12,
+    minWidth: 64,
+    paddingHorizontal: 10,
     paddingVertical: 9,
     borderRadius: RADIUS.button,
     borderWidth: 1,

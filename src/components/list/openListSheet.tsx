@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { usePathname } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Divider } from '../Card';
 import { openSheet } from '../overlays';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
-import { ListCell } from './ListCell';
+import { RowList } from './RowList';
 
 interface List<Item> {
   title: string;
@@ -35,8 +34,7 @@ function ListSheet<Item>({
     <Sheet title={title} onClose={onClose} holdsList={items.length > 0}>
       <Text ink="supporting">{summary}</Text>
       {items.length > 0 && (
-        <FlashList
-          CellRendererComponent={ListCell}
+        <RowList
           data={items}
           renderItem={({ item }) => renderRow(item)}
           ItemSeparatorComponent={Divider}

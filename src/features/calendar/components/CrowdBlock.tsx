@@ -1,3 +1,4 @@
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
 import { themedStyles } from '@/theme/useTheme';
@@ -6,19 +7,25 @@ import { countOf } from '@domain/text/plural';
 /** Stands for appointments that would be too thin to read. */
 export function CrowdBlock({
   count,
+  isAll,
   style,
   onPress,
-}: Pick<TouchableProps, 'style' | 'onPress'> & { count: number }) {
+}: Pick<TouchableProps, 'style' | 'onPress'> & {
+  count: number;
+  /** None is drawn beside it. */
+  isAll: boolean;
+}) {
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={countOf(count, 'more appointment')}
+      aria-label={countOf(count, isAll ? 'appointment' : 'more appointment')}
       onPress={onPress}
       style={[styles.block, style]}
     >
       <Text variant="caption" ink="supporting" allowFontScaling={false} style={styles.count}>
-        +{count}
+        {isAll ? count : `+${count}`}
       </Text>
+      {isAll && <Icon name="layers" size={14} />}
     </Touchable>
   );
 }

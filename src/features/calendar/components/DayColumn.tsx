@@ -62,7 +62,13 @@ export function DayColumn({ day, isToday, isOneOfMany, appointments }: Props) {
             height,
           };
           return others.length > 0 ? (
-            <CrowdBlock key={item.id} count={others.length + 1} onPress={showMore} style={place} />
+            <CrowdBlock
+              key={item.id}
+              count={others.length + 1}
+              isAll={lanes === 1}
+              onPress={showMore}
+              style={place}
+            />
           ) : (
             <AppointmentBlock
               key={item.id}

@@ -1,7 +1,7 @@
 import { Avatar } from '@/components/Avatar';
 import { Field } from '@/components/form/Field';
 import type { FieldProps } from '@/components/form/useZodForm';
-import { ListCell } from '@/components/list/ListCell';
+import { RowList } from '@/components/list/RowList';
 import { openSheet, type Close } from '@/components/overlays';
 import { PickerBox } from '@/components/PickerBox';
 import { Row } from '@/components/Row';
@@ -12,7 +12,6 @@ import { customerName } from '@/features/customers/customerName';
 import { useList, useReadRecords, useSelect } from '@/sync/hooks';
 import { isOpen } from '@domain/records/request';
 import { describeRequest } from '@domain/requests/describeRequest';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StatusPill } from '../components/StatusChip';
@@ -64,8 +63,7 @@ function RequestSheet({ noneLabel, close }: { noneLabel?: string; close: Close<s
       {noneLabel !== undefined && (
         <Row icon="remove-circle" tone="grey" title={noneLabel} onPress={() => close(null)} />
       )}
-      <FlashList
-        CellRendererComponent={ListCell}
+      <RowList
         data={found}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => {
@@ -80,8 +78,6 @@ function RequestSheet({ noneLabel, close }: { noneLabel?: string; close: Close<s
             />
           );
         }}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <Text ink="supporting">
             {query

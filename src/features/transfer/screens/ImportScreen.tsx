@@ -1,6 +1,7 @@
 import type { ImportJob } from '@/api/transferCalls';
 import { PillTabs } from '@/components/PillTabs';
 import { Screen } from '@/components/Screen';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useServices } from '@/services/AppServices';
 import { FILE_TOO_LARGE, MAX_IMPORT_BYTES } from '@domain/transfer/imports';
 import { TRANSFER_KINDS } from '@domain/transfer/slots';
@@ -33,7 +34,7 @@ export function ImportScreen() {
       key={job?.id}
       title={job ? `Import ${job.kind}s` : 'Import'}
       subtitle={job?.file.name}
-      backTo="/"
+      backTo={useIsWide() ? undefined : '/'}
     >
       {job ? (
         <ImportFlow job={job} onRestart={() => setJob(undefined)} />
