@@ -1,0 +1,38 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { ListCell } from './ListCell';
+
+const FIRST_STRETCH = 1000;
+const DRAWN_AHEAD = 250;
+// Each batch is measured before the next is drawn, and the default is two rows.
+const FIRST_BATCH = { initialDrawBatchSize: 12 };
+// A new record at the top should come into view, not slide in above it.
+const UNANCHORED = { disabled: true };
+
+const keyOf = ({ id }: { id: string }) => id;
+
+/** A list of records whose first frame costs the same however many there are. */
+export function LongList<Item extends { id: string }>({
+  data,
+  ...list
+}: FlashListProps<Item> & { data: readonly Item[] }) {
+  // FlashList works out a place for every item that it is given, in view or not.
+  const [length, setLength] = useState(FIRST_STRETCH);
+  const stretch = useMemo(() => data.slice(0, length), [data, length]);
+  const [isShown, setShown] = useState(false);
+  return (
+    <FlashList
+      keyExtractor={keyOf}
+      CellRendererComponent={ListCell}
+      maintainVisibleContentPosition={UNANCHORED}
+      keyboardShouldPersistTaps="handled"
+      {...list}
+      data={stretch}
+      onEndReached={() => length < data.length && setLength(length * 4)}
+      onEndReachedThreshold={4}
+      overrideProps={FIRST_BATCH}
+      drawDistance={isShown ? DRAWN_AHEAD : 0}
+      onLoad={() => setShown(true)}
+    />
+  );
+}
