@@ -12,6 +12,8 @@ function urlOf(name: string) {
   return url.href;
 }
 
+const nameOf = (url: string) => decodeURIComponent(new URL(url).pathname.slice(1));
+
 async function administer(work: (client: pg.Client) => Promise<unknown>) {
   const client = new pg.Client(urlOf('postgres'));
   try {
@@ -30,18 +32,20 @@ async function administer(work: (client: pg.Client) => Promise<unknown>) {
 }
 
 export function ensureDevDatabase() {
-  const name = decodeURIComponent(new URL(devDatabaseUrl).pathname.slice(1));
+  const name = nameOf(devDatabaseUrl);
   return administer(async (client) => {
     const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
     if (rowCount === 0) await client.query(`create database ${client.escapeIdentifier(name)}`);
   });
 }
 
-export async function createThrowawayDatabase() {
-  const name = `keyturn_tmp_${randomBytes(6).toString('hex')}`;
-  await administer((client) => client.query(`create database ${name}`));
-  return {
-    url: urlOf(name),
-    drop: () => administer((client) => client.query(`drop database ${name} with (force)`)),
-  };
+export const dropDatabase = (url: string) =>
+  administer((client) => client.query(`drop database ${nameOf(url)} with (force)`));
+
+/** Empty, or a copy of the throwaway database at `originalUrl`. */
+export async function createThrowawayDatabase(originalUrl?: string) {
+  const url = urlOf(`keyturn_tmp_${randomBytes(6).toString('hex')}`);
+  const template = originalUrl ? nameOf(originalUrl) : 'default';
+  await administer((client) => client.query(`create database ${nameOf(url)} template ${template}`));
+  return { url, drop: () => dropDatabase(url) };
 }

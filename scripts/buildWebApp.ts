@@ -7,6 +7,7 @@ import { runExpo } from './expo';
 import { writeServiceWorker } from './writeServiceWorker';
 
 const OUTPUT = 'dist/web';
+const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
 const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
 
 async function precompress(file: string) {
@@ -16,7 +17,10 @@ async function precompress(file: string) {
   }
 }
 
-await runExpo(['export', '--platform', 'web', '--source-maps', '--output-dir', OUTPUT]);
+await runExpo(
+  ['export', '--platform', 'web', '--source-maps', '--output-dir', OUTPUT],
+  TREE_SHAKING,
+);
 await checkBundleSources(OUTPUT, 1);
 
 const files = await readdir(OUTPUT, { recursive: true });

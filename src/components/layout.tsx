@@ -1,4 +1,5 @@
 import { GAP } from '@/theme/metrics';
+import memoize from 'lodash/memoize.js';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
@@ -9,7 +10,7 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = GAP, grow, style, ...rest }: Props) {
-  return <View {...rest} style={[{ gap }, grow && styles.grow, style]} />;
+  return <View {...rest} style={[spaced(gap).box, grow && styles.grow, style]} />;
 }
 
 export function Inline({ gap = 8, wrap, style, ...rest }: Props & { wrap?: boolean }) {
@@ -36,6 +37,8 @@ export function Columns({
     </View>
   );
 }
+
+const spaced = memoize((gap: number) => StyleSheet.create({ box: { gap } }));
 
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },

@@ -1,5 +1,6 @@
 import { BottomClearance } from '@/components/Screen';
 import { useIsWide } from '@/hooks/useIsWide';
+import { PausableRecords } from '@/sync/PausableRecords';
 import { Stack } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
 import { memo, type ReactNode } from 'react';
@@ -54,7 +55,9 @@ function StackedScreen({
   if (depth === SCREENS_KEPT && !isForm) return null;
   return (
     <View style={[styles.screen, depth > 0 && styles.covered]}>
-      <BottomClearance value={isWide || isForm ? 0 : barHeight}>{children}</BottomClearance>
+      <BottomClearance value={isWide || isForm ? 0 : barHeight}>
+        <PausableRecords paused={depth > 0}>{children}</PausableRecords>
+      </BottomClearance>
     </View>
   );
 }

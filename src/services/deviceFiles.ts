@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import sortBy from 'lodash/sortBy.js';
 import type { LocalFiles } from './LocalFiles';
 
 // Not the cache folder, which the system may empty while a photo waits for a signal.
@@ -8,7 +9,9 @@ const fileAt = (key: string) => new File(folder(), key.replaceAll('/', '_'));
 export const deviceFiles: LocalFiles = {
   async getAllKeys() {
     const files = folder().exists ? folder().list() : [];
-    return files.map(({ name }) => name.replaceAll('_', '/'));
+    return sortBy(files, (file) => file.info().modificationTime).map(({ name }) =>
+      name.replaceAll('_', '/'),
+    );
   },
   async removeMany(keys) {
     for (const file of keys.map(fileAt)) if (file.exists) file.delete();

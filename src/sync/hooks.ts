@@ -1,8 +1,8 @@
 import { useAccount } from '@/auth/useSession';
 import { FORMER_MEMBER } from '@domain/labels';
 import { isLive, rulesFor, type RecordOf, type RecordType } from '@domain/records';
-import { useMemo } from 'react';
-import { useStore } from 'zustand';
+import { createContext, use, useMemo } from 'react';
+import { useStore, type StoreApi } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { newestFirst } from './SortedLists';
 import type { RecordView, SyncState } from './SyncState';
@@ -13,9 +13,17 @@ export function useSync() {
   return sync;
 }
 
+export const ScreenStateContext = createContext<StoreApi<SyncState> | null>(null);
+
+/** Inside a screen, the state as of when that screen was last in view. */
+function useShownState() {
+  const { state } = useSync();
+  return use(ScreenStateContext) ?? state;
+}
+
 /** Redraws only when the selected value changes; arrays and objects are compared one level deep. */
 export const useSyncState = <Value>(select: (state: SyncState) => Value) =>
-  useStore(useSync().state, useShallow(select));
+  useStore(useShownState(), useShallow(select));
 
 export const useSelect = <Value>(select: (records: RecordView) => Value) =>
   useSyncState(({ records }) => select(records));
@@ -35,7 +43,7 @@ export const useRecord = <Type extends RecordType>(type: Type, id: string | null
 
 /** A type's live records, newest first. */
 export const useList = <Type extends RecordType>(type: Type) =>
-  useStore(useSync().state, ({ records }) => records.list(type));
+  useStore(useShownState(), ({ records }) => records.list(type));
 
 /** Live records that point at `id`, newest first. */
 export const useLinked = <Type extends RecordType>(

@@ -6,18 +6,18 @@ const TIME = getCalendars()[0].uses24hourClock === false ? 'h:mm A' : 'HH:mm';
 
 export const formatTime = (when: MomentInput) => moment(when).format(TIME);
 
-/** `Today`, `Tomorrow`, `3 Mar` or `3 Mar 2025`. */
+const NEAR_DAYS = ['Yesterday', 'Today', 'Tomorrow'];
+
+const dayNumber = (day: Date) => Date.UTC(day.getFullYear(), day.getMonth(), day.getDate()) / DAY;
+
+/** `Today`, `Tomorrow`, `3 Mar` or `3 Mar 2025`. Moment's `calendar` is too slow for a list's rows. */
 export function formatDay(when: MomentInput) {
   const day = moment(when);
-  const date = day.isSame(moment(), 'year') ? 'D MMM' : 'D MMM YYYY';
-  return day.calendar({
-    sameDay: '[Today]',
-    nextDay: '[Tomorrow]',
-    lastDay: '[Yesterday]',
-    nextWeek: date,
-    lastWeek: date,
-    sameElse: date,
-  });
+  const today = new Date();
+  return (
+    NEAR_DAYS[dayNumber(day.toDate()) - dayNumber(today) + 1] ??
+    day.format(day.year() === today.getFullYear() ? 'D MMM' : 'D MMM YYYY')
+  );
 }
 
 export const formatDayAndTime = (when: MomentInput) => `${formatDay(when)}, ${formatTime(when)}`;

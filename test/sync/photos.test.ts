@@ -75,3 +75,13 @@ test('a restart drops the pictures of a form that was never saved, and keeps tho
   await startApp();
   await expect.poll(() => device.files.getAllKeys()).toEqual([expect.stringContaining(id)]);
 });
+
+test('the pictures fetched longest ago make room, but not one that is unsent or on show', async () => {
+  const { shelf } = (await startApp(lena)).photos;
+  const ids = Array.from({ length: 305 }, () => randomUUID());
+  for (const id of ids) await shelf.put(id, 'full', new ArrayBuffer(8));
+  const [unsent, shown] = ids;
+  await shelf.locate(shown, 'full');
+  await shelf.trim((id) => id !== unsent);
+  expect((await shelf.list()).map(({ id }) => id)).toEqual([unsent, shown, ...ids.slice(5)]);
+});

@@ -1,7 +1,7 @@
 import { useIsWide } from '@/hooks/useIsWide';
 import { CONTENT_WIDTH, GAP, GUTTER } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
-import { use, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../Button';
@@ -37,7 +37,9 @@ export function FormScreen({ title, backTo, saveLabel, form, children }: Props) 
     <Page>
       <Header title={title} backTo={backTo} />
       <PageScroll>
-        <Card style={styles.card}>{children}</Card>
+        <Card style={styles.card}>
+          <Fields isSaving={form.isSubmitting}>{children}</Fields>
+        </Card>
       </PageScroll>
       <View style={[styles.foot, !isWide && { paddingBottom: bottom }]}>
         <Column style={styles.actions}>
@@ -57,6 +59,14 @@ export function FormScreen({ title, backTo, saveLabel, form, children }: Props) 
     </Page>
   );
 }
+
+/** Redrawing every field would only hold up the save. An error still reaches its own field. */
+const Fields = memo(
+  function Fields({ children }: { isSaving: boolean; children: ReactNode }) {
+    return children;
+  },
+  (_before, { isSaving }) => isSaving,
+);
 
 export function FormSection({ title, children }: { title: string; children: ReactNode }) {
   return (

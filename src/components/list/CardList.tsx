@@ -1,10 +1,10 @@
 import { useIsTablet } from '@/hooks/useIsWide';
 import { GAP, GUTTER } from '@/theme/metrics';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBottomClearance } from '../Screen';
-import { ListCell } from './ListCell';
+import { LongList } from './LongList';
 
 interface Props<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData'> {
   items: readonly Item[];
@@ -27,12 +27,10 @@ export function CardList<Item extends { id: string }>({
 }: Props<Item>) {
   const isPaired = useIsTablet() && pairs;
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
+    <LongList
       {...list}
       data={items}
       numColumns={isPaired ? 2 : 1}
-      keyExtractor={keyOf}
       renderItem={({ item, index }) => (
         <View style={[styles.slot, isPaired && (index % 2 ? styles.right : styles.left)]}>
           {renderCard(item)}
@@ -41,14 +39,9 @@ export function CardList<Item extends { id: string }>({
       ListHeaderComponent={header ? <View style={styles.slot}>{header}</View> : null}
       ListEmptyComponent={<View style={styles.slot}>{empty}</View>}
       contentContainerStyle={{ paddingBottom: useBottomClearance() }}
-      // A new record at the top should come into view, not slide in above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
     />
   );
 }
-
-const keyOf = ({ id }: { id: string }) => id;
 
 const styles = StyleSheet.create({
   slot: { paddingHorizontal: GUTTER, paddingTop: GAP },

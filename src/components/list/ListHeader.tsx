@@ -12,7 +12,7 @@ import { SearchBox } from '../SearchBox';
 interface Props {
   title: string;
   subtitle: string;
-  search: { label: string; query: string; onSearch(query: string): void };
+  search: { label: string; query: string; onSearch(query: string): void; onOpen?(): void };
   add?: { label: string; onPress(): unknown };
   filter?: { count: number; onPress(): unknown };
   /** An `ActionMenu`. */
@@ -32,6 +32,11 @@ export function ListHeader({ title, subtitle, search, add, filter, overflow }: P
       {...filter}
     />
   );
+
+  function startSearch() {
+    setSearching(true);
+    search.onOpen?.();
+  }
 
   function endSearch() {
     setSearching(false);
@@ -65,7 +70,7 @@ export function ListHeader({ title, subtitle, search, add, filter, overflow }: P
         <Inline gap={isCramped ? 2 : 8} style={isCramped && styles.cramped}>
           {add && <IconButton icon="add" variant="filled" {...add} />}
           {filterButton}
-          <IconButton icon="search" label={search.label} onPress={() => setSearching(true)} />
+          <IconButton icon="search" label={search.label} onPress={startSearch} />
           {overflow}
         </Inline>
       }

@@ -1,3 +1,5 @@
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useIsFocused } from 'expo-router';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Column } from '../layout';
@@ -8,6 +10,7 @@ import type { Selection } from './useSelection';
 /** Takes the place of a list's header while its items are being selected. */
 export function SelectionHeader({ selection }: { selection: Selection<{ id: string }> }) {
   const { chosen, hasAll, selectAll, selectNone, end } = selection;
+  useAndroidBack(useIsFocused(), end);
   return (
     <HeaderBar>
       <IconButton icon="close" label="End selection" onPress={end} />

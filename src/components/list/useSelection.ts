@@ -1,6 +1,4 @@
-import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { haptics } from '@/services/haptics';
-import { useIsFocused } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 
 export type Selection<Item extends { id: string }> = ReturnType<typeof useSelection<Item>>;
@@ -19,9 +17,6 @@ export function useSelection<Item extends { id: string }>(items: readonly Item[]
     });
   }, []);
 
-  const end = () => setIds(undefined);
-  useAndroidBack(useIsFocused() && isOn, end);
-
   return {
     isOn,
     chosen,
@@ -31,6 +26,6 @@ export function useSelection<Item extends { id: string }>(items: readonly Item[]
     toggle,
     selectNone: () => setIds(new Set()),
     selectAll: () => setIds(new Set(items.map(({ id }) => id))),
-    end,
+    end: () => setIds(undefined),
   };
 }

@@ -1,10 +1,10 @@
+import { groupByStatus } from '@/features/requests/groupByStatus';
 import {
   REQUEST_STATUSES,
   type CustomerRequest,
   type RequestStatus,
 } from '@domain/records/request';
 import { formatShortMoney } from '@domain/text/formatMoney';
-import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 
@@ -17,9 +17,9 @@ export interface StatusColumn {
 
 /** What changed from `since` on comes first, so that a moved card lands where it can be seen. */
 export function boardColumns(requests: readonly CustomerRequest[], since: string): StatusColumn[] {
-  const byStatus = groupBy(requests, ({ status }) => status);
+  const byStatus = groupByStatus(requests);
   return REQUEST_STATUSES.map((status) => {
-    const held = byStatus[status] ?? [];
+    const held = byStatus[status];
     const [fresh, rest] = partition(held, ({ updatedAt }) => updatedAt >= since);
     return {
       status,

@@ -14,6 +14,17 @@ const ownText = perRecord((request: CustomerRequest) =>
   ),
 );
 
+/** Laid out side by side, as finding each text again costs a keystroke more than reading it. */
+const textsIn = perRecord((records: RecordView) =>
+  perRecord((requests: readonly CustomerRequest[]) => ({
+    own: requests.map(ownText),
+    customers: requests.map(({ customerId }) => {
+      const customer = records.get('customer', customerId);
+      return customer && customerSearchText(customer);
+    }),
+  })),
+);
+
 /** Looks in each request and in its customer. */
 export function searchRequests(
   requests: readonly CustomerRequest[],
@@ -22,8 +33,6 @@ export function searchRequests(
 ) {
   if (!query.trim()) return requests;
   const matches = matcherFor(query);
-  return requests.filter((request) => {
-    const customer = records.get('customer', request.customerId);
-    return matches(ownText(request), customer && customerSearchText(customer));
-  });
+  const { own, customers } = textsIn(records)(requests);
+  return requests.filter((_request, index) => matches(own[index] ?? '', customers[index]));
 }

@@ -51,11 +51,13 @@ function source<Type extends SearchedType>(
     hitOf,
     find: (records: RecordView, query: string): readonly { id: string }[] =>
       search(records.list(type), query, records),
-    // Any search leaves each record's folded text remembered.
-    warmUpSteps: (records: RecordView) =>
-      chunk(records.list(type), RECORDS_PER_STEP).map(
+    // Any search leaves the folded text of each record, and then of the whole list, remembered.
+    warmUpSteps(records: RecordView) {
+      const all = records.list(type);
+      return [...chunk(all, RECORDS_PER_STEP), all].map(
         (some) => () => void search(some, '*', records),
-      ),
+      );
+    },
   };
 }
 

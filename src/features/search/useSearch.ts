@@ -1,9 +1,9 @@
 import { useRecords } from '@/sync/hooks';
-import type { RecordView } from '@/sync/SyncState';
 import uniqBy from 'lodash/uniqBy.js';
 import { useEffect, useMemo, useState } from 'react';
 import { create } from 'zustand';
-import { searchEverywhere, SOURCES, type SearchedType, type Source } from './searchEverywhere';
+import { searchEverywhere, type SearchedType, type Source } from './searchEverywhere';
+import { warmUp } from './warmUp';
 
 const SHOWN_OF_EACH = 3;
 const MOST_RECENT = 6;
@@ -36,7 +36,7 @@ export function useSearch(query: string) {
   const recent = useRecent();
   const [chosenScope, setScope] = useState<Scope>('all');
   const isIdle = query.trim() === '';
-  useWarmUp(records, isIdle);
+  useEffect(() => (isIdle ? warmUp(records) : undefined), [isIdle, records]);
 
   const groups = useMemo(
     () => (isIdle ? [] : searchEverywhere(records, query)),
@@ -64,15 +64,4 @@ export function useSearch(query: string) {
 
   const scope: Scope = chosen ? chosenScope : 'all';
   return { records, isIdle, groups, entries, scope, setScope };
-}
-
-/** Folds the records' text a little at a time, in the moment before the first key is pressed. */
-function useWarmUp(records: RecordView, isIdle: boolean) {
-  useEffect(() => {
-    if (!isIdle) return undefined;
-    const steps = SOURCES.flatMap((source) => source.warmUpSteps(records));
-    const timer = setInterval(() => (steps.shift() ?? stop)(), 1);
-    const stop = () => clearInterval(timer);
-    return stop;
-  }, [isIdle, records]);
 }

@@ -83,7 +83,7 @@ export class PhotoClient {
 
   private async lead(idsAtOpening: string[]) {
     if (this.closed) return;
-    this.dropOrphans(idsAtOpening).catch(console.error);
+    this.tidyShelf(idsAtOpening).catch(console.error);
     this.state.subscribe(() => this.postTransfers());
     this.state.setState({ transfers: {} });
     this.uploads = keepUploading(this.sync, this.shelf, this.state, this.unsent);
@@ -91,11 +91,12 @@ export class PhotoClient {
   }
 
   /** The oldest tab leads, so what it found on opening belongs to no form that is still open. */
-  private async dropOrphans(ids: string[]) {
+  private async tidyShelf(ids: string[]) {
     const { records, queue, hasCopy, loaded } = this.sync.state.getState();
     if (!hasCopy || loaded !== 'all') return;
     const queued = new Set(queue.map(({ change }) => change.recordId));
     await this.shelf.remove(ids.filter((id) => !queued.has(id) && !records.get('image', id)));
+    await this.shelf.trim((id) => records.get('image', id)?.uploadState === 'done');
   }
 
   private noteHeld(ids: string[]) {

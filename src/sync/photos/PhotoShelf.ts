@@ -6,11 +6,15 @@ import { inTurns } from '@/utils/inTurns';
 import { PHOTO_SIZES, type PhotoSize } from '@domain/listings/photos';
 import { ownerPrefix, type Owner } from '../storageKeys';
 
+// About 150 MB of each.
+const MOST_KEPT = { full: 300, thumb: 5000 } satisfies Record<PhotoSize, number>;
+
 /** One user's pictures on this device: those that wait to be sent, and those seen before. */
 export class PhotoShelf {
   readonly prefix;
   private readonly calls;
   private readonly inTurn = inTurns();
+  private readonly shownIds = new Set<string>();
   private closed = false;
 
   constructor(
@@ -37,6 +41,7 @@ export class PhotoShelf {
 
   /** The full picture does for a thumbnail. */
   async locate(id: string, size: PhotoSize) {
+    this.shownIds.add(id);
     return (
       (await this.files.locate(this.keyOf(id, size))) ?? this.files.locate(this.keyOf(id, 'full'))
     );
@@ -54,6 +59,19 @@ export class PhotoShelf {
   remove(ids: readonly string[]) {
     return this.files.removeMany(
       ids.flatMap((id) => PHOTO_SIZES.map((size) => this.keyOf(id, size))),
+    );
+  }
+
+  /** Drops the pictures that were fetched longest ago, of those that can be fetched again. */
+  async trim(isOnServer: (id: string) => boolean) {
+    const spare = (await this.list()).filter(({ id }) => isOnServer(id) && !this.shownIds.has(id));
+    await this.files.removeMany(
+      PHOTO_SIZES.flatMap((size) =>
+        spare
+          .filter((file) => file.size === size)
+          .slice(0, -MOST_KEPT[size])
+          .map(({ id }) => this.keyOf(id, size)),
+      ),
     );
   }
 

@@ -3,6 +3,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { GUTTER, RADIUS, SHADOW } from '@/theme/metrics';
 import { STATUS_LABELS } from '@domain/labels';
 import { REQUEST_STATUSES } from '@domain/records/request';
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import type { StatusColumn } from '../boardColumns';
@@ -11,10 +12,13 @@ import { useCardDrag } from '../hooks/useCardDrag';
 import { BoardCard } from './BoardCard';
 import { BoardColumn, CARD_INSET } from './BoardColumn';
 
+const PAUSE_BETWEEN_COLUMNS = 60;
+
 export function Board({ columns }: { columns: readonly StatusColumn[] }) {
   const isWide = useIsWide();
   const { scroller, scrollProps, scroll } = useBoardScroll();
   const { frame, handlers, held, target, heldStyle } = useCardDrag(scroll);
+  const drawn = useRisingCount(Math.ceil(scroll.width / scroll.columnWidth), columns.length);
   return (
     <>
       {!isWide && (
@@ -37,7 +41,7 @@ export function Board({ columns }: { columns: readonly StatusColumn[] }) {
               key={column.status}
               column={column}
               width={scroll.columnWidth}
-              startsInView={index * scroll.columnWidth < scroll.width}
+              showsCards={index < drawn || index <= scroll.current}
               isTarget={column.status === target}
               heldId={column.status === held?.status ? held.id : undefined}
               handlers={handlers}
@@ -55,6 +59,17 @@ export function Board({ columns }: { columns: readonly StatusColumn[] }) {
       </View>
     </>
   );
+}
+
+/** Columns out of view are filled one by one, so that a touch never waits for them all. */
+function useRisingCount(from: number, to: number) {
+  const [count, setCount] = useState(from);
+  useEffect(() => {
+    if (count >= to) return undefined;
+    const timer = setTimeout(() => setCount(count + 1), PAUSE_BETWEEN_COLUMNS);
+    return () => clearTimeout(timer);
+  }, [count, to]);
+  return count;
 }
 
 const styles = StyleSheet.create({

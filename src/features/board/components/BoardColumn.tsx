@@ -1,7 +1,7 @@
 import { Icon } from '@/components/Icon';
 import { Column, Inline } from '@/components/layout';
-import { ListCell } from '@/components/list/ListCell';
 import { useBottomClearance } from '@/components/Screen';
+import { LongList } from '@/components/list/LongList';
 import { Text } from '@/components/Text';
 import { STATUS_LOOK } from '@/features/requests/statusLook';
 import { RADIUS } from '@/theme/metrics';
@@ -9,8 +9,7 @@ import { themedStyles, useTheme } from '@/theme/useTheme';
 import { STATUS_LABELS } from '@domain/labels';
 import type { CustomerRequest } from '@domain/records/request';
 import { countOf } from '@domain/text/plural';
-import { FlashList } from '@shopify/flash-list';
-import { memo, useDeferredValue, useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { View } from 'react-native';
 import type { StatusColumn } from '../boardColumns';
 import { BROWSER_SNAP } from '../browserSnap';
@@ -24,8 +23,7 @@ const ONE_LINE_FROM = 180;
 interface Props {
   column: StatusColumn;
   width: number;
-  /** If not, its cards are drawn after the board's first frame. */
-  startsInView: boolean;
+  showsCards: boolean;
   /** The held card would land here. */
   isTarget: boolean;
   heldId: string | undefined;
@@ -35,14 +33,13 @@ interface Props {
 export const BoardColumn = memo(function BoardColumn({
   column: { status, requests, value },
   width,
-  startsInView,
+  showsCards,
   isTarget,
   heldId,
   handlers,
 }: Props) {
   const styles = useStyles();
   const paddingBottom = useBottomClearance();
-  const isDrawn = useDeferredValue(true, startsInView);
   const { icon, tone } = STATUS_LOOK[status];
   const { hue, wash } = useTheme().tones[tone];
   return (
@@ -69,11 +66,9 @@ export const BoardColumn = memo(function BoardColumn({
             .join(width < ONE_LINE_FROM ? '\n' : ' · ')}
         </Text>
       </Column>
-      {isDrawn && (
-        <FlashList
-          CellRendererComponent={ListCell}
+      {showsCards && (
+        <LongList
           data={requests}
-          keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <Slot request={item} isHeld={item.id === heldId} handlers={handlers} />
           )}
@@ -83,8 +78,6 @@ export const BoardColumn = memo(function BoardColumn({
             </Text>
           }
           contentContainerStyle={{ paddingBottom }}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
         />
       )}
     </View>

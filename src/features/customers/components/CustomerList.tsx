@@ -9,6 +9,7 @@ import { NoMatches } from '@/components/list/NoMatches';
 import { openSheet } from '@/components/overlays';
 import { Page } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { useWarmUpOf } from '@/features/search/warmUp';
 import { useMemberFacet } from '@/features/team/hooks/useMemberFacet';
 import { ImportButton } from '@/features/transfer/components/ImportButton';
 import { transferActions } from '@/features/transfer/transferActions';
@@ -26,6 +27,7 @@ const addCustomer = () => router.push('/customers/new');
 
 export function CustomerList({ openId }: { openId?: string }) {
   const filters = useCustomerFilters();
+  const warmUp = useWarmUpOf('customer');
   const { customers, total } = useFilteredCustomers();
   return (
     <Page>
@@ -37,7 +39,12 @@ export function CustomerList({ openId }: { openId?: string }) {
           count: countChosen(filters.chosen),
           onPress: () => openSheet((close) => <CustomerFilterSheet onClose={close} />),
         }}
-        search={{ label: 'Search customers', query: filters.query, onSearch: filters.setQuery }}
+        search={{
+          label: 'Search customers',
+          query: filters.query,
+          onSearch: filters.setQuery,
+          onOpen: warmUp,
+        }}
         overflow={
           <ActionMenu
             actions={[

@@ -4,6 +4,7 @@ import { Column } from '@/components/layout';
 import { Rows } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { RequestRow } from '@/features/requests/components/RequestRow';
+import { groupByStatus } from '@/features/requests/groupByStatus';
 import { showRequests } from '@/features/requests/hooks/useRequestFilters';
 import { useNow } from '@/hooks/useNow';
 import { useList, useMe, useMemberName } from '@/sync/hooks';
@@ -19,7 +20,7 @@ export function NewRequestsCard() {
   const me = useMe();
   const requests = useList('request');
   const fresh = useMemo(
-    () => requests.filter(({ status, assigneeId }) => status === 'new' && assigneeId !== me.id),
+    () => groupByStatus(requests).new.filter(({ assigneeId }) => assigneeId !== me.id),
     [me.id, requests],
   );
   if (fresh.length === 0) return null;

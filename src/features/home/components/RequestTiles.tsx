@@ -1,11 +1,10 @@
 import { Inline } from '@/components/layout';
 import { CounterTile } from '@/components/list/CounterTile';
+import { groupByStatus } from '@/features/requests/groupByStatus';
 import { showRequests } from '@/features/requests/hooks/useRequestFilters';
 import { STATUS_LOOK } from '@/features/requests/statusLook';
 import { useList } from '@/sync/hooks';
-import countBy from 'lodash/countBy.js';
-import sumBy from 'lodash/sumBy.js';
-import { useMemo } from 'react';
+import sum from 'lodash/sum.js';
 
 const TILES = [
   {
@@ -19,15 +18,14 @@ const TILES = [
 ] as const;
 
 export function RequestTiles() {
-  const requests = useList('request');
-  const counts = useMemo(() => countBy(requests, ({ status }) => status), [requests]);
+  const byStatus = groupByStatus(useList('request'));
   return (
     <Inline wrap>
       {TILES.map(({ statuses, ...tile }) => (
         <CounterTile
           key={tile.label}
           {...tile}
-          count={sumBy<string>(statuses, (status) => counts[status] ?? 0)}
+          count={sum(statuses.map((status) => byStatus[status].length))}
           onPress={() => showRequests({ status: statuses })}
         />
       ))}

@@ -1,8 +1,7 @@
 import type { PeriodChoice } from '@/components/period/periods';
 import { usePeriod } from '@/components/period/usePeriod';
 import { useNow } from '@/hooks/useNow';
-import { useRecordsInView } from '@/navigation/useRecordsInView';
-import { useIsFilling, useMe } from '@/sync/hooks';
+import { useIsFilling, useMe, useRecords } from '@/sync/hooks';
 import { isLead } from '@domain/access';
 import { useMemo } from 'react';
 import { create } from 'zustand';
@@ -23,7 +22,7 @@ export function usePerformance(memberId?: string) {
   const me = useMe();
   const userId = isLead(me) ? memberId : me.id;
   const period = usePeriod(usePeriodChoice(({ value }) => value));
-  const records = useRecordsInView();
+  const records = useRecords();
   const isFilling = useIsFilling();
   const now = useNow();
 

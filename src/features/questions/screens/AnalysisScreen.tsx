@@ -8,9 +8,8 @@ import { goBack, Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { LeadsOnly } from '@/navigation/LeadsOnly';
-import { useRecordsInView } from '@/navigation/useRecordsInView';
 import { WithRecord } from '@/navigation/WithRecord';
-import { useIsFilling } from '@/sync/hooks';
+import { useIsFilling, useRecords } from '@/sync/hooks';
 import { optionsFrom } from '@/utils/options';
 import { TRANSACTION_LABELS } from '@domain/labels';
 import type { QuestionSet } from '@domain/records/questionSet';
@@ -73,7 +72,7 @@ function Charts({
   choice: PeriodChoice;
   transaction: string | null;
 }) {
-  const records = useRecordsInView();
+  const records = useRecords();
   const period = usePeriod(choice);
   const { requestCount, questions } = useMemo(
     () => analyseAnswers(records, set, period, transaction),

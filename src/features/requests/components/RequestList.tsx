@@ -10,6 +10,7 @@ import { StatusCounters } from '@/components/list/StatusCounters';
 import { useSelection } from '@/components/list/useSelection';
 import { Page } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { useWarmUpOf } from '@/features/search/warmUp';
 import { SelectionActions } from '@/features/sharing/components/SelectionActions';
 import { ImportButton } from '@/features/transfer/components/ImportButton';
 import { transferActions } from '@/features/transfer/transferActions';
@@ -28,6 +29,7 @@ export const addRequest = () => router.push('/requests/new');
 
 export function RequestList({ openId }: { openId?: string }) {
   const filters = useRequestFilters();
+  const warmUp = useWarmUpOf('request');
   const { requests, total, countByStatus } = useFilteredRequests();
   const selection = useSelection(requests);
   return (
@@ -40,7 +42,12 @@ export function RequestList({ openId }: { openId?: string }) {
           subtitle={countOf(requests.length, 'request')}
           add={{ label: 'New request', onPress: addRequest }}
           filter={{ count: countChosen(filters.chosen), onPress: openRequestFilters }}
-          search={{ label: 'Search requests', query: filters.query, onSearch: filters.setQuery }}
+          search={{
+            label: 'Search requests',
+            query: filters.query,
+            onSearch: filters.setQuery,
+            onOpen: warmUp,
+          }}
           overflow={
             <ActionMenu
               actions={[

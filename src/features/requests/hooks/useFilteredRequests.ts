@@ -2,8 +2,9 @@ import { allows } from '@/components/list/listFilters';
 import { groupByUrgency, urgencyAt } from '@/features/followUps/urgency';
 import { useNow } from '@/hooks/useNow';
 import { useList, useSelect } from '@/sync/hooks';
-import countBy from 'lodash/countBy.js';
+import mapValues from 'lodash/mapValues.js';
 import { useMemo } from 'react';
+import { groupByStatus } from '../groupByStatus';
 import { searchRequests } from '../searchRequests';
 import { FIELD_FACETS, useRequestFilters } from './useRequestFilters';
 
@@ -15,26 +16,30 @@ export function useFilteredRequests() {
   const readsOthers = Boolean(query || chosen.urgency?.length || chosen.order?.length);
   const records = useSelect((view) => (readsOthers ? view : null));
 
-  const ofAnyStatus = useMemo(() => {
+  const filtered = useMemo(() => {
     let found = all;
     for (const facet of FIELD_FACETS) {
       if (chosen[facet]?.length)
         found = found.filter((request) => allows(chosen[facet], request[facet]));
     }
-    if (!records) return found;
-    found = searchRequests(found, query, records);
+    return found;
+  }, [all, chosen]);
+
+  const ofAnyStatus = useMemo(() => {
+    if (!records) return filtered;
+    let found = searchRequests(filtered, query, records);
     if (chosen.urgency?.length) {
       const urgencyOf = urgencyAt(records, now);
       found = found.filter((request) => allows(chosen.urgency, urgencyOf(request)));
     }
     return chosen.order?.length ? Object.values(groupByUrgency(found, records, now)).flat() : found;
-  }, [all, chosen, now, query, records]);
+  }, [filtered, chosen, now, query, records]);
 
   return useMemo(
     () => ({
       total: all.length,
       ofAnyStatus,
-      countByStatus: countBy(ofAnyStatus, ({ status }) => status),
+      countByStatus: mapValues(groupByStatus(ofAnyStatus), 'length'),
       requests: chosen.status?.length
         ? ofAnyStatus.filter(({ status }) => allows(chosen.status, status))
         : ofAnyStatus,
