@@ -6,7 +6,8 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   timeout: 90_000,
-  expect: { timeout: 10_000 },
+  // Longer than the ten seconds after which the app tries a call again. A test of speed sets its own.
+  expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
     ...REGION,

@@ -1,10 +1,8 @@
 import { HOUR, toInstant } from '@domain/time';
-import { startGoogle } from '../standIns/google/startGoogle';
 import { newAddress, openOffice } from '../support/Person';
-import { startServer } from '../support/server';
 import {
-  test as base,
   button,
+  card,
   chooseFromMenu,
   expect,
   field,
@@ -12,29 +10,10 @@ import {
   goOnline,
   goTo,
   openTab,
+  region,
+  test,
   text,
-  WEB_ROOT,
 } from './fixtures';
-
-const test = base.extend({
-  server: [
-    async ({ browserName: _ }, provide) => {
-      const google = await startGoogle();
-      const server = await startServer({
-        webRoot: WEB_ROOT,
-        worker: true,
-        variables: google.variables,
-        services: () => ({ googleEndpoints: google.endpoints }),
-      });
-      await provide({ ...server, google });
-      await server.stop();
-      await google.stop();
-    },
-    { scope: 'worker' },
-  ],
-});
-
-const card = (page, name) => page.getByRole('region', { name });
 
 test('an appointment reaches Google Calendar, and offers Retry when Google refuses or is unlinked', async ({
   openAs,
@@ -59,7 +38,7 @@ test('an appointment reaches Google Calendar, and offers Retry when Google refus
   await button(page, 'Link Google account').click();
   await field(page, 'Google account').fill(account.email);
   await button(page, 'Allow').click();
-  await expect(card(page, 'Google Calendar')).toContainText(account.email);
+  await expect(region(page, 'Google Calendar')).toContainText(account.email);
 
   await bookOnceSettingsSay('Google account linked');
   await expect(page.getByRole('switch', { name: 'Sync to Google Calendar' })).toBeChecked();
@@ -117,14 +96,14 @@ test('offline, an agent books round a clash and records how a viewing went', asy
   await field(page, 'Start time').fill('11:00');
   await expect(text(page, 'Overlaps')).toBeHidden();
   await button(page, 'Save appointment').click();
-  await expect(page.getByRole('article', { name: '10 Jan 2040, 11:00 – 12:00' })).toBeVisible();
+  await expect(card(page, '10 Jan 2040, 11:00 – 12:00')).toBeVisible();
   await expect(text(page, 'Appointment set')).toBeVisible();
 
   await goTo(page, 'Home');
   await button(page, 'Record outcome with Omar Haddad').click();
   await field(page, 'Feedback').fill('Wants a second look');
   await button(page, 'Save outcome').click();
-  await expect(card(page, 'Awaiting an outcome')).toContainText('All caught up');
+  await expect(region(page, 'Awaiting an outcome')).toContainText('All caught up');
 
   await goOnline(page);
   await expect
@@ -175,7 +154,7 @@ test('a lead reads the week the clocks change, books an empty slot and opens a r
   await button(page, 'Tom Agent').click();
   await expect(button(page, /^Omar/)).toBeHidden();
   await button(page, /^Maya Collins/).click();
-  await expect(page.getByRole('article', { name: '25 Mar 2040, 10:30 – 11:30' })).toBeVisible();
+  await expect(card(page, '25 Mar 2040, 10:30 – 11:30')).toBeVisible();
 });
 
 test('a lead assigns a task and shares its request, and the agent ticks it off offline', async ({
@@ -212,7 +191,7 @@ test('a lead assigns a task and shares its request, and the agent ticks it off o
   await expect(groups).toHaveText(['Overdue · 1', 'Later · 1']);
 
   const phone = await openAs(tom);
-  await button(card(phone, 'Open tasks'), /^Open request: Maya Collins/).click();
+  await button(region(phone, 'Open tasks'), /^Open request: Maya Collins/).click();
   await goOffline(phone);
   const tick = phone.getByRole('checkbox', { name: 'Send the floor plan' });
   await tick.click();

@@ -1,6 +1,6 @@
 import { edits } from '@domain/sync/edits';
 import { openOffice } from '../support/Person';
-import { button, chooseFromMenu, expect, goTo, openTab, test, text } from './fixtures';
+import { button, card, chooseFromMenu, expect, goTo, openTab, test, text } from './fixtures';
 
 const shownBy = (page) =>
   page.evaluate(async () => {
@@ -62,13 +62,13 @@ test('a shared request reaches one agent with a push, and stays hidden from anot
     await note('Prefers mornings');
     await expect.poll(() => shownBy(ben)).toHaveLength(1);
     await tapNotification(ben);
-    await expect(ben.getByRole('article', { name: 'Note by Lena Lead' })).toBeVisible();
+    await expect(card(ben, 'Note by Lena Lead')).toBeVisible();
   });
 
   await test.step('without permission an alert shows inside the app', async () => {
     await agents[0].create('note', { parentType: 'request', parentId: id, text: 'Will ring her' });
     await button(lena.getByRole('alert').filter({ hasText: 'New note' }), 'View').click();
-    await expect(lena.getByRole('article', { name: 'Note by Ben Agent' })).toBeVisible();
+    await expect(card(lena, 'Note by Ben Agent')).toBeVisible();
   });
 
   await test.step('a switch silences the alert, but not the inbox', async () => {
@@ -81,13 +81,17 @@ test('a shared request reaches one agent with a push, and stays hidden from anot
   });
 
   await test.step('alerts are swiped, and marked as read', async () => {
-    const card = (words) => ben.getByRole('article').filter({ hasText: words });
-    await swipe(ben, card('Has a dog'), 150);
+    const alertOf = (words) => ben.getByRole('article').filter({ hasText: words });
+    await swipe(ben, alertOf('Has a dog'), 150);
     await expect(text(ben, '2 unread')).toBeVisible();
-    await swipe(ben, card('Cash buyer'), -150);
-    await expect(card('Cash buyer')).toBeHidden();
+    await swipe(ben, alertOf('Cash buyer'), -150);
+    await expect(alertOf('Cash buyer')).toBeHidden();
     await button(ben, 'Undo').click();
-    await chooseFromMenu(ben, button(card('Has a dog'), 'Notification actions'), 'Mark as unread');
+    await chooseFromMenu(
+      ben,
+      button(alertOf('Has a dog'), 'Notification actions'),
+      'Mark as unread',
+    );
     await expect(text(ben, '3 unread')).toBeVisible();
     await openTab(ben, 'Unread');
     await button(ben, 'Mark all as read').click();

@@ -1,5 +1,5 @@
 import { openOffice } from '../support/Person';
-import { button, expect, field, goOffline, goTo, openTab, test, text } from './fixtures';
+import { button, card, expect, field, goOffline, goTo, openTab, test, text } from './fixtures';
 
 test('a customer and a note added offline reach a second browser on reconnecting @both', async ({
   openAs,
@@ -20,7 +20,7 @@ test('a customer and a note added offline reach a second browser on reconnecting
   await openTab(page, 'Notes');
   await field(page, 'New note').fill('Met at the open day');
   await button(page, 'Add note').click();
-  const note = page.getByRole('article', { name: 'Note by Tom Agent' });
+  const note = card(page, 'Note by Tom Agent');
   await expect(note.getByRole('img', { name: 'Waiting to sync' })).toBeVisible();
   await expect(text(watcher, 'No customers yet')).toBeVisible();
 

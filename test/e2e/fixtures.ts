@@ -10,7 +10,7 @@ export const WEB_ROOT = resolve('dist/web');
 export const test = base.extend({
   server: [
     async ({ browserName: _ }, provide) => {
-      const server = await startServer({ webRoot: WEB_ROOT, worker: true });
+      const server = await startServer({ webRoot: WEB_ROOT, worker: true, withGoogle: true });
       await provide(server);
       await server.stop();
     },
@@ -41,6 +41,13 @@ export const field = (scope, name) =>
 /** Screens under the current one stay in the page, hidden. */
 export const text = (scope, words) => scope.getByText(words).filter({ visible: true });
 
+export const region = (scope, name) => scope.getByRole('region', { name, exact: true });
+/** Found by any part of its name. */
+export const card = (scope, name) => scope.getByRole('article', { name });
+/** The one on top. */
+export const dialog = (page) => page.getByRole('dialog').last();
+export const statusChip = (page) => button(region(page, 'Summary'), /^Status:/);
+
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 export async function chooseFromMenu(page, opener, choice) {
@@ -61,6 +68,9 @@ export async function goTo(page, name) {
   if (!(await link.isVisible())) await button(page, 'Menu').click();
   await link.click();
 }
+
+export const untilInstalled = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller);
 
 export const OFFLINE_BANNER = 'Offline — changes will sync';
 

@@ -1,6 +1,17 @@
 import { DAY } from '@domain/time';
 import { openOffice } from '../support/Person';
-import { button, expect, field, goOffline, goOnline, openTab, test, text } from './fixtures';
+import {
+  button,
+  card,
+  expect,
+  field,
+  goOffline,
+  goOnline,
+  openTab,
+  region,
+  test,
+  text,
+} from './fixtures';
 
 /** Chromium would ask which app to open, in a window that no test can answer. */
 const interceptDialling = (page) =>
@@ -42,26 +53,29 @@ test('a web inquiry reaches the next agent, whose call puts it on tomorrow’s l
   await expect(text(visitor, 'Thank you')).toBeVisible();
 
   await expect(home.getByRole('group', { name: 'New requests' })).toContainText(name);
+  // Far from midnight, so that tomorrow is the same day for the call and for the check.
+  const noon = new Date().setUTCHours(12, 0, 0, 0);
+  await home.clock.setFixedTime(noon);
   await goOffline(home);
   await interceptDialling(home);
   await button(home, `Call ${name}`).click();
-  expect(await home.evaluate('dialled')).toBe('tel:+447700900123');
+  await expect.poll(() => home.evaluate('dialled')).toBe('tel:+447700900123');
   await home.getByRole('radio', { name: 'No answer' }).click();
   await button(home, 'Log call').click();
   await expect(text(home, 'nobody to call')).toBeVisible();
 
   await goOnline(home);
-  await home.clock.setFixedTime(Date.now() + DAY);
+  await home.clock.setFixedTime(noon + DAY);
   await home.reload();
   await home.getByRole('group', { name: 'Due today' }).getByText(name).click();
   await openTab(home, 'History');
-  await expect(home.getByRole('article', { name: 'Call logged' })).toContainText('no answer');
+  await expect(card(home, 'Call logged')).toContainText('no answer');
 
   await button(home, 'Customer').click();
   await button(home, 'Edit customer').click();
   await home.getByRole('switch', { name: 'Do not contact' }).click();
   await button(home, 'Save customer').click();
-  await expect(home.getByRole('region', { name: 'Summary' })).toContainText('Do not contact');
+  await expect(region(home, 'Summary')).toContainText('Do not contact');
   await home.getByRole('link', { name: 'Home' }).click();
   await expect(text(home, 'nobody to call')).toBeVisible();
 });

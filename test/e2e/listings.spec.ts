@@ -11,8 +11,10 @@ import {
   goOnline,
   goTo,
   openTab,
+  region,
   test,
   text,
+  untilInstalled,
 } from './fixtures';
 
 const FLAT = {
@@ -44,8 +46,6 @@ async function reloadOffline(page) {
   await page.reload();
   await text(page, 'Offline').waitFor();
 }
-
-const untilInstalled = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 
 test('three photos added offline wait through a reload, upload, and show offline once seen', async ({
   openAs,
@@ -146,20 +146,18 @@ test('a seller’s request becomes a listing, which finds its buyer', async ({ o
 
   await button(page, 'Create listing').click();
   await button(page, 'Save listing').click();
-  await expect(page.getByRole('region', { name: 'Property owner' })).toContainText('Omar Haddad');
+  await expect(region(page, 'Property owner')).toContainText('Omar Haddad');
   await openTab(page, 'Matches');
   await expect(page.getByRole('article')).toContainText(
     /Maya Collins.*Near: 5% over budget.*In Clifton/,
   );
   await button(page, 'Link').click();
   await openTab(page, 'Activity');
-  const linked = page.getByRole('region', { name: 'Linked requests' });
+  const linked = region(page, 'Linked requests');
   await expect(linked).toContainText(/Maya Collins.*Omar Haddad/);
 
   await linked.getByRole('button', { name: 'Maya Collins' }).click();
-  await expect(page.getByRole('region', { name: 'Linked listing' })).toContainText(
-    'House in Clifton',
-  );
+  await expect(region(page, 'Linked listing')).toContainText('House in Clifton');
   await openTab(page, 'Matches');
   await button(page, 'Book viewing').click();
   await expect(page.getByRole('dialog')).toContainText('House in Clifton');
@@ -204,7 +202,7 @@ test('a project takes dropped photos, and counts what is still available @deskto
   await expect(text(page, 'Price required')).toBeVisible();
   await field(page, 'Price').fill('650k');
   await button(page, 'Save listing').click();
-  await expect(page.getByRole('region', { name: 'Project' })).toContainText('1 of 2 available');
+  await expect(region(page, 'Project')).toContainText('1 of 2 available');
 
   await button(page, 'Filters').click();
   await field(page, 'Minimum price').fill('400k');

@@ -4,11 +4,20 @@ import { writeServiceWorker } from '../../scripts/writeServiceWorker';
 import { signIn } from '../support/browser';
 import { openOffice, Person } from '../support/Person';
 import { startServer } from '../support/server';
-import { button, expect, field, goOffline, OFFLINE_BANNER, test, text, WEB_ROOT } from './fixtures';
+import {
+  button,
+  card,
+  expect,
+  field,
+  goOffline,
+  OFFLINE_BANNER,
+  test,
+  text,
+  untilInstalled,
+  WEB_ROOT,
+} from './fixtures';
 
-const untilInstalled = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
-
-const notesOn = (page) => page.getByRole('article', { name: /^Note by/ });
+const notesOn = (page) => card(page, /^Note by/);
 
 async function addNote(page, words) {
   await field(page, 'New note').fill(words);

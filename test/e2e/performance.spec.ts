@@ -9,11 +9,11 @@ import {
   goOnline,
   goTo,
   openTab,
+  region,
+  statusChip,
   test,
   text,
 } from './fixtures';
-
-const statusChip = (page) => button(page.getByRole('region', { name: 'Summary' }), /^Status:/);
 
 test('a win adds 30 points on every device, and reverting it removes them @both', async ({
   openAs,
@@ -26,7 +26,7 @@ test('a win adds 30 points on every device, and reverting it removes them @both'
   } = await openOffice(server, ['Tom Agent']);
   const desk = await openAs(lead, `/requests/${await tom.logRequest()}`);
   const page = await openAs(tom);
-  const rank = page.getByRole('region', { name: 'League rank' });
+  const rank = region(page, 'League rank');
   await expect(rank).toContainText('1st of 2');
   await button(rank, 'See table').click();
 
@@ -82,7 +82,7 @@ test('a campaign’s win is closed, sells its listing and shows what it cost', a
   await button(page, 'Record').click();
   await button(page, 'Charge 1.5%').click();
   await button(page, 'Save').click();
-  await expect(page.getByRole('region', { name: 'Closing' })).toContainText(/£300,000.*£4,500/);
+  await expect(region(page, 'Closing')).toContainText(/£300,000.*£4,500/);
   await expect.poll(async () => (await lead.get('listing', listingId)).status).toBe('sold');
 
   await goTo(page, 'Performance');

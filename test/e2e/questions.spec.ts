@@ -8,12 +8,12 @@ import {
   goOnline,
   goTo,
   openTab,
+  region,
   test,
   text,
 } from './fixtures';
 
-const card = (page, name) => page.getByRole('article', { name, exact: true });
-const region = (page, name) => page.getByRole('region', { name, exact: true });
+const entry = (page, name) => page.getByRole('article', { name, exact: true });
 const choose = (scope, name) => scope.getByRole('radio', { name, exact: true }).click();
 
 test('a set is answered during a call with no signal, and sums up the customer @both', async ({
@@ -30,7 +30,7 @@ test('a set is answered during a call with no signal, and sums up the customer @
   await button(page, /^Buyer questions/).click();
   await goOffline(page);
 
-  const finance = card(page, 'Is your financing in place?');
+  const finance = entry(page, 'Is your financing in place?');
   await choose(finance, 'Yes');
   await expect(finance.getByRole('radio', { name: 'Yes' })).toBeChecked();
   await expect(finance).toContainText(/Tom Agent · \w+, \d\d:\d\d/);
@@ -43,7 +43,7 @@ test('a set is answered during a call with no signal, and sums up the customer @
   await page.getByRole('textbox', { name: 'What can you not do without?' }).fill('A garden');
   await expect(deposit).toHaveValue('40,000');
   await openTab(page, 'History');
-  await expect(card(page, 'Question answered')).toHaveCount(3);
+  await expect(entry(page, 'Question answered')).toHaveCount(3);
 
   await goOnline(page);
   await expect
@@ -75,9 +75,9 @@ test('a lead builds and reorders a set, and duplicates it', async ({ openAs, ser
   await button(second, 'Move up').click();
   await button(page, 'Save set').click();
 
-  await chooseFromMenu(page, button(card(page, 'Viewing'), 'Set actions'), 'Duplicate');
+  await chooseFromMenu(page, button(entry(page, 'Viewing'), 'Set actions'), 'Duplicate');
   await button(page, 'Save set').click();
-  await expect(card(page, 'Viewing (copy)')).toContainText(
+  await expect(entry(page, 'Viewing (copy)')).toContainText(
     '1. How was the price?2. What stood out?',
   );
 });
@@ -115,6 +115,6 @@ test('answers are charted, lead to their requests, and outlive their question', 
   await button(page, /^Yes: 1\s·\s50%/).click();
   await button(page.getByRole('dialog'), /^Ana/).click();
   await openTab(page, 'Q&A');
-  await expect(card(page, 'Any pets?')).toContainText(/Yes.*no longer asked/);
-  await expect(card(page, 'How many bedrooms?')).toContainText('asked as “How many rooms?”');
+  await expect(entry(page, 'Any pets?')).toContainText(/Yes.*no longer asked/);
+  await expect(entry(page, 'How many bedrooms?')).toContainText('asked as “How many rooms?”');
 });

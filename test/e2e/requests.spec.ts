@@ -1,7 +1,17 @@
 import { openOffice } from '../support/Person';
-import { button, chooseFromMenu, expect, field, goTo, openTab, test, text } from './fixtures';
-
-const statusChip = (page) => button(page.getByRole('region', { name: 'Summary' }), /^Status:/);
+import {
+  button,
+  card,
+  chooseFromMenu,
+  expect,
+  field,
+  goTo,
+  openTab,
+  region,
+  statusChip,
+  test,
+  text,
+} from './fixtures';
 
 test('an inquiry is logged in four taps and a second browser follows it live @both', async ({
   openAs,
@@ -32,12 +42,10 @@ test('an inquiry is logged in four taps and a second browser follows it live @bo
   await button(page, 'Add note').click();
 
   await openTab(watcher, 'History');
-  await expect(
-    watcher.getByRole('article', { name: 'Status changed from New to Contacted' }),
-  ).toContainText(/Tom Agent · \w+, \d\d:\d\d/);
-  await expect(watcher.getByRole('article', { name: 'Note added' })).toContainText(
-    'Wants a balcony',
+  await expect(card(watcher, 'Status changed from New to Contacted')).toContainText(
+    /Tom Agent · \w+, \d\d:\d\d/,
   );
+  await expect(card(watcher, 'Note added')).toContainText('Wants a balcony');
 });
 
 test('a request cannot be lost without a reason @both', async ({ openAs, server }) => {
@@ -53,7 +61,7 @@ test('a request cannot be lost without a reason @both', async ({ openAs, server 
   await page.getByRole('radio', { name: 'Over budget' }).click();
   await button(page, 'Mark as lost').click();
   await expect(statusChip(page)).toHaveAccessibleName('Status: Lost');
-  await expect(page.getByRole('region', { name: 'Handling' })).toContainText('Over budget');
+  await expect(region(page, 'Handling')).toContainText('Over budget');
 });
 
 test('a budget in the wrong order is refused, and leaving the form asks first @both', async ({
@@ -107,10 +115,7 @@ test('a corrected note keeps its earlier wording, and a draft outlasts a change 
   await openTab(page, 'Notes');
   await expect(field(page, 'New note')).toHaveValue('And a garden');
   await button(page, 'Add note').click();
-  await expect(page.getByRole('article', { name: 'Note by' })).toContainText([
-    'And a garden',
-    'Three bedrooms',
-  ]);
+  await expect(card(page, 'Note by')).toContainText(['And a garden', 'Three bedrooms']);
 });
 
 test('the list narrows by counter, filter and search', async ({ openAs, server }) => {

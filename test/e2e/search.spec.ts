@@ -1,5 +1,5 @@
 import { openOffice } from '../support/Person';
-import { button, expect, goOffline, test, text } from './fixtures';
+import { button, card, expect, goOffline, test, text } from './fixtures';
 
 test('everything an agent may see is found offline, by keyboard @desktop', async ({
   openAs,
@@ -40,7 +40,7 @@ test('everything an agent may see is found offline, by keyboard @desktop', async
   ]);
   await page.keyboard.press('ArrowUp');
   await page.keyboard.press('Enter');
-  await expect(page.getByRole('article', { name: 'Note by Ben Agent' })).toBeVisible();
+  await expect(card(page, 'Note by Ben Agent')).toBeVisible();
 
   await button(page.getByRole('navigation'), /^Search/).click();
   await expect(options).toHaveText([/Spoke for an hour/]);

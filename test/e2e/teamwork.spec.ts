@@ -2,19 +2,19 @@ import { edits } from '@domain/sync/edits';
 import { openOffice } from '../support/Person';
 import {
   button,
+  card,
   chooseFromMenu,
+  dialog,
   expect,
   field,
   goOffline,
   goOnline,
   goTo,
   openTab,
+  region,
   test,
   text,
 } from './fixtures';
-
-const card = (scope, name) => scope.getByRole('article', { name });
-const dialog = (page) => page.getByRole('dialog').last();
 
 async function middleOf(locator) {
   const { x, y, width } = await locator.boundingBox();
@@ -54,7 +54,7 @@ test('a card is dragged across the board, and Lost asks why @both', async ({
   const id = await lead.logRequest({ budgetMax: 300_000 });
   await lead.logRequest({ customer: { name: 'Sara Lind' }, budgetMax: 200_000, currency: 'EUR' });
   const page = await openAs(lead, '/requests/board');
-  const column = (name) => page.getByRole('region', { name, exact: true });
+  const column = (name) => region(page, name);
   await expect(column('New')).toContainText('2 requests · €200k · £300k');
 
   await chooseFromMenu(page, button(card(page, 'Sara Lind'), 'Status: New'), 'Offer');
@@ -147,9 +147,7 @@ test('edits from two open forms both stand, and refused ones are discarded or me
   await expect.poll(() => tom.get('request', id)).toMatchObject({ targetArea: 'Clifton' });
   await button(page, 'Save request').click();
   for (const each of [leads, page])
-    await expect(each.getByRole('region', { name: 'Looking for' })).toContainText(
-      /Clifton.*Needs a garden/,
-    );
+    await expect(region(each, 'Looking for')).toContainText(/Clifton.*Needs a garden/);
 
   await goOffline(page);
   for (const amount of ['450k', '400k']) {

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { openOffice } from '../support/Person';
 import {
   button,
+  card,
   chooseFile,
   chooseFromMenu,
   expect,
@@ -44,7 +45,7 @@ test('a lead maps a column, imports, takes the problem rows and undoes it all @b
   const problems = await downloadedBy(page, () => button(page, 'Download problem rows').click());
   expect(problems).toContain('Who was this?,Name required');
   await button(page, 'See customers').click();
-  await expect(page.getByRole('article', { name: 'Ann Lee' })).toContainText('+44 7700 900123');
+  await expect(card(page, 'Ann Lee')).toContainText('+44 7700 900123');
 
   await chooseFromMenu(page, button(page, 'More actions'), 'Import');
   await button(page, 'Undo: book.csv').click();
@@ -113,7 +114,7 @@ test('duplicates are told apart and merged offline', async ({ openAs, server }) 
   await expect(text(page, '2 likely pairs')).toBeVisible();
   await goOffline(page);
 
-  await button(page.getByRole('article', { name: /Ray and/ }), 'Compare').click();
+  await button(card(page, /Ray and/), 'Compare').click();
   await button(page, 'Different people').click();
   await expect(text(page, '1 likely pair')).toBeVisible();
   await button(page, 'Compare').click();

@@ -6,7 +6,17 @@ import { readSettings } from '@server/settings';
 import { signIn } from '../support/browser';
 import { openOffice, PASSWORD, Person, takeCode } from '../support/Person';
 import { prepareHost, startServer } from '../support/server';
-import { button, chooseFromMenu, expect, field, openTab, test, text, WEB_ROOT } from './fixtures';
+import {
+  button,
+  chooseFromMenu,
+  expect,
+  field,
+  openTab,
+  region,
+  test,
+  text,
+  WEB_ROOT,
+} from './fixtures';
 
 const row = (page, name) => page.getByRole('button', { name: new RegExp(name) });
 
@@ -45,7 +55,7 @@ test('a last lead downloads their data, names a successor and deletes it', async
   await page.goto(`${server.url}/delete-account`);
   await page.getByRole('link', { name: 'Sign in to delete my data' }).click();
   for (const name of ['Erased for good', 'Passed to a lead'])
-    await expect(page.getByRole('region', { name })).toContainText('1 request');
+    await expect(region(page, name)).toContainText('1 request');
 
   const saved = page.waitForEvent('download');
   await button(page, 'Download my data first').click();

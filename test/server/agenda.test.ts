@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { edits } from '@domain/sync/edits';
-import { HOUR, MINUTE, toInstant } from '@domain/time';
+import { MINUTE, toInstant } from '@domain/time';
 import { describe, expect, test } from 'vitest';
 import { openOffice } from '../support/Person';
 import { serverForFile } from '../support/serverForFile';
+import { slotIn } from '../support/slotIn';
 
 const server = await serverForFile();
 const {
@@ -11,12 +12,8 @@ const {
   agents: [tom, ann],
 } = await openOffice(server, ['Tom', 'Ann']);
 
-const inMinutes = (minutes) => ({
-  startAt: toInstant(Date.now() + minutes * MINUTE),
-  endAt: toInstant(Date.now() + minutes * MINUTE + HOUR),
-});
 const book = (person, requestId, minutes, fields = {}) =>
-  person.create('appointment', { requestId, ...inMinutes(minutes), ...fields });
+  person.create('appointment', { requestId, ...slotIn(minutes * MINUTE), ...fields });
 const refusalOf = async (person, edit) => (await person.push(edit))[0].message;
 const alertsOn = async (person, id, kind) =>
   (await person.list('notification')).filter(
@@ -33,7 +30,7 @@ describe('appointments', () => {
       syncState: 'none',
     });
 
-    const { startAt, endAt } = inMinutes(60);
+    const { startAt, endAt } = slotIn(60 * MINUTE);
     const update = (set) => refusalOf(tom, edits.update('appointment', id, set));
     expect(await update({ startAt: endAt, endAt: startAt })).toBe(
       'The end must be after the start',
@@ -54,7 +51,7 @@ describe('appointments', () => {
       /once it has started/,
     );
     await tom.apply(edits.update('appointment', past, { outcome: 'held' }));
-    expect(await refusalOf(tom, edits.update('appointment', past, inMinutes(60)))).toMatch(
+    expect(await refusalOf(tom, edits.update('appointment', past, slotIn(60 * MINUTE)))).toMatch(
       /once it has started/,
     );
   });
@@ -99,7 +96,7 @@ describe('appointments', () => {
     ]);
     expect(await alertsOn(tom, id, 'appointment')).toEqual([]);
 
-    await tom.apply(edits.update('appointment', id, inMinutes(900)));
+    await tom.apply(edits.update('appointment', id, slotIn(900 * MINUTE)));
     await ann.apply(edits.update('appointment', id, { outcome: 'cancelled', feedback: 'Has flu' }));
     expect(await alertsOn(tom, id, 'appointment')).toMatchObject([
       { title: expect.stringMatching(/cancelled$/) },
@@ -160,10 +157,10 @@ describe('the reminder', () => {
 
   test('follows a reschedule, before it is sent and after', async () => {
     const id = await book(tom, await tom.logRequest(), 60);
-    await tom.apply(edits.update('appointment', id, inMinutes(120)));
+    await tom.apply(edits.update('appointment', id, slotIn(120 * MINUTE)));
     expect(await remindersAt(31, id)).toEqual([0]);
     expect(await remindersAt(91, id)).toEqual([1]);
-    await tom.apply(edits.update('appointment', id, inMinutes(240)));
+    await tom.apply(edits.update('appointment', id, slotIn(240 * MINUTE)));
     expect(await remindersAt(211, id)).toEqual([2]);
   });
 

@@ -4,7 +4,6 @@ import { INBOX_DAYS, INBOX_SIZE } from '@domain/records/notification';
 import { edits } from '@domain/sync/edits';
 import { DAY, MINUTE } from '@domain/time';
 import { trimInboxesJob } from '@server/features/alerts/trimInboxesJob';
-import { writeTeam } from '@server/features/sync/writeTeam';
 import times from 'lodash/times.js';
 import { describe, expect, test } from 'vitest';
 import { openOffice, takeCode } from '../support/Person';
@@ -14,9 +13,7 @@ const server = await serverForFile();
 
 async function openTeam() {
   const { team, lead, agents } = await openOffice(server, ['Ben Agent', 'Cleo Agent']);
-  const act = (actorId, work) =>
-    writeTeam(server.context, team.id, (transaction) => transaction.act(actorId, work));
-  return { lead, ben: agents[0], cleo: agents[1], act };
+  return { team, lead, ben: agents[0], cleo: agents[1] };
 }
 
 const titlesFor = async (person) =>
@@ -102,13 +99,17 @@ describe('who is alerted', () => {
   });
 
   test('an import is silent, and what is done with its records later is not', async () => {
-    const { lead, ben, act } = await openTeam();
+    const { team, lead, ben } = await openTeam();
     const customerId = await lead.create('customer', { name: 'Omar Haddad' });
     const fields = { customerId, transactionType: 'sale', currency: 'GBP', importId: randomUUID() };
-    const id = await act(lead.id, (deed) => {
-      const request = deed.create('request', { ...fields, assigneeId: ben.id });
-      return deed.create('note', noteOn(request.id, 'From the old system')).parentId;
-    });
+    const id = await server.act(
+      team.id,
+      (deed) => {
+        const request = deed.create('request', { ...fields, assigneeId: ben.id });
+        return deed.create('note', noteOn(request.id, 'From the old system')).parentId;
+      },
+      lead.id,
+    );
     expect(await titlesFor(ben)).toEqual([]);
 
     await lead.create('note', noteOn(id, 'Still looking'));
@@ -166,21 +167,21 @@ describe('what an inbox keeps', () => {
   });
 
   test('an alert goes with a purged note, and with a task given to someone else', async () => {
-    const { lead, ben, cleo, act } = await openTeam();
+    const { team, lead, ben, cleo } = await openTeam();
     const noteId = await lead.create('note', noteOn(await ben.logRequest(), 'Door code 1234'));
     const taskId = await lead.create('task', { title: 'Order the board', assigneeId: ben.id });
     expect(await titlesFor(ben)).toHaveLength(2);
 
-    await act(null, (deed) => deed.purge('note', noteId));
+    await server.act(team.id, (deed) => deed.purge('note', noteId));
     await lead.apply(edits.update('task', taskId, { assigneeId: cleo.id }));
     expect(await ben.list('notification')).toEqual([]);
     expect(await titlesFor(cleo)).toHaveLength(1);
   });
 
   test('the nightly trim drops what is too old or too much', async () => {
-    const { lead, ben, act } = await openTeam();
+    const { team, lead, ben } = await openTeam();
     const trim = () => trimInboxesJob.run(server.context);
-    await act(null, (deed) =>
+    await server.act(team.id, (deed) =>
       times(INBOX_SIZE + 5, () =>
         sendAlert(deed, [ben.id], { kind: 'match', title: 'A match', path: '/' }),
       ),

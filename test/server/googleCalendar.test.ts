@@ -1,18 +1,13 @@
 import { edits } from '@domain/sync/edits';
-import { DAY, HOUR, MINUTE, toInstant } from '@domain/time';
-import { writeTeam } from '@server/features/sync/writeTeam';
+import { DAY, HOUR, MINUTE } from '@domain/time';
 import { sql } from 'kysely';
-import { afterAll, describe, expect, test } from 'vitest';
-import { startGoogle } from '../standIns/google/startGoogle';
+import { describe, expect, test } from 'vitest';
 import { newAddress, openOffice, Person } from '../support/Person';
 import { serverForFile } from '../support/serverForFile';
+import { slotIn } from '../support/slotIn';
 
-const google = await startGoogle();
-afterAll(() => google.stop());
-const server = await serverForFile({
-  variables: google.variables,
-  services: () => ({ googleEndpoints: google.endpoints }),
-});
+const server = await serverForFile({ withGoogle: true });
+const { google } = server;
 const {
   team,
   lead,
@@ -39,17 +34,12 @@ async function link(person, email = newAddress('gmail'), options = {}) {
   return google.account(email);
 }
 
-const hoursAhead = (hours) => ({
-  startAt: toInstant(Date.now() + hours * HOUR),
-  endAt: toInstant(Date.now() + (hours + 1) * HOUR),
-});
-
 /** Past by default, as linking sends every coming appointment, those of earlier tests too. */
 async function book(person, fields = {}) {
   const requestId = fields.requestId ?? (await person.logRequest());
   const id = await person.create('appointment', {
     requestId,
-    ...hoursAhead(-5),
+    ...slotIn(-5 * HOUR),
     syncToCalendar: true,
     ...fields,
   });
@@ -69,9 +59,6 @@ async function retryJobs() {
   );
   await server.runJobs();
 }
-
-const asServer = (work) =>
-  writeTeam(server.context, team.id, (transaction) => transaction.act(null, work));
 
 describe('linking', () => {
   test('asks for the narrow scope with PKCE, and stores no token in the clear', async () => {
@@ -159,7 +146,7 @@ describe('events', () => {
       transactionType: 'sale',
       price: 1,
     });
-    const times = hoursAhead(-9);
+    const times = slotIn(-9 * HOUR);
     const { id, read, change } = await book(tom, { ...times, listingId, place: '1 Hill Street' });
     expect((await read()).syncState).toBe('pending');
 
@@ -310,7 +297,7 @@ describe('events', () => {
 
   test('the event follows a renamed customer and a reassigned request, and goes with a purge', async () => {
     const [toms, anns] = [await link(tom), await link(ann)];
-    const { id, requestId, change } = await book(tom, hoursAhead(48));
+    const { id, requestId, change } = await book(tom, slotIn(48 * HOUR));
     await server.runJobs();
     await change(
       edits.update('customer', (await tom.get('request', requestId)).customerId, {
@@ -322,7 +309,7 @@ describe('events', () => {
     await change(edits.update('request', requestId, { assigneeId: ann.id }));
     expect([toms.liveEvents.length, anns.liveEvents.length]).toEqual([0, 1]);
 
-    await asServer((deed) => deed.purge('appointment', id));
+    await server.act(team.id, (deed) => deed.purge('appointment', id));
     await server.runJobs();
     expect(anns.liveEvents).toEqual([]);
   });

@@ -3,7 +3,6 @@ import { tierFor } from '@domain/league/points';
 import { REQUEST_STATUSES } from '@domain/records/request';
 import { edits } from '@domain/sync/edits';
 import { DAY, HOUR, MINUTE, toInstant } from '@domain/time';
-import { writeTeam } from '@server/features/sync/writeTeam';
 import fc from 'fast-check';
 import chunk from 'lodash/chunk.js';
 import { expect, test } from 'vitest';
@@ -61,25 +60,25 @@ test('a win that waited offline goes to whoever held the request then', async ()
 
 test('imported and purged records score nothing, nor does someone who was erased', async () => {
   const { team, lead } = await openOffice(server);
-  const act = (work) =>
-    writeTeam(server.context, team.id, (transaction) => transaction.act(null, work));
   const customerId = await lead.create('customer', { name: 'Maya' });
   const fields = { customerId, transactionType: 'sale', currency: 'GBP', assigneeId: lead.id };
 
-  const imported = await act((deed) =>
+  const imported = await server.act(team.id, (deed) =>
     deed.create('request', { ...fields, importId: randomUUID() }),
   );
   await lead.apply(move(imported.id, 'won'));
   const purged = await lead.create('request', { ...fields, status: 'won' });
   expect(await pointsOf(lead)).toBe(32);
-  await act((deed) => deed.purge('request', purged));
+  await server.act(team.id, (deed) => deed.purge('request', purged));
   expect(await lead.list('leagueScore')).toEqual([]);
 
-  const gone = await act((deed) =>
+  const gone = await server.act(team.id, (deed) =>
     deed.create('user', { name: 'Former member', email: '', role: 'agent' }),
   );
-  const { id } = await act((deed) => deed.create('request', { ...fields, assigneeId: gone.id }));
-  await act((deed) => deed.update('request', id, { assigneeId: lead.id }));
+  const { id } = await server.act(team.id, (deed) =>
+    deed.create('request', { ...fields, assigneeId: gone.id }),
+  );
+  await server.act(team.id, (deed) => deed.update('request', id, { assigneeId: lead.id }));
   await lead.apply(move(id, 'won'));
   expect(await lead.list('leagueScore')).toMatchObject([{ userId: lead.id, points: 30 }]);
 });

@@ -3,7 +3,6 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MAX_PHOTO_BYTES } from '@domain/listings/photos';
 import { edits } from '@domain/sync/edits';
-import { writeTeam } from '@server/features/sync/writeTeam';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { call, openOffice } from '../support/Person';
@@ -20,8 +19,6 @@ const {
 const FLAT = { title: 'Garden flat', transactionType: 'sale', price: 300_000 };
 const addListing = (person, fields = {}) => person.create('listing', { ...FLAT, ...fields });
 const addPhoto = (person, ownerId) => person.create('image', { ownerType: 'listing', ownerId });
-const act = (work) =>
-  writeTeam(server.context, team.id, (transaction) => transaction.act(null, work));
 
 test('a photo is turned upright, shrunk, stripped of its place, and served to its team alone', async () => {
   const id = await addPhoto(tom, await addListing(tom));
@@ -99,7 +96,7 @@ test('a purged listing takes the files of its photos along', async () => {
       name.startsWith(id),
     );
   expect(await files()).toHaveLength(2);
-  await act((deed) => deed.purge('listing', listingId));
+  await server.act(team.id, (deed) => deed.purge('listing', listingId));
   await server.runJobs();
   expect(await files()).toEqual([]);
 });
@@ -137,7 +134,7 @@ test('a new listing or a price cut alerts each agent with a new match, once', as
     );
   }
 
-  const imported = await act((deed) =>
+  const imported = await server.act(team.id, (deed) =>
     deed.create('listing', {
       ...FLAT,
       ...rental,

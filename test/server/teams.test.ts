@@ -1,21 +1,16 @@
 import { edits } from '@domain/sync/edits';
-import { DAY, HOUR, toInstant } from '@domain/time';
+import { DAY } from '@domain/time';
 import { dailyPurgeJob } from '@server/features/purge';
 import { enqueue } from '@server/jobs/Job';
 import { expect, test } from 'vitest';
 import { openOffice, Person } from '../support/Person';
 import { serverForFile } from '../support/serverForFile';
+import { slotIn } from '../support/slotIn';
 
 const server = await serverForFile();
 
 const remove = (caller, member, successor) =>
   caller.call(`/members/${member.id}/remove`, { successorId: successor?.id });
-
-const slot = (requestId, fromNow) => ({
-  requestId,
-  startAt: toInstant(Date.now() + fromNow),
-  endAt: toInstant(Date.now() + fromNow + HOUR),
-});
 
 test('a removed member’s work passes on, and what they did keeps their name', async () => {
   const {
@@ -31,9 +26,9 @@ test('a removed member’s work passes on, and what they did keeps their name', 
     ['project', { name: 'Quay' }, { ownerId: eve.id }],
     ['task', { title: 'Open' }, { assigneeId: eve.id, creatorId: tom.id }],
     ['task', { title: 'Done', done: true }, { assigneeId: tom.id }],
-    ['appointment', slot(own, DAY), { ownerId: eve.id }],
-    ['appointment', slot(shared, DAY), { ownerId: eve.id }],
-    ['appointment', slot(own, -DAY), { ownerId: tom.id }],
+    ['appointment', { requestId: own, ...slotIn(DAY) }, { ownerId: eve.id }],
+    ['appointment', { requestId: shared, ...slotIn(DAY) }, { ownerId: eve.id }],
+    ['appointment', { requestId: own, ...slotIn(-DAY) }, { ownerId: tom.id }],
     ['note', { parentType: 'request', parentId: own, text: 'Keen' }, { authorId: tom.id }],
   ];
   const ids = await Promise.all(made.map(([type, fields]) => tom.create(type, fields)));
@@ -61,12 +56,12 @@ test('what stayed with a removed member passes on once it is taken up again', as
   const { lead, agents } = await openOffice(server, ['Tom', 'Eve']);
   const [tom, eve] = agents;
   const requestId = await tom.logRequest();
-  const missed = await tom.create('appointment', slot(requestId, -DAY));
+  const missed = await tom.create('appointment', { requestId, ...slotIn(-DAY) });
   const done = await tom.create('task', { title: 'Send the keys', done: true });
   await remove(lead, tom, eve);
 
   await lead.apply(
-    edits.update('appointment', missed, slot(requestId, DAY)),
+    edits.update('appointment', missed, { requestId, ...slotIn(DAY) }),
     edits.update('task', done, { done: false }),
   );
   expect((await lead.get('appointment', missed)).ownerId).toBe(eve.id);

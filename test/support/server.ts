@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildServer } from '@server/buildServer';
+import { writeTeam } from '@server/features/sync/writeTeam';
 import { startWorker, taskListOf } from '@server/jobs/worker';
 import { openContext } from '@server/openContext';
 import { realServices } from '@server/realServices';
@@ -11,6 +12,7 @@ import { Logger, runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
 import { createThrowawayDatabase } from '../../dev/database';
 import { startMailbox } from '../../dev/mailbox';
+import { startGoogle } from '../standIns/google/startGoogle';
 
 /** A throwaway database, folder, mailbox and port, as the settings that a server reads. */
 export async function prepareHost(createDatabase = createThrowawayDatabase) {
@@ -43,16 +45,23 @@ export async function prepareHost(createDatabase = createThrowawayDatabase) {
 export async function startServer({
   webRoot = undefined,
   worker = false,
+  withGoogle = false,
   variables = {},
   services = (_settings) => ({}),
   logger = { level: 'error' },
 } = {}) {
   const host = await prepareHost();
-  const settings = readSettings({ ...host.variables, ...variables });
+  const google = withGoogle ? await startGoogle() : undefined;
+  const settings = readSettings({ ...host.variables, ...google?.variables, ...variables });
   let skipped = 0;
   const clock = () => new Date(Date.now() + skipped);
 
-  const context = await openContext({ ...realServices(settings), clock, ...services(settings) });
+  const context = await openContext({
+    ...realServices(settings),
+    clock,
+    ...(google && { googleEndpoints: google.endpoints }),
+    ...services(settings),
+  });
   const site = await buildServer(context, { webRoot, logger });
   const runner = worker ? await startWorker(context, site.log) : undefined;
   await site.listen({ host: settings.host, port: settings.port });
@@ -62,9 +71,13 @@ export async function startServer({
     context,
     site,
     mailbox: host.mailbox,
+    google,
     clock,
     skipAhead: (duration) => (skipped += duration),
     resetClock: () => (skipped = 0),
+    /** Writes records through a `Deed`, as the server itself unless an actor is given. */
+    act: (teamId, work, actorId = null) =>
+      writeTeam(context, teamId, (transaction) => transaction.act(actorId, work)),
     /** Runs every job that is due by the server's clock. */
     async runJobs() {
       await sql`
@@ -90,7 +103,7 @@ export async function startServer({
       site.server.closeAllConnections();
       await closed;
       await context.db.destroy();
-      await host.dispose();
+      await Promise.all([host.dispose(), google?.stop()]);
     },
   };
 }

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { Session } from '@/auth/Session';
+import { when } from '@/utils/when';
 import { edits } from '@domain/sync/edits';
 import { MINUTE } from '@domain/time';
 import { AxiosError } from 'axios';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { memoryDevice } from '../standIns/memoryDevice';
 import { MemoryServer } from '../standIns/MemoryServer';
-import { when } from '../support/when';
 
 let server, lena, device, uploads;
 

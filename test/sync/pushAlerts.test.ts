@@ -11,6 +11,7 @@ import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest'
 import { memoryDevice } from '../standIns/memoryDevice';
 import { MemoryServer } from '../standIns/MemoryServer';
 import { phone } from '../standIns/phoneSystem';
+import { slotIn } from '../support/slotIn';
 
 vi.mock('expo-notifications', () => import('../standIns/phoneSystem'));
 vi.mock('expo-task-manager', () => import('../standIns/phoneSystem'));
@@ -47,15 +48,10 @@ function logRequest(assigneeId) {
 const alert = (kind, title, more = {}) =>
   sendAlert(server.deed(), [lena.user.id], { kind, title, path: '/requests', ...more });
 
-const slot = (hours) => ({
-  startAt: toInstant(Date.now() + hours * HOUR),
-  endAt: toInstant(Date.now() + (hours + 1) * HOUR),
-});
-
 const book = (hours, more = {}) =>
   server
     .deed()
-    .create('appointment', { requestId, ownerId: lena.user.id, ...slot(hours), ...more });
+    .create('appointment', { requestId, ownerId: lena.user.id, ...slotIn(hours * HOUR), ...more });
 
 const wait = (duration) => vi.setSystemTime(Date.now() + duration);
 
@@ -150,7 +146,7 @@ test('the nearest 50 of one’s own appointments are scheduled, follow changes, 
   expect(alarms()).toEqual([first, second, ...rest.slice(0, 48)].map(halfHourBefore));
 
   server.deed().update('appointment', first.id, { outcome: 'cancelled' });
-  const moved = server.deed().update('appointment', second.id, slot(1.5));
+  const moved = server.deed().update('appointment', second.id, slotIn(1.5 * HOUR));
   await wake();
   expect(alarms()).toEqual([moved, ...rest.slice(0, 49)].map(halfHourBefore));
 
