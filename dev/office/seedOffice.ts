@@ -17,7 +17,7 @@ import { settleInboxes } from './settleInboxes';
 import type { OfficeSize } from './sizes';
 import { loginOf, SAMPLE_PASSWORD, staffName } from './staff';
 import { Story } from './Story';
-import { uploadDrawings } from './tellPhotos';
+import { uploadDrawings } from './uploadDrawings';
 
 const TEAM = {
   name: 'Harbour & Hill Estates',

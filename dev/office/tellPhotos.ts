@@ -1,12 +1,8 @@
 import type { PhotoOwner } from '@domain/listings/photos';
 import { edits } from '@domain/sync/edits';
-import type { Context } from '@server/Context';
-import { storePhoto } from '@server/features/images/storePhoto';
-import sharp from 'sharp';
 import type { Dice } from '../Dice';
 import { bedroom, kitchen, livingRoom } from './pictures/inside';
 import { flats, plot, shop, terrace, villa } from './pictures/outside';
-import { HEIGHT, WIDTH } from './pictures/shapes';
 import { SIZES } from './sizes';
 import type { Story } from './Story';
 
@@ -54,16 +50,3 @@ function tellAlbum(
     );
   }
 }
-
-export const uploadDrawings = (context: Context, { teamId, drawings }: Story) =>
-  Promise.all(
-    [...drawings].map(async ([id, drawing]) => {
-      const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">${drawing}</svg>`;
-      await storePhoto(
-        context,
-        teamId,
-        id,
-        await sharp(Buffer.from(svg)).jpeg({ quality: 95 }).toBuffer(),
-      );
-    }),
-  );

@@ -1,5 +1,5 @@
 import { AlertListener } from '@/features/alerts/components/AlertListener';
-import { useSearchShortcut } from '@/features/search/useSearchShortcut';
+import { useSearchShortcut } from '@/features/search/hooks/useSearchShortcut';
 import { useRoleNews } from '@/features/team/hooks/useRoleNews';
 import { useIsWide } from '@/hooks/useIsWide';
 import { themedStyles } from '@/theme/useTheme';

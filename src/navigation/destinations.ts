@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/Icon';
-import { UnreadBadge } from '@/features/alerts/components/InboxButton';
+import { UnreadBadge } from '@/features/alerts/components/UnreadBadge';
 import { useMe, useTeam } from '@/sync/hooks';
 import type { Tone } from '@/theme/palettes';
 import { isLead } from '@domain/access';

@@ -1,11 +1,5 @@
-import { toast } from '@/components/toast';
-import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
-
-export async function copyText(text: string) {
-  if (!(await setStringAsync(text))) throw new Error('This device does not allow copying');
-  toast.success('Copied');
-}
+import { copyText } from './copyText';
 
 /** Opens the system's share sheet or, in a browser that has none, copies the text. */
 export async function shareText(message: string) {

@@ -1,4 +1,4 @@
-import { useIsTablet } from '@/hooks/useIsWide';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { GAP, GUTTER } from '@/theme/metrics';
 import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';

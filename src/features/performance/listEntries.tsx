@@ -3,7 +3,7 @@ import { openListSheet } from '@/components/list/openListSheet';
 import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Row';
 import { useCustomerName } from '@/features/customers/hooks/useCustomerName';
-import { StatusPill } from '@/features/requests/components/StatusChip';
+import { StatusPill } from '@/features/requests/components/StatusPill';
 import { openTaskSheet } from '@/features/tasks/form/TaskSheet';
 import { useMemberName, useRecord } from '@/sync/hooks';
 import { formatDay } from '@/utils/dates';

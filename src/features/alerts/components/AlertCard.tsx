@@ -13,7 +13,7 @@ import { edits } from '@domain/sync/edits';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { ALERT_KINDS } from '../alertKinds';
-import { useMarkRead } from '../hooks/useInbox';
+import { useMarkRead } from '../hooks/useMarkRead';
 
 export function AlertCard({ alert }: { alert: InboxAlert }) {
   const styles = useStyles();

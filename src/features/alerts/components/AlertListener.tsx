@@ -5,7 +5,7 @@ import { useIsFilling, useReadRecords } from '@/sync/hooks';
 import type { InboxAlert } from '@domain/records/notification';
 import { router, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { useMarkRead } from '../hooks/useInbox';
+import { useMarkRead } from '../hooks/useMarkRead';
 import { messageIdOf } from '../pushMessages';
 
 /** Shows alerts inside the app, opens those that are tapped, and marks what has been seen as read. */

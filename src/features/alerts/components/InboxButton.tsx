@@ -1,8 +1,7 @@
-import { CountBadge } from '@/components/CountBadge';
 import { IconButton } from '@/components/IconButton';
 import { router } from 'expo-router';
 import { INBOX_PATH } from '../alertKinds';
-import { useUnreadCount } from '../hooks/useInbox';
+import { useUnreadCount } from '../hooks/useUnreadCount';
 
 export function InboxButton() {
   const count = useUnreadCount();
@@ -14,9 +13,4 @@ export function InboxButton() {
       onPress={() => router.push(INBOX_PATH)}
     />
   );
-}
-
-export function UnreadBadge() {
-  const count = useUnreadCount();
-  return <CountBadge count={count} label={`${count} unread`} />;
 }

@@ -15,7 +15,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AlertCard } from '../components/AlertCard';
 import { AlertsInvitation } from '../components/AlertsInvitation';
-import { useMarkRead } from '../hooks/useInbox';
+import { useMarkRead } from '../hooks/useMarkRead';
 
 export function InboxScreen() {
   const all = useList('notification');

@@ -1,6 +1,7 @@
 import { openAppointmentSheet } from '@/features/appointments/openAppointmentSheet';
 import { suggestedStart } from '@/features/appointments/times';
-import { useIsTablet, useIsWide } from '@/hooks/useIsWide';
+import { useIsTablet } from '@/hooks/useIsTablet';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useNow } from '@/hooks/useNow';
 import { RADIUS } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';

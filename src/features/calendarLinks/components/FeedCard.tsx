@@ -3,7 +3,7 @@ import { Card, Inset } from '@/components/Card';
 import { confirm } from '@/components/confirm';
 import { Inline } from '@/components/layout';
 import { Text } from '@/components/Text';
-import { copyText } from '@/services/shareText';
+import { copyText } from '@/services/copyText';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { useLinksCall } from '../hooks/useCalendarLinks';

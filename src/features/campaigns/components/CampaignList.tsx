@@ -3,7 +3,8 @@ import { EmptyState } from '@/components/EmptyState';
 import type { Campaign } from '@domain/records/campaign';
 import { formatMoney } from '@domain/text/formatMoney';
 import { openCampaignSheet } from './CampaignSheet';
-import { OriginGroups, OriginRow } from './OriginRow';
+import { OriginGroups } from './OriginGroups';
+import { OriginRow } from './OriginRow';
 
 export function CampaignList({ campaigns }: { campaigns: readonly Campaign[] }) {
   if (campaigns.length === 0) {

@@ -1,7 +1,7 @@
 import { ActionMenu, deleteAction } from '@/components/ActionMenu';
 import type { IconName } from '@/components/Icon';
 import { Column, Inline } from '@/components/layout';
-import { Row, RowGroup } from '@/components/Row';
+import { Row } from '@/components/Row';
 import { toast } from '@/components/toast';
 import { useList, useSave } from '@/sync/hooks';
 import { useDelete } from '@/sync/useDelete';
@@ -13,28 +13,6 @@ import type { NamedSource } from '@domain/records/source';
 import { edits } from '@domain/sync/edits';
 import { countOf } from '@domain/text/plural';
 import countBy from 'lodash/countBy.js';
-import type { ReactNode } from 'react';
-
-export function OriginGroups<Origin extends Campaign | NamedSource>({
-  origins,
-  activeTitle,
-  children,
-}: {
-  origins: readonly Origin[];
-  activeTitle: string;
-  children(origin: Origin): ReactNode;
-}) {
-  return [activeTitle, 'Retired'].map((title) => {
-    const group = origins.filter(({ active }) => active === (title === activeTitle));
-    return (
-      group.length > 0 && (
-        <RowGroup key={title} title={title}>
-          {group.map(children)}
-        </RowGroup>
-      )
-    );
-  });
-}
 
 // One pass over the requests serves every row.
 const countUses = perRecord((requests: readonly CustomerRequest[]) => ({

@@ -4,7 +4,8 @@ import type { IconName } from '@/components/Icon';
 import { SOURCE_LABELS } from '@domain/labels';
 import { SOURCE_KINDS, type NamedSource, type SourceKind } from '@domain/records/source';
 import sortBy from 'lodash/sortBy.js';
-import { OriginGroups, OriginRow } from './OriginRow';
+import { OriginGroups } from './OriginGroups';
+import { OriginRow } from './OriginRow';
 import { openSourceSheet } from './SourceSheet';
 
 const ICONS: Record<SourceKind, IconName> = {

@@ -7,7 +7,7 @@ import { FOOTER } from '@/components/Sheet';
 import { ShowMore } from '@/components/ShowMore';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
-import { copyText } from '@/services/shareText';
+import { copyText } from '@/services/copyText';
 import { useReadRecords, useSelect, useSync } from '@/sync/hooks';
 import { countOf } from '@domain/text/plural';
 import { useMutation } from '@tanstack/react-query';

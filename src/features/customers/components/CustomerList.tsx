@@ -2,26 +2,20 @@ import { ActionMenu } from '@/components/ActionMenu';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { CardList } from '@/components/list/CardList';
-import { FilterSheet } from '@/components/list/FilterSheet';
 import { countChosen } from '@/components/list/listFilters';
 import { ListHeader } from '@/components/list/ListHeader';
 import { NoMatches } from '@/components/list/NoMatches';
-import { openSheet } from '@/components/overlays';
 import { Page } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { useWarmUpOf } from '@/features/search/warmUp';
-import { useMemberFacet } from '@/features/team/hooks/useMemberFacet';
 import { ImportButton } from '@/features/transfer/components/ImportButton';
 import { transferActions } from '@/features/transfer/transferActions';
 import { useIsFilling } from '@/sync/hooks';
-import { plainOptions } from '@/utils/options';
 import { countOf } from '@domain/text/plural';
 import { router } from 'expo-router';
 import { useCustomerFilters, useFilteredCustomers } from '../hooks/useFilteredCustomers';
-import { useTags } from '../hooks/useTags';
 import { CustomerCard } from './CustomerCard';
-
-const TAGS_OFFERED = 40;
+import { openCustomerFilters } from './CustomerFilterSheet';
 
 const addCustomer = () => router.push('/customers/new');
 
@@ -35,10 +29,7 @@ export function CustomerList({ openId }: { openId?: string }) {
         title="Customers"
         subtitle={countOf(customers.length, 'customer')}
         add={{ label: 'New customer', onPress: addCustomer }}
-        filter={{
-          count: countChosen(filters.chosen),
-          onPress: () => openSheet((close) => <CustomerFilterSheet onClose={close} />),
-        }}
+        filter={{ count: countChosen(filters.chosen), onPress: openCustomerFilters }}
         search={{
           label: 'Search customers',
           query: filters.query,
@@ -82,23 +73,6 @@ function NoCustomersYet() {
           <ImportButton kind="customer" />
         </>
       }
-    />
-  );
-}
-
-function CustomerFilterSheet({ onClose }: { onClose(): void }) {
-  const filters = useCustomerFilters();
-  const members = useMemberFacet();
-  const tags = useTags().slice(0, TAGS_OFFERED);
-  return (
-    <FilterSheet
-      title="Filter customers"
-      filters={filters}
-      onClose={onClose}
-      facets={[
-        { facet: 'tags', label: 'Tags', options: plainOptions(tags) },
-        { facet: 'ownerId', label: 'Owner', options: members },
-      ]}
     />
   );
 }

@@ -1,11 +1,9 @@
 import { useZodForm } from '@/components/form/useZodForm';
 import { goBack } from '@/components/Screen';
-import { useServices } from '@/services/AppServices';
-import { haptics } from '@/services/haptics';
-import { useReadRecords, useSave, useTeam } from '@/sync/hooks';
+import { useReadRecords, useTeam } from '@/sync/hooks';
+import { useSaveRecord } from '@/sync/useSaveRecord';
 import { customerFields, type Customer } from '@domain/records/customer';
 import { Refusal } from '@domain/Refusal';
-import { edits } from '@domain/sync/edits';
 import { formatPhone } from '@domain/text/phone';
 import { typedPhone } from '@domain/text/typedFields';
 import { router } from 'expo-router';
@@ -30,9 +28,8 @@ export type CustomerFormState = ReturnType<typeof useCustomerForm>;
 
 export function useCustomerForm(customer: Customer | undefined) {
   const { country } = useTeam();
-  const save = useSave();
+  const saveCustomer = useSaveRecord('customer', customer);
   const readRecords = useReadRecords();
-  const { newId } = useServices();
   const [opened] = useState(customer);
 
   const numbers = opened?.phones.length ? opened.phones.map(formatPhone) : [''];
@@ -59,13 +56,7 @@ export function useCustomerForm(customer: Customer | undefined) {
     if (await askAboutDuplicate(readRecords(), newPhones, { onDifferent })) {
       throw new Refusal('conflict', 'Not saved: another customer has this number');
     }
-    const id = opened?.id ?? newId();
-    await save(
-      ...(opened
-        ? edits.changedSince('customer', opened, values)
-        : [edits.create('customer', id, values)]),
-    );
-    haptics.success();
+    const id = await saveCustomer(values);
     if (opened) goBack(`/customers/${id}`);
     else router.replace(`/customers/${id}`);
   });

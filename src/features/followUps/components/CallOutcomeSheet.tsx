@@ -15,8 +15,9 @@ import { describeRequest } from '@domain/requests/describeRequest';
 import { edits } from '@domain/sync/edits';
 import { useController, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { inDays } from '../followUpDays';
 import { followUpState } from '../followUpState';
-import { FollowUpInput, inDays } from './FollowUpInput';
+import { FollowUpInput } from './FollowUpInput';
 
 const schema = z.object({
   callOutcome: z.enum(CALL_OUTCOMES, 'Choose how it went'),

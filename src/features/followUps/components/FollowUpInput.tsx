@@ -1,7 +1,7 @@
 import { SingleChoice } from '@/components/Chip';
 import { DateInput } from '@/components/DateInput';
 import { Field } from '@/components/form/Field';
-import moment, { type MomentInput } from 'moment';
+import { noonOn, inDays } from '../followUpDays';
 
 const NONE = 'none';
 
@@ -13,11 +13,6 @@ const QUICK_CHOICES = [
   { value: NONE, label: 'None' },
 ];
 
-// Noon, so that a colleague some zones away sees the same day.
-const onDay = (day: MomentInput) => moment(day).startOf('day').hour(12).toISOString();
-
-export const inDays = (days: number) => onDay(moment().add(days, 'days'));
-
 const dateOf = (choice: string) => (choice === NONE ? null : inDays(Number(choice)));
 
 export function FollowUpInput({
@@ -27,7 +22,7 @@ export function FollowUpInput({
   value: string | null;
   onChange(followUpAt: string | null): void;
 }) {
-  const chosen = QUICK_CHOICES.find((choice) => dateOf(choice.value) === (value && onDay(value)));
+  const chosen = QUICK_CHOICES.find((choice) => dateOf(choice.value) === (value && noonOn(value)));
   return (
     <Field label="Next follow-up">
       <SingleChoice
@@ -40,7 +35,7 @@ export function FollowUpInput({
         label="Follow-up date"
         mode="date"
         value={value ? new Date(value) : null}
-        onChange={(day) => onChange(onDay(day))}
+        onChange={(day) => onChange(noonOn(day))}
       />
     </Field>
   );

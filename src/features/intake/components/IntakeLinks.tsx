@@ -4,7 +4,7 @@ import { confirm } from '@/components/confirm';
 import { Icon } from '@/components/Icon';
 import { Row, RowGroup } from '@/components/Row';
 import { useServices } from '@/services/AppServices';
-import { copyText } from '@/services/shareText';
+import { copyText } from '@/services/copyText';
 import { useList, useSync } from '@/sync/hooks';
 import { inquiryFormPath } from '@domain/intake/inquiry';
 import { openBrowserAsync } from 'expo-web-browser';

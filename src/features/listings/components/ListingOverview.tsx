@@ -1,7 +1,7 @@
 import { Card } from '@/components/Card';
 import { Facts } from '@/components/Facts';
 import { Text } from '@/components/Text';
-import { ContactActions } from '@/features/customers/components/CustomerSummary';
+import { ContactActions } from '@/features/customers/components/ContactActions';
 import { CustomerRow } from '@/features/customers/components/CustomerRow';
 import { useLinked, useMemberName, useRecord } from '@/sync/hooks';
 import { formatDay } from '@/utils/dates';

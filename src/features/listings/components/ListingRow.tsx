@@ -3,7 +3,7 @@ import { describePrice, describeProperty } from '@domain/listings/describeListin
 import type { Listing } from '@domain/records/listing';
 import { router } from 'expo-router';
 import { PROPERTY_ICONS } from '../statusLook';
-import { ListingStatusPill } from './ListingStatusChip';
+import { ListingStatusPill } from './ListingStatusPill';
 import { SmallCover } from './SmallCover';
 
 /** A listing as one line in a card of other things. */

@@ -1,10 +1,10 @@
 import { ChoiceMenu } from '@/components/ChoiceMenu';
-import { Pill } from '@/components/Pill';
 import { usePermissions, useSave } from '@/sync/hooks';
 import { LISTING_STATUS_LABELS } from '@domain/listings/labels';
-import { LISTING_STATUSES, type Listing, type ListingStatus } from '@domain/records/listing';
+import { LISTING_STATUSES, type Listing } from '@domain/records/listing';
 import { edits } from '@domain/sync/edits';
 import { LISTING_STATUS_LOOK } from '../statusLook';
+import { ListingStatusPill } from './ListingStatusPill';
 
 const CHOICES = LISTING_STATUSES.map((status) => ({
   value: status,
@@ -29,21 +29,5 @@ export function ListingStatusChip({ listing }: { listing: Listing }) {
     >
       <ListingStatusPill status={status} opensMenu />
     </ChoiceMenu>
-  );
-}
-
-export function ListingStatusPill({
-  status,
-  opensMenu,
-}: {
-  status: ListingStatus;
-  opensMenu?: boolean;
-}) {
-  return (
-    <Pill
-      label={LISTING_STATUS_LABELS[status]}
-      {...LISTING_STATUS_LOOK[status]}
-      opensMenu={opensMenu}
-    />
   );
 }

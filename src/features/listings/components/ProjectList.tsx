@@ -1,76 +1,39 @@
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { CardList } from '@/components/list/CardList';
-import { FilterSheet } from '@/components/list/FilterSheet';
-import { allows, countChosen, createListFilters } from '@/components/list/listFilters';
+import { countChosen } from '@/components/list/listFilters';
 import { ListHeader } from '@/components/list/ListHeader';
 import { NoMatches } from '@/components/list/NoMatches';
-import { openSheet } from '@/components/overlays';
 import { Page } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
-import { useMemberFacet } from '@/features/team/hooks/useMemberFacet';
-import { useIsFilling, useList, useSelect } from '@/sync/hooks';
-import { optionsFrom } from '@/utils/options';
-import { isOnOffer } from '@domain/listings/matching';
+import { useIsFilling } from '@/sync/hooks';
 import { countOf } from '@domain/text/plural';
 import { router } from 'expo-router';
-import { searchProjects } from '../searchListings';
+import { useFilteredProjects, useProjectFilters } from '../hooks/useFilteredProjects';
 import { ProjectCard } from './ProjectCard';
-
-const STOCK = optionsFrom({ some: 'Something available', none: 'Nothing available' });
-
-const useProjectFilters = createListFilters<'stock' | 'ownerId'>();
+import { openProjectFilters } from './ProjectFilterSheet';
 
 const addProject = () => router.push('/projects/new');
-const openFilters = () => openSheet((close) => <ProjectFilterSheet onClose={close} />);
 
 export function ProjectList({ openId }: { openId?: string }) {
-  const all = useList('project');
   const filters = useProjectFilters();
-  const { query, chosen } = filters;
-  const projects = useSelect((records) =>
-    searchProjects(all, query).filter(
-      ({ id, ownerId }) =>
-        allows(chosen.ownerId, ownerId) &&
-        (!chosen.stock?.length ||
-          chosen.stock.includes(
-            records.where('listing', 'projectId', id).some(isOnOffer) ? 'some' : 'none',
-          )),
-    ),
-  );
+  const { projects, total } = useFilteredProjects();
   return (
     <Page>
       <ListHeader
         title="Projects"
         subtitle={countOf(projects.length, 'project')}
         add={{ label: 'New project', onPress: addProject }}
-        filter={{ count: countChosen(chosen), onPress: openFilters }}
-        search={{ label: 'Search projects', query, onSearch: filters.setQuery }}
+        filter={{ count: countChosen(filters.chosen), onPress: openProjectFilters }}
+        search={{ label: 'Search projects', query: filters.query, onSearch: filters.setQuery }}
       />
       <CardList
         items={projects}
         pairs
         renderCard={(project) => <ProjectCard project={project} isOpen={project.id === openId} />}
-        empty={
-          all.length > 0 ? <NoMatches nouns="projects" filters={filters} /> : <NoProjectsYet />
-        }
+        empty={total > 0 ? <NoMatches nouns="projects" filters={filters} /> : <NoProjectsYet />}
       />
     </Page>
-  );
-}
-
-function ProjectFilterSheet({ onClose }: { onClose(): void }) {
-  const members = useMemberFacet();
-  return (
-    <FilterSheet
-      title="Filter projects"
-      filters={useProjectFilters()}
-      onClose={onClose}
-      facets={[
-        { facet: 'stock', label: 'Listings', options: STOCK },
-        { facet: 'ownerId', label: 'Agent', options: members },
-      ]}
-    />
   );
 }
 

@@ -1,7 +1,7 @@
 import { Screen } from '@/components/Screen';
 import { TabbedPanels } from '@/components/TabbedPanels';
 import { useMatchingRequests } from '@/features/matching/hooks/useMatches';
-import { PhotosCard } from '@/features/photos/gallery/Gallery';
+import { PhotosCard } from '@/features/photos/components/PhotosCard';
 import { WithRecord } from '@/navigation/WithRecord';
 import { useLinked, usePermissions } from '@/sync/hooks';
 import { describeOffer } from '@domain/listings/describeListing';

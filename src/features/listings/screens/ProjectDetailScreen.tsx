@@ -3,7 +3,7 @@ import { Facts } from '@/components/Facts';
 import { Screen } from '@/components/Screen';
 import { TabbedPanels } from '@/components/TabbedPanels';
 import { Text } from '@/components/Text';
-import { PhotosCard } from '@/features/photos/gallery/Gallery';
+import { PhotosCard } from '@/features/photos/components/PhotosCard';
 import { WithRecord } from '@/navigation/WithRecord';
 import { useMemberName, usePermissions } from '@/sync/hooks';
 import { formatDay } from '@/utils/dates';

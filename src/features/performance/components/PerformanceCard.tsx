@@ -6,7 +6,8 @@ import { useMe } from '@/sync/hooks';
 import { isLead } from '@domain/access';
 import { router } from 'expo-router';
 import { FIGURES } from '../figures';
-import { usePerformance, usePeriodChoice } from '../hooks/usePerformance';
+import { usePerformance } from '../hooks/usePerformance';
+import { usePeriodChoice } from '../hooks/usePeriodChoice';
 import { FigureTiles } from './FigureTiles';
 
 const HEADLINES = [FIGURES.requests, FIGURES.appointments, FIGURES.offers, FIGURES.wins];

@@ -1,19 +1,10 @@
-import type { PeriodChoice } from '@/components/period/periods';
 import { usePeriod } from '@/components/period/usePeriod';
 import { useNow } from '@/hooks/useNow';
 import { useIsFilling, useMe, useRecords } from '@/sync/hooks';
 import { isLead } from '@domain/access';
 import { useMemo } from 'react';
-import { create } from 'zustand';
 import { activityOf, entriesIn, overdueEntries, type Entry } from '../activity';
-
-/** Kept outside the screens, so that Team and Performance show the same period. */
-export const usePeriodChoice = create<{ value: PeriodChoice; onChange(value: PeriodChoice): void }>(
-  (set) => ({
-    value: 'month',
-    onChange: (value) => set({ value }),
-  }),
-);
+import { usePeriodChoice } from './usePeriodChoice';
 
 export type Performance = NonNullable<ReturnType<typeof usePerformance>>;
 

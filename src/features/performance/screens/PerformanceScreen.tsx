@@ -14,7 +14,8 @@ import { StyleSheet, View } from 'react-native';
 import { MemberTable } from '../components/MemberTable';
 import { OriginTable } from '../components/OriginTable';
 import { PerformanceOverview } from '../components/PerformanceOverview';
-import { usePerformance, usePeriodChoice, type Performance } from '../hooks/usePerformance';
+import { usePerformance, type Performance } from '../hooks/usePerformance';
+import { usePeriodChoice } from '../hooks/usePeriodChoice';
 
 const WHOLE_TEAM = { value: '', label: 'Whole team' };
 

@@ -1,38 +1,17 @@
 import { IconBadge } from '@/components/Avatar';
 import { Button } from '@/components/Button';
-import { Card, Inset } from '@/components/Card';
+import { Inset } from '@/components/Card';
 import { Column, Inline } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { LIMITS } from '@domain/limits';
-import type { PhotoOwner } from '@domain/listings/photos';
 import { StyleSheet } from 'react-native';
-import { useAlbum, type Album } from '../hooks/useAlbum';
+import type { Album } from '../hooks/useAlbum';
 import { DropZone } from '../picking/DropZone';
 import { photoPicker } from '../picking/photoPicker';
 import { useAddPhotos } from '../picking/useAddPhotos';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoProblems } from './PhotoProblems';
 import { PickingNotices } from './PickingNotices';
-
-export function PhotosCard({
-  type,
-  id,
-  mayEdit,
-}: {
-  type: PhotoOwner;
-  id: string;
-  mayEdit: boolean;
-}) {
-  const album = useAlbum(type, id);
-  return (
-    <Card title="Photos">
-      {mayEdit ? <Gallery album={album} /> : <PhotoGrid album={album} />}
-      {!mayEdit && album.ids.length === 0 && (
-        <Text ink="supporting">No photos yet. Its agent or a lead can add some.</Text>
-      )}
-    </Card>
-  );
-}
 
 /** An album for someone who may change it. */
 export function Gallery({ album }: { album: Album }) {

@@ -5,7 +5,7 @@ import type { CustomerRequest } from '@domain/records/request';
 import { describeRequest } from '@domain/requests/describeRequest';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StatusPill } from './StatusChip';
+import { StatusPill } from './StatusPill';
 
 /** A request as one line in a card of other things. */
 export function RequestRow({

@@ -1,13 +1,9 @@
 import { ChoiceMenu } from '@/components/ChoiceMenu';
-import { Pill } from '@/components/Pill';
 import { STATUS_LABELS } from '@domain/labels';
-import {
-  REQUEST_STATUSES,
-  type CustomerRequest,
-  type RequestStatus,
-} from '@domain/records/request';
+import { REQUEST_STATUSES, type CustomerRequest } from '@domain/records/request';
 import { useChangeStatus } from '../hooks/useChangeStatus';
 import { STATUS_LOOK } from '../statusLook';
+import { StatusPill } from './StatusPill';
 
 const CHOICES = REQUEST_STATUSES.map((status) => ({
   value: status,
@@ -29,8 +25,4 @@ export function StatusChip({ request }: { request: CustomerRequest }) {
       <StatusPill status={request.status} opensMenu />
     </ChoiceMenu>
   );
-}
-
-export function StatusPill({ status, opensMenu }: { status: RequestStatus; opensMenu?: boolean }) {
-  return <Pill label={STATUS_LABELS[status]} {...STATUS_LOOK[status]} opensMenu={opensMenu} />;
 }

@@ -14,7 +14,7 @@ import { isOpen } from '@domain/records/request';
 import { describeRequest } from '@domain/requests/describeRequest';
 import { useMemo, useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { StatusPill } from '../components/StatusChip';
+import { StatusPill } from '../components/StatusPill';
 import { nameRequest } from '../nameRequest';
 import { searchRequests } from '../searchRequests';
 

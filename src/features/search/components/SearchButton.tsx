@@ -4,7 +4,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { GAP, RADIUS, TOUCH } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
-import { SEARCH_SHORTCUT } from '../useSearchShortcut';
+import { SEARCH_SHORTCUT } from '../hooks/useSearchShortcut';
 import { openSearch } from './SearchSheet';
 
 /** An icon or, `wide`, the likeness of a search field. */

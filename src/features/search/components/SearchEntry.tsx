@@ -3,12 +3,12 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { RECORD_LOOK } from '@/features/records/recordLook';
-import { StatusPill } from '@/features/requests/components/StatusChip';
+import { StatusPill } from '@/features/requests/components/StatusPill';
 import { RADIUS, TOUCH } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 import { countOf } from '@domain/text/plural';
+import type { Entry } from '../hooks/useSearch';
 import type { Hit } from '../searchEverywhere';
-import type { Entry } from '../useSearch';
 
 export const optionId = ({ id }: Entry) => `result-${id}`;
 

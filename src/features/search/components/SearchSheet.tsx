@@ -15,7 +15,7 @@ import { router } from 'expo-router';
 import sumBy from 'lodash/sumBy.js';
 import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, type Role, type TextInputKeyPressEvent } from 'react-native';
-import { rememberOpened, useSearch, type Entry, type Scope } from '../useSearch';
+import { rememberOpened, useSearch, type Entry, type Scope } from '../hooks/useSearch';
 import { optionId, SearchEntry } from './SearchEntry';
 
 const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };

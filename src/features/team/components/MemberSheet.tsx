@@ -1,14 +1,12 @@
 import { Avatar } from '@/components/Avatar';
 import { Column, Inline } from '@/components/layout';
 import { openSheet } from '@/components/overlays';
-import { Pill } from '@/components/Pill';
 import { Row, Rows } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { showRequests } from '@/features/requests/hooks/useRequestFilters';
 import { useList, useMe } from '@/sync/hooks';
 import { isLead } from '@domain/access';
-import { ROLE_LABELS } from '@domain/labels';
 import type { Member } from '@domain/records/user';
 import { formatPhone } from '@domain/text/phone';
 import { openURL } from 'expo-linking';
@@ -16,13 +14,10 @@ import { router } from 'expo-router';
 import moment from 'moment';
 import { ROLE_POWERS, useSwitchRole } from '../hooks/useSwitchRole';
 import { askToRemove } from './RemoveMemberSheet';
+import { RolePill } from './RolePill';
 
 export const openMember = (member: Member) =>
   openSheet((close) => <MemberSheet member={member} onClose={close} />);
-
-export function RolePill({ member }: { member: Member }) {
-  return <Pill label={ROLE_LABELS[member.role]} tone={isLead(member) ? 'green' : 'grey'} />;
-}
 
 function MemberSheet({ member, onClose }: { member: Member; onClose(): void }) {
   const { id, name, email, phone } = member;

@@ -7,7 +7,8 @@ import { isLead } from '@domain/access';
 import partition from 'lodash/partition.js';
 import { useDescribeMember } from '../hooks/useDescribeMember';
 import { MemberList } from './MemberList';
-import { openMember, RolePill } from './MemberSheet';
+import { openMember } from './MemberSheet';
+import { RolePill } from './RolePill';
 
 export function MembersCard() {
   const me = useMe();

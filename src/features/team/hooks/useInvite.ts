@@ -3,7 +3,8 @@ import { useAccount } from '@/auth/useSession';
 import { confirm } from '@/components/confirm';
 import { toast } from '@/components/toast';
 import { useServices } from '@/services/AppServices';
-import { copyText, shareText } from '@/services/shareText';
+import { copyText } from '@/services/copyText';
+import { shareText } from '@/services/shareText';
 import { useSync, useTeam } from '@/sync/hooks';
 
 export function useInvite(code: string) {

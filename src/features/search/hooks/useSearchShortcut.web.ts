@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { openSearch } from './components/SearchSheet';
+import { openSearch } from '../components/SearchSheet';
 
 export const SEARCH_SHORTCUT = navigator.userAgent.includes('Mac') ? '⌘ K' : 'Ctrl K';
 

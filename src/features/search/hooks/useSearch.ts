@@ -2,8 +2,8 @@ import { useRecords } from '@/sync/hooks';
 import uniqBy from 'lodash/uniqBy.js';
 import { useEffect, useMemo, useState } from 'react';
 import { create } from 'zustand';
-import { searchEverywhere, type SearchedType, type Source } from './searchEverywhere';
-import { warmUp } from './warmUp';
+import { searchEverywhere, type SearchedType, type Source } from '../searchEverywhere';
+import { warmUp } from '../warmUp';
 
 const SHOWN_OF_EACH = 3;
 const MOST_RECENT = 6;

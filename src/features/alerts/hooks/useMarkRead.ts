@@ -1,11 +1,8 @@
 import { useServices } from '@/services/AppServices';
-import { useSave, useSelect } from '@/sync/hooks';
+import { useSave } from '@/sync/hooks';
 import { isUnread, type InboxAlert } from '@domain/records/notification';
 import { edits } from '@domain/sync/edits';
 import { toInstant } from '@domain/time';
-
-export const useUnreadCount = () =>
-  useSelect((records) => records.list('notification').filter(isUnread).length);
 
 export function useMarkRead() {
   const save = useSave();
