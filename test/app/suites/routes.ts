@@ -7,7 +7,7 @@ import { resizeWindow } from '../openApp';
 
 /** An address for each route, and something that it must show. */
 const SHOWN = {
-  '/': 'Maya Collins',
+  '/': 'Order the survey',
   '/calendar': 'Calendar',
   '/campaigns': 'Spring leaflets',
   '/customers': '+44 7700 900123',
@@ -42,7 +42,7 @@ const SHOWN = {
   '/settings/deleted': /Cut a spare key/,
   '/settings/devices': 'Keyturn on a phone',
   '/settings/sync': /Sync now/,
-  '/sign-in': 'Maya Collins',
+  '/sign-in': 'Order the survey',
   '/tasks': 'Order the survey',
   '/team': 'Adam Agent',
   '/team/intake': 'Take inquiries from the web',
