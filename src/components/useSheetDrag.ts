@@ -33,7 +33,8 @@ export function useSheetDrag({
     .onChange(({ changeY }) => offset.set(Math.max(resting - full, offset.get() + changeY)))
     .onEnd(({ translationY }) => {
       if (offset.get() > DISMISS_DISTANCE) onDismiss();
-      else offset.set(withTiming(translationY < 0 ? resting - full : 0, QUICKLY));
+      // Also then, as a form may ask first and be kept open.
+      offset.set(withTiming(translationY < 0 ? resting - full : 0, QUICKLY));
     });
 
   const dragStyle = useAnimatedStyle(() => ({
