@@ -1,25 +1,30 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
-const catchers = new Set<unknown>();
+type Catcher = (event: NavigateEvent) => unknown;
 
-/** The browser's Back and Forward do this instead of leaving. The latest to catch them wins. */
+const catchers = new Set<Catcher>();
+
+function passToLatest(event: NavigateEvent) {
+  if (event.navigationType === 'traverse') [...catchers].at(-1)?.(event);
+}
+
+/** Hears the browser's Back and Forward before they happen. The latest to catch them wins. */
+export function catchBrowserBack(catcher: Catcher) {
+  if (Platform.OS === 'web') window.navigation?.addEventListener('navigate', passToLatest);
+  catchers.add(catcher);
+  return () => void catchers.delete(catcher);
+}
+
+/** The browser's Back and Forward do this instead of leaving. */
 export function useBrowserBack(onBack: () => unknown) {
   const goBack = useEffectEvent(onBack);
-  useEffect(() => {
-    if (Platform.OS !== 'web') return undefined;
-    function hear(event: NavigateEvent) {
-      if (event.navigationType !== 'traverse' || [...catchers].at(-1) !== hear) return;
-      event.preventDefault();
-      event.stopImmediatePropagation();
-      goBack();
-    }
-    catchers.add(hear);
-    // Capturing, so as to come before the guard of a form underneath.
-    window.navigation?.addEventListener('navigate', hear, true);
-    return () => {
-      catchers.delete(hear);
-      window.navigation?.removeEventListener('navigate', hear, true);
-    };
-  }, []);
+  useEffect(
+    () =>
+      catchBrowserBack((event) => {
+        event.preventDefault();
+        goBack();
+      }),
+    [],
+  );
 }

@@ -1,6 +1,16 @@
 import { edits } from '@domain/sync/edits';
 import { openOffice } from '../support/Person';
-import { button, expect, field, openTab, test, text } from './fixtures';
+import {
+  button,
+  chooseFromMenu,
+  expect,
+  field,
+  goOffline,
+  goOnline,
+  openTab,
+  test,
+  text,
+} from './fixtures';
 
 const asksBeforeReload = (page) =>
   page.evaluate(() => !dispatchEvent(new Event('beforeunload', { cancelable: true })));
@@ -63,6 +73,9 @@ test('an open form says that its request was deleted or taken away, and keeps it
 
   await button(page, 'Edit request').click();
   await field(page, 'Description').fill('And a garage');
+  await button(page, /^Assigned agent/).click();
+  await page.evaluate(() => history.back());
+  await expect(page.getByRole('dialog')).toBeHidden();
   await lead.apply(edits.update('request', id, { assigneeId: lead.id }));
   await expect(text(page, 'This request is no longer open to you')).toBeVisible();
   await expect(field(page, 'Description')).toHaveValue('And a garage');
@@ -72,6 +85,36 @@ test('an open form says that its request was deleted or taken away, and keeps it
   await expect(text(page, 'This request is no longer open to you')).toBeHidden();
   await button(page, 'Save request').click();
   await expect(page.getByRole('region', { name: 'Looking for' })).toContainText('And a garage');
+});
+
+test('changes refused after a hand-over say whom they were for, and why', async ({
+  openAs,
+  server,
+}) => {
+  const {
+    lead,
+    agents: [tom],
+  } = await openOffice(server, ['Tom Agent']);
+  const id = await tom.logRequest();
+  const page = await openAs(tom, `/requests/${id}?tab=tasks`);
+  await button(page, 'Add task').click();
+  await goOffline(page);
+  await field(page, 'Title').fill('Send the plans');
+  await button(page, 'Save task').click();
+  await button(page, 'Customer').click();
+  await chooseFromMenu(page, button(page, 'Customer actions'), 'Delete');
+  await button(page, 'Delete').click();
+  await lead.apply(edits.update('request', id, { assigneeId: lead.id }));
+  await goOnline(page);
+
+  await button(page, /^2 changes not saved/).click();
+  await expect(text(page, 'For Maya Collins')).toBeVisible();
+  await expect(text(page, 'Only a lead can delete a customer')).toBeVisible();
+  await button(page, 'Fix').click();
+  await button(page, /^Request: No longer available/).click();
+  await button(page, 'None').click();
+  await button(page, 'Save and resend').click();
+  await expect.poll(() => tom.list('task')).toMatchObject([{ requestId: null }]);
 });
 
 test('a lead finds a colleague’s own task, and gives their customer a new owner', async ({
