@@ -1,20 +1,13 @@
-import { Platform } from 'react-native';
+import { catchBrowserBack } from '@/hooks/useBrowserBack';
 
 /** The router hears of Back and Forward only when it is too late. */
 export function guardBrowserExits(formPath: string | undefined, mayLeave: () => Promise<boolean>) {
-  if (Platform.OS !== 'web') return undefined;
-  const guard = new AbortController();
-  const { signal } = guard;
-
-  async function askBeforeGoingBack(event: NavigateEvent) {
-    const leavesForm = event.navigationType === 'traverse' && location.pathname === formPath;
-    if (!leavesForm || !event.cancelable) return;
+  const release = catchBrowserBack(async (event) => {
+    if (location.pathname !== formPath || !event.cancelable) return;
     event.preventDefault();
     if (!(await mayLeave())) return;
-    guard.abort();
+    release();
     window.navigation.traverseTo(event.destination.key);
-  }
-
-  window.navigation?.addEventListener('navigate', askBeforeGoingBack, { signal });
-  return () => guard.abort();
+  });
+  return release;
 }

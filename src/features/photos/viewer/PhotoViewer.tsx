@@ -3,6 +3,7 @@ import { Inline } from '@/components/layout';
 import { Overlay } from '@/components/Overlay';
 import { openSheet } from '@/components/overlays';
 import { Text } from '@/components/Text';
+import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { GUTTER } from '@/theme/metrics';
 import { dark } from '@/theme/palettes';
 import { ThemeContext } from '@/theme/useTheme';
@@ -28,6 +29,7 @@ function PhotoViewer({
   const [index, setIndex] = useState(first);
   const step = (by: number) => setIndex((current) => (current + by + ids.length) % ids.length);
   useArrowKeys(step);
+  useBrowserBack(onClose);
   const place = `${index + 1} of ${ids.length}`;
 
   return (
