@@ -4,7 +4,7 @@ import { Inline } from '@/components/layout';
 import { DEFAULT_LENGTH } from '@domain/records/appointment';
 import { toInstant } from '@domain/time';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatLength } from '../times';
 import type { AppointmentFormState } from './useAppointmentForm';
 
@@ -56,12 +56,13 @@ function DayAndTime({
     onChange: (date: Date) => onChange(date.getTime()),
     invalid,
   };
+  const minWidth = 120 * useWindowDimensions().fontScale;
   return (
-    <Inline>
-      <View style={styles.day}>
+    <Inline wrap>
+      <View style={[styles.day, { minWidth }]}>
         <DateInput {...input} label={`${label} date`} mode="date" />
       </View>
-      <View style={styles.time}>
+      <View style={[styles.time, { minWidth }]}>
         <DateInput {...input} label={`${label} time`} mode="time" />
       </View>
     </Inline>
