@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { edits } from '@domain/sync/edits';
+import { writeTeam } from '@server/features/sync/writeTeam';
 import { expect, test } from 'vitest';
 import { openOffice } from '../support/Person';
 import { serverForFile } from '../support/serverForFile';
@@ -126,4 +127,29 @@ test('the socket carries a user’s own news, and is silent about the rest', asy
 
   await tom.ok('/auth/sign-out', { refreshToken: tom.session.refreshToken });
   expect(await socket.closed).toEqual({ code: 4401, reason: 'unauthorized' });
+});
+
+test('a page that was read ahead is dropped if access has changed since', async () => {
+  const {
+    lead,
+    agents: [tom],
+  } = await openOffice(server, ['Tom']);
+  const id = await lead.logRequest({ sharedWith: [tom.id] });
+  const { cursor } = await tom.pull();
+  await lead.apply(noteOn(id), noteOn(id), noteOn(id));
+  const first = await tom.ok(`/sync?limit=2&cursor=${cursor}`);
+  await lead.apply(edits.remove('request', id, { sharedWith: [tom.id] }));
+  expect((await tom.pull(first.cursor, 2)).records).toEqual({});
+});
+
+test('writers that wait for one team’s lock hold up no other team', async () => {
+  const [busy, other] = [await openOffice(server), await openOffice(server)];
+  let release;
+  const longWrite = new Promise((resolve) => (release = resolve));
+  const waiting = Array.from({ length: 30 }, () =>
+    writeTeam(server.context, busy.team.id, () => longWrite),
+  );
+  await other.lead.logRequest();
+  release();
+  await Promise.all(waiting);
 });
