@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useState, type Ref } from 'react';
 import { ListCell } from './ListCell';
 
 const FIRST_STRETCH = 1000;
@@ -9,29 +9,27 @@ const FIRST_BATCH = { initialDrawBatchSize: 12 };
 // A new record at the top should come into view, not slide in above it.
 const UNANCHORED = { disabled: true };
 
-const keyOf = ({ id }: { id: string }) => id;
-
-/** A list of records whose first frame costs the same however many there are. */
-export function LongList<Item extends { id: string }>({
+/** A list whose first frame costs the same however long it is. */
+export function LongList<Item>({
   data,
+  drawDistance = DRAWN_AHEAD,
   ...list
-}: FlashListProps<Item> & { data: readonly Item[] }) {
+}: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   // FlashList works out a place for every item that it is given, in view or not.
   const [length, setLength] = useState(FIRST_STRETCH);
-  const stretch = useMemo(() => data.slice(0, length), [data, length]);
+  const stretch = useMemo(() => data?.slice(0, length), [data, length]);
   const [isShown, setShown] = useState(false);
   return (
     <FlashList
-      keyExtractor={keyOf}
       CellRendererComponent={ListCell}
       maintainVisibleContentPosition={UNANCHORED}
       keyboardShouldPersistTaps="handled"
       {...list}
       data={stretch}
-      onEndReached={() => length < data.length && setLength(length * 4)}
+      onEndReached={() => stretch?.length === length && setLength(length * 4)}
       onEndReachedThreshold={4}
       overrideProps={FIRST_BATCH}
-      drawDistance={isShown ? DRAWN_AHEAD : 0}
+      drawDistance={isShown ? drawDistance : 0}
       onLoad={() => setShown(true)}
     />
   );
