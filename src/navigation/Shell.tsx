@@ -2,6 +2,7 @@ import { AlertListener } from '@/features/alerts/components/AlertListener';
 import { useSearchShortcut } from '@/features/search/hooks/useSearchShortcut';
 import { useRoleNews } from '@/features/team/hooks/useRoleNews';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useEarlyIndexes } from '@/sync/useEarlyIndexes';
 import { themedStyles } from '@/theme/useTheme';
 import { usePathname } from 'expo-router';
 import { View } from 'react-native';
@@ -22,6 +23,7 @@ export function Shell() {
   const pathname = usePathname();
   useRoleNews();
   useSearchShortcut();
+  useEarlyIndexes();
   return (
     <SafeAreaView edges={isWide ? undefined : EDGES_ABOVE_BAR} style={styles.window}>
       <SyncStrip />

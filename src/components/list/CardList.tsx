@@ -30,6 +30,7 @@ export function CardList<Item extends { id: string }>({
     <LongList
       {...list}
       data={items}
+      keyExtractor={({ id }) => id}
       numColumns={isPaired ? 2 : 1}
       renderItem={({ item, index }) => (
         <View style={[styles.slot, isPaired && (index % 2 ? styles.right : styles.left)]}>

@@ -1,19 +1,13 @@
 import { GUTTER } from '@/theme/metrics';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
-import { ListCell } from './ListCell';
+import { LongList } from './LongList';
 
 /** An endless list of rows in a sheet. It reaches into the gutters, where hover and focus show. */
 export function RowList<Item>(list: FlashListProps<Item>) {
   return (
     <View style={styles.frame}>
-      <FlashList
-        CellRendererComponent={ListCell}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-        {...list}
-      />
+      <LongList contentContainerStyle={styles.content} {...list} />
     </View>
   );
 }

@@ -1,19 +1,18 @@
 import type { Appointment } from '@domain/records/appointment';
-import sortBy from 'lodash/sortBy.js';
 import moment, { type MomentInput } from 'moment';
 
 export type Span = Pick<Appointment, 'startAt' | 'endAt'>;
+
+const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
+const earliestFirst = (a: Span, b: Span) =>
+  compare(a.startAt, b.startAt) || compare(a.endAt, b.endAt);
 
 /** Those that take up any of the time between two instants, earliest first. */
 export const during = <Item extends Span>(
   appointments: readonly Item[],
   from: string,
   to: string,
-) =>
-  sortBy(
-    appointments.filter(({ startAt, endAt }) => startAt < to && endAt > from),
-    ['startAt', 'endAt'],
-  );
+) => appointments.filter(({ startAt, endAt }) => endAt > from && startAt < to).sort(earliestFirst);
 
 /** From one local midnight to the next, which is not always 24 hours. */
 export function spanOfDay(day: MomentInput): Span {

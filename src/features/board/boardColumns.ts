@@ -1,4 +1,5 @@
 import { groupByStatus } from '@/features/requests/groupByStatus';
+import { perRecord } from '@/utils/perRecord';
 import {
   REQUEST_STATUSES,
   type CustomerRequest,
@@ -32,7 +33,7 @@ export function boardColumns(requests: readonly CustomerRequest[], since: string
 const valueOf = ({ status, closingPrice, budgetMax, budgetMin }: CustomerRequest) =>
   (status === 'won' ? closingPrice : null) ?? budgetMax ?? budgetMin;
 
-function describeValue(requests: readonly CustomerRequest[]) {
+const describeValue = perRecord((requests: readonly CustomerRequest[]) => {
   const totals = new Map<string, number>();
   for (const request of requests) {
     const value = valueOf(request);
@@ -41,4 +42,4 @@ function describeValue(requests: readonly CustomerRequest[]) {
   return sortBy([...totals], ([currency]) => currency)
     .map(([currency, total]) => formatShortMoney(total, currency))
     .join(' · ');
-}
+});

@@ -69,6 +69,7 @@ export const BoardColumn = memo(function BoardColumn({
       {showsCards && (
         <LongList
           data={requests}
+          keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <Slot request={item} isHeld={item.id === heldId} handlers={handlers} />
           )}

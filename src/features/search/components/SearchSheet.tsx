@@ -1,6 +1,6 @@
 import { IconBadge } from '@/components/Avatar';
 import { Column } from '@/components/layout';
-import { ListCell } from '@/components/list/ListCell';
+import { LongList } from '@/components/list/LongList';
 import { openSheet } from '@/components/overlays';
 import { PillTabs, type Tab } from '@/components/PillTabs';
 import { SearchBox } from '@/components/SearchBox';
@@ -10,7 +10,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useIsFilling } from '@/sync/hooks';
 import { TOUCH } from '@/theme/metrics';
 import { countOf } from '@domain/text/plural';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import sumBy from 'lodash/sumBy.js';
 import { useEffect, useRef, useState } from 'react';
@@ -85,9 +85,8 @@ function SearchSheet({ onClose }: { onClose(): void }) {
         />
       )}
 
-      <FlashList
+      <LongList
         ref={list}
-        CellRendererComponent={ListCell}
         role={entries.length > 0 ? LIST_ROLE : 'group'}
         aria-label="Results"
         data={entries}
@@ -100,8 +99,6 @@ function SearchSheet({ onClose }: { onClose(): void }) {
             onPress={() => choose(item)}
           />
         )}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<NoResults isIdle={isIdle} />}
         // Every key redraws the rows, so few are kept beyond those in view.
         drawDistance={TOUCH}
