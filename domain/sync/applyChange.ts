@@ -66,10 +66,13 @@ function update(attempt: Attempt) {
 function toggleDeleted(attempt: Attempt) {
   const { deed, actor, change, rules } = attempt;
   const { type, recordId, at } = change;
-  if (!rules.mayDelete(actor, visibleTarget(attempt), deed.records)) throw forbidden(change);
+  const target = visibleTarget(attempt);
+  if (!rules.mayDelete(actor, target, deed.records)) throw forbidden(change);
   if (!isLatest(at, deed.records.stamps(type, recordId), 'deletedAt')) return;
-  if (change.op === 'delete') deed.delete(type, recordId);
-  else deed.restore(type, recordId);
+  if (change.op === 'restore') deed.restore(type, recordId);
+  // Now deleted in its own right, it must not come back with its parent.
+  else if (target.deletedWith) deed.update(type, recordId, { deletedWith: null });
+  else deed.delete(type, recordId);
   deed.records.put(type, deed.require(type, recordId), { deletedAt: at });
 }
 

@@ -4,6 +4,7 @@ import type { ApiError } from '@/api/ApiError';
 import { createHttp } from '@/api/http';
 import type { AppServices } from '@/services/AppServices';
 import { keysUnder, readValue, removeUnder } from '@/services/KeyValueStore';
+import { StorageFull } from '@/sync/LocalStore';
 import { PhotoClient } from '@/sync/photos/PhotoClient';
 import { cachePrefix, ownerPrefix, userPrefix } from '@/sync/storageKeys';
 import { SyncClient } from '@/sync/SyncClient';
@@ -11,10 +12,14 @@ import { inTurns } from '@/utils/inTurns';
 import { parseStored } from '@/utils/parseStored';
 import { accountUser, type AccountUser, type SignedIn } from '@domain/accounts';
 import isEqual from 'lodash/isEqual.js';
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 const USER_KEY = 'session/user';
 const UNFINISHED_SIGN_OUT_KEY = 'session/signing-out';
+
+/** Takes the user's place on disk until their data is cleared, so that a restart finishes it. */
+const leavingMark = z.object({ prefixToClear: z.string() });
 
 export type SessionNotice = 'signedOut' | 'expired' | 'removed' | 'erased' | 'passwordEnded';
 
@@ -52,15 +57,21 @@ export class Session {
       'keyturn/session',
       (user) => void this.inTurn(() => this.follow(user ?? undefined)),
     );
-    await this.inTurn(async () =>
-      this.follow(parseStored(accountUser, await readValue(storage, USER_KEY))),
-    ).finally(() => this.state.setState({ restored: true }));
-    if (await readValue(storage, UNFINISHED_SIGN_OUT_KEY)) await this.endServerSession();
+    const wasLeaving = await this.inTurn(async () => {
+      const stored = await readValue(storage, USER_KEY);
+      const leaving = parseStored(leavingMark, stored);
+      if (leaving) await this.forgetUser(leaving.prefixToClear);
+      await this.follow(parseStored(accountUser, stored));
+      return leaving !== undefined;
+    }).finally(() => this.state.setState({ restored: true }));
+    if (wasLeaving || (await readValue(storage, UNFINISHED_SIGN_OUT_KEY)))
+      await this.endServerSession();
   }
 
   enter({ accessToken, refreshToken, user, passwordEnded }: SignedIn) {
     return this.inTurn(async () => {
       await this.services.storage.removeMany([UNFINISHED_SIGN_OUT_KEY]);
+      await this.remember(user).catch((cause) => Promise.reject(new StorageFull(cause)));
       await this.services.tokenStore.write({ accessToken, refreshToken });
       this.state.setState({ notice: passwordEnded ? 'passwordEnded' : null });
       await this.adopt(user);
@@ -70,7 +81,11 @@ export class Session {
   /** Takes in the account as the server now describes it. */
   update(user: AccountUser) {
     return this.inTurn(async () => {
-      if (this.account && !isEqual(user, this.account.user)) await this.adopt(user);
+      if (!this.account || isEqual(user, this.account.user)) return;
+      // A full disk must not keep a removed member's device from clearing itself. Whatever it
+      // still says of the user, the server corrects after the next start.
+      await this.remember(user).catch(() => {});
+      await this.adopt(user);
     });
   }
 
@@ -101,10 +116,11 @@ export class Session {
     if (user) await this.clearFormerTeams(user);
   }
 
+  private remember(user: AccountUser) {
+    return this.services.storage.setMany({ [USER_KEY]: JSON.stringify(user) });
+  }
+
   private async adopt(user: AccountUser) {
-    // A full disk must not keep a removed member's device from clearing itself. Whatever it
-    // still says of the user, the server corrects after the next start.
-    await this.services.storage.setMany({ [USER_KEY]: JSON.stringify(user) }).catch(() => {});
     await this.show(user);
     this.channel?.post(user);
     await this.clearFormerTeams(user);
@@ -162,20 +178,32 @@ export class Session {
     return this.inTurn(async () => {
       if (!this.account) return;
       const { user, sync } = this.account;
-      const { storage, files, tokenStore } = this.services;
+      const { storage, tokenStore } = this.services;
       // A sign-in that merely ran out keeps its queue, and what it sent, for the next one.
       const prefix = notice === 'expired' && sync ? cachePrefix(sync.owner) : userPrefix(user.id);
-      const clear = () => Promise.all([removeUnder(storage, prefix), removeUnder(files, prefix)]);
+      // A full disk must not keep anyone signed in.
+      await storage
+        .setMany({ [USER_KEY]: JSON.stringify({ prefixToClear: prefix }) })
+        .catch(() => {});
       this.state.setState({ notice });
       await this.show(undefined);
-      // Before the user is forgotten, or a crash would leave their records here for good.
-      await clear();
-      await storage.removeMany([USER_KEY]);
+      await this.forgetUser(prefix);
       await tokenStore.write({});
       this.channel?.post(null);
       // The lock comes free once every other tab has stopped writing.
-      if (sync) await this.services.tabs.withLock(ownerPrefix(sync.owner), clear);
+      if (sync)
+        await this.services.tabs.withLock(ownerPrefix(sync.owner), () => this.clear(prefix));
     });
+  }
+
+  private async forgetUser(prefix: string) {
+    await this.clear(prefix);
+    await this.services.storage.removeMany([USER_KEY]);
+  }
+
+  private clear(prefix: string) {
+    const { storage, files } = this.services;
+    return Promise.all([removeUnder(storage, prefix), removeUnder(files, prefix)]);
   }
 
   /** Only the server can end its cookie, so a sign-out made offline is finished at the next start. */

@@ -157,3 +157,14 @@ test('an edit never revives a deleted record, and a restore brings back what wen
   expect((await tom.get('note', noteId)).deletedAt).toBeNull();
   expect((await tom.get('request', deletedFirst)).deletedAt).not.toBeNull();
 });
+
+test('a record deleted in its own right stays deleted when its parent is restored', async () => {
+  const id = await lead.logRequest();
+  const { customerId } = await lead.get('request', id);
+  await lead.apply(
+    edits.delete('customer', customerId),
+    edits.delete('request', id),
+    edits.restore('customer', customerId),
+  );
+  expect((await lead.get('request', id)).deletedAt).not.toBeNull();
+});

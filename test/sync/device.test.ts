@@ -267,3 +267,17 @@ test('a sent change is kept for a week and no longer', async () => {
   }
   expect([await keptAfter(6), await keptAfter(2)]).toEqual([1, 0]);
 });
+
+test('a sign-out that is cut short as the sign-in screen shows is finished at the next start', async () => {
+  const { session } = await startApp(lena);
+  const reloaded = memoryDevice(server.link);
+  session.state.subscribe(({ account }, previous) => {
+    if (previous.account && !account) reloaded.storage.values = new Map(device.storage.values);
+  });
+  await session.signOut();
+
+  const next = new Session(reloaded);
+  expect(reloaded.storage.values.size).toBeGreaterThan(1);
+  await next.restore();
+  expect([next.state.getState().account, reloaded.storage.values.size]).toEqual([null, 0]);
+});

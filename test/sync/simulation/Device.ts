@@ -1,4 +1,6 @@
+import assert from 'node:assert/strict';
 import { Session } from '@/auth/Session';
+import { StorageFull } from '@/sync/LocalStore';
 import { inTurns } from '@/utils/inTurns';
 import memoize from 'lodash/memoize.js';
 import { MemoryFiles } from '../../standIns/MemoryFiles';
@@ -73,7 +75,9 @@ export class Device {
 
   enter({ refreshToken, ...signedIn }) {
     if (this.isBrowser) this.cookies.keyturn_refresh = refreshToken;
-    void this.tabs[0].session.enter(this.isBrowser ? signedIn : { ...signedIn, refreshToken });
+    void this.tabs[0].session
+      .enter(this.isBrowser ? signedIn : { ...signedIn, refreshToken })
+      .catch((error) => assert(error instanceof StorageFull, error));
   }
 
   ringTimers() {
