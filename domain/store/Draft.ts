@@ -27,8 +27,9 @@ export class Draft implements RecordSource {
   }
 
   where<Type extends RecordType>(type: Type, field: keyof RecordOf<Type> & string, value: string) {
-    return this.base
-      .where(type, field, value)
+    const stored = this.base.where(type, field, value);
+    if (this.writes.size === 0) return stored;
+    return stored
       .filter(({ id }) => !this.writes.has(recordKey(type, id)))
       .concat(this.written.where(type, field, value));
   }

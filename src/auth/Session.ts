@@ -209,9 +209,11 @@ export class Session {
   /** Only the server can end its cookie, so a sign-out made offline is finished at the next start. */
   private async endServerSession(refreshToken?: string) {
     const { storage } = this.services;
+    // With a full disk the device is signed out all the same, and the cookie is left to expire.
+    const putOff = () => storage.setMany({ [UNFINISHED_SIGN_OUT_KEY]: 'true' }).catch(() => {});
     await this.calls.signOut(refreshToken).then(
       () => storage.removeMany([UNFINISHED_SIGN_OUT_KEY]),
-      () => (this.account ? undefined : storage.setMany({ [UNFINISHED_SIGN_OUT_KEY]: 'true' })),
+      () => (this.account ? undefined : putOff()),
     );
   }
 }
