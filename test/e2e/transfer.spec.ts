@@ -51,7 +51,7 @@ test('a lead maps a column, imports, takes the problem rows and undoes it all @b
   await button(page, 'Undo: book.csv').click();
   await button(page, 'Undo import').click();
   await expect(text(page, '2 removed')).toBeVisible();
-  await button(page, 'Back').click();
+  await page.goBack();
   await expect(text(page, 'No customers yet')).toBeVisible();
 });
 

@@ -8,7 +8,7 @@ import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest'
 import { httpError } from '../standIns/MemoryAccounts';
 import { memoryDevice } from '../standIns/memoryDevice';
 import { MemoryServer } from '../standIns/MemoryServer';
-import { when } from '../support/when';
+import { when } from '@/utils/when';
 
 let server, lena, device;
 
