@@ -30,6 +30,7 @@ try {
       permissions: ['notifications'],
     });
     await signIn(page, server.url, { email: loginOf(member), password: SAMPLE_PASSWORD }, path);
+    await page.mouse.move(0, 0);
     // Time for photos to load and fade in.
     await page.waitForTimeout(4000);
     await sharp(await page.screenshot())

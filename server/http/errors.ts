@@ -48,7 +48,8 @@ function asHttpError(error: FastifyError) {
 
 export function answerWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const known = asHttpError(error);
-  if (!known) request.log.error({ req: request, err: error });
+  const callerLeft = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (!known && !callerLeft) request.log.error({ req: request, err: error });
   const { statusCode, code, message, field, headers } =
     known ?? new HttpError(500, 'server_error', 'The server had a problem. Try again shortly');
   return reply.status(statusCode).headers(headers).send({ code, message, field });
