@@ -1,4 +1,4 @@
-import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 
 // PostgreSQL keeps each one in every connection's memory.
@@ -36,7 +36,3 @@ export function preparing(pool: pg.Pool): PostgresPool {
     },
   };
 }
-
-/** As `= any(values)`, which PostgreSQL would plan anew each time even for one value. */
-export const isAnyOf = (values: readonly unknown[]) =>
-  values.length > 1 ? sql`= any(${values})` : sql`= ${values[0] ?? null}`;

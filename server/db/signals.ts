@@ -1,24 +1,23 @@
 import { EventEmitter } from 'node:events';
-import type { Audience } from '@domain/access';
 import { SECOND } from '@domain/time';
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import pg from 'pg';
 
-const CHANNEL = 'keyturn';
+export const SIGNAL_CHANNEL = 'keyturn';
 
-// A notice holds at most 8,000 bytes; past this many people it is for the whole team.
-const MAX_NAMED = 100;
+/** PostgreSQL refuses a notice of 8,000 bytes, and the topic needs some of them. */
+export const MAX_DETAIL_BYTES = 7900;
+
+export const signalText = (topic: string, detail = '') => `${topic} ${detail}`;
 
 /** Wakes the sockets of a team, or of one account, on every process, once the transaction commits. */
-export function signal(topic: string, audience: Audience = null) {
-  const named = audience && audience.length <= MAX_NAMED ? audience : null;
-  return sql`select pg_notify(${CHANNEL}, ${JSON.stringify([topic, named])})`;
-}
+export const signal = (topic: string) =>
+  sql`select pg_notify(${SIGNAL_CHANNEL}, ${signalText(topic)})`;
 
 export interface Signals {
   /** `topic` is a team's or an account's id. Returns the function that stops listening. */
-  on(topic: string, listener: (audience: Audience) => void): () => void;
+  on(topic: string, listener: (detail: string) => void): () => void;
   close(): Promise<void>;
 }
 
@@ -38,16 +37,17 @@ export async function listenForSignals(
       keepAliveInitialDelayMillis: 10 * SECOND,
     });
     client.on('error', (error) => log.warn(`Lost the database's signals: ${error.message}`));
-    client.on('notification', ({ payload = '' }) =>
-      topics.emit(...(JSON.parse(payload) as [string, Audience])),
-    );
+    client.on('notification', ({ payload = '' }) => {
+      const [topic = '', detail = ''] = payload.split(' ');
+      for (const listener of topics.listeners(topic)) listener(detail);
+    });
     client.once('end', () => {
       if (!closed) retry = setTimeout(() => listen().catch(() => client.end()), SECOND / 2).unref();
     });
     await client.connect();
-    await client.query(`listen ${CHANNEL}`);
+    await client.query(`listen ${SIGNAL_CHANNEL}`);
     // Whatever was signalled while the line was down is found by looking.
-    for (const topic of topics.eventNames()) topics.emit(topic, null);
+    for (const topic of topics.eventNames()) topics.emit(topic, '');
   }
   await listen();
 

@@ -1,6 +1,7 @@
 import { isLead, type Actor } from '@domain/access';
 import { TEAM_HEADER, type AccountUser } from '@domain/accounts';
 import type { Context } from '@server/Context';
+import { runSql } from '@server/db/runSql';
 import type { Api } from '@server/http/Api';
 import { HttpError } from '@server/http/errors';
 import type { FastifyRequest } from 'fastify';
@@ -9,6 +10,7 @@ import { readAccessToken, type SessionRef } from './tokens';
 export interface Caller extends SessionRef {
   user: AccountUser;
   wasRemoved: boolean;
+  syncEpoch: string;
 }
 
 declare module 'fastify' {
@@ -21,32 +23,22 @@ export const signedOut = () => new HttpError(401, 'unauthorized', 'Sign in again
 export const removedFromTeam = () =>
   new HttpError(403, 'removed', 'You are no longer in this team');
 
+type CallerRow = AccountUser & { removedAt: Date | null; syncEpoch: string };
+
+const SELECT_CALLER = `
+  select accounts.id, accounts.email, accounts.team_id, removed_at, sync_epoch, role,
+    coalesce(users.name, accounts.name) as name,
+    email_confirmed_at is not null as email_confirmed, password_hash is not null as has_password
+  from sessions join accounts on accounts.id = account_id
+    left join users on users.team_id = accounts.team_id and users.id = accounts.id
+  where sessions.id = $1 and expires_at > $2`;
+
 /** Team and role come from the database on every call, so a change to either holds at once. */
 export async function findCaller(
   { db, clock }: Context,
   { accountId, sessionId }: SessionRef,
 ): Promise<Caller> {
-  const row = await db
-    .selectFrom('sessions')
-    .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
-    .leftJoin('users', (join) =>
-      join.onRef('users.teamId', '=', 'accounts.teamId').onRef('users.id', '=', 'accounts.id'),
-    )
-    .select([
-      'accounts.id',
-      'accounts.email',
-      'accounts.teamId',
-      'accounts.removedAt',
-      'users.role',
-    ])
-    .select((column) => [
-      column.fn.coalesce('users.name', 'accounts.name').as('name'),
-      column('accounts.emailConfirmedAt', 'is not', null).$castTo<boolean>().as('emailConfirmed'),
-      column('accounts.passwordHash', 'is not', null).$castTo<boolean>().as('hasPassword'),
-    ])
-    .where('sessions.id', '=', sessionId)
-    .where('sessions.expiresAt', '>', clock())
-    .executeTakeFirst();
+  const [row] = await runSql<CallerRow>(db, SELECT_CALLER, [sessionId, clock()]);
   if (!row) {
     const erased = await db
       .selectFrom('erasedAccounts')
@@ -55,8 +47,8 @@ export async function findCaller(
       .executeTakeFirst();
     throw erased ? new HttpError(401, 'removed', 'This account was deleted') : signedOut();
   }
-  const { removedAt, ...user } = row;
-  return { accountId, sessionId, user, wasRemoved: removedAt !== null };
+  const { removedAt, syncEpoch, ...user } = row;
+  return { accountId, sessionId, user, syncEpoch, wasRemoved: removedAt !== null };
 }
 
 export async function callerFromToken(context: Context, token: string) {

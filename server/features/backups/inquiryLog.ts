@@ -22,7 +22,7 @@ const arrivals = sealerFor<Arrival>('logged inquiries');
 
 /** No device can send a web inquiry again after a restore, so a copy is kept beside the backups. */
 export async function logInquiry({ context, db }: TeamTransaction, arrival: Arrival) {
-  const sealed = await arrivals.seal(context, arrival);
+  const sealed = arrivals.seal(context, arrival);
   await enqueue(db, appendInquiryJob, [{ payload: { sealed } }]);
 }
 
@@ -46,7 +46,7 @@ export async function replayInquiries(
   const kept: Arrival[] = [];
   const logs = (await Promise.all(folders.map(listInquiryLogs))).flat();
   for (const sealed of await readLines(logs.map(({ path }) => path))) {
-    const arrival = await arrivals.open(context, String(sealed));
+    const arrival = arrivals.open(context, String(sealed));
     if (arrival && !erased.has(arrival.request.id)) kept.push(arrival);
   }
 

@@ -12,14 +12,14 @@ const IDS_PER_LINE = 5000;
 
 export async function logRevokingWrites(transaction: TeamTransaction, writes: readonly Write[]) {
   const { context, db } = transaction;
-  for await (const revocation of revocationsIn(transaction, writes))
+  for (const revocation of revocationsIn(transaction, writes))
     await logRevocation(context, db, revocation);
 }
 
-async function* revocationsIn(
+function* revocationsIn(
   { context, teamId }: TeamTransaction,
   writes: readonly Write[],
-): AsyncGenerator<Revocation> {
+): Generator<Revocation> {
   const purged = writes.filter(({ type, after }) => !after && !FOLLOWERS.includes(type));
   for (const some of chunk(purged, IDS_PER_LINE)) {
     const ids: Partial<Record<RecordType, string[]>> = {};
@@ -34,7 +34,7 @@ async function* revocationsIn(
       yield {
         kind: 'intakeKey',
         teamId,
-        sealedKey: await loggedKeys.seal(context, after.intakeKey),
+        sealedKey: loggedKeys.seal(context, after.intakeKey),
       };
     if (type === 'user' && before?.role === 'lead' && after?.role === 'agent')
       yield { kind: 'leadRole', teamId, userId: id };

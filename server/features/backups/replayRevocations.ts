@@ -2,7 +2,7 @@ import { successionOf } from '@domain/erasure/succession';
 import { RECORD_TYPES } from '@domain/records';
 import { leadIdsOf, membersOf } from '@domain/records/user';
 import type { Context } from '@server/Context';
-import { sql } from 'kysely';
+import { Parameters, runSql } from '@server/db/runSql';
 import { replaceFeed } from '../calendar/feedAddress';
 import { eraseAccount } from '../erasure/eraseAccount';
 import { eraseTeam } from '../erasure/eraseTeam';
@@ -40,8 +40,7 @@ async function replay(context: Context, { at, revocation }: LogEntry) {
       .execute();
   }
 
-  const key =
-    ('sealedKey' in revocation && (await loggedKeys.open(context, revocation.sealedKey))) || null;
+  const key = ('sealedKey' in revocation && loggedKeys.open(context, revocation.sealedKey)) || null;
   await writeUnlessErased(context, revocation.teamId, async (transaction) => {
     if (revocation.kind === 'records') await purgeAgain(transaction, revocation, at);
     if (revocation.kind === 'member') await removeAgain(transaction, revocation);
@@ -67,9 +66,11 @@ async function purgeAgain(
     id,
     erased_at: at,
   }));
-  await sql`
-    ${insertRows('erased_records', rows)}
-    on conflict (team_id, id) do update set erased_at = excluded.erased_at`.execute(transaction.db);
+  const parameters = new Parameters();
+  const text = `
+    ${insertRows(parameters, 'erased_records', rows)}
+    on conflict (team_id, id) do update set erased_at = excluded.erased_at`;
+  await runSql(transaction.db, text, parameters.values);
 }
 
 /** The backup's only lead stays one, until their device sends the promotion that came first. */

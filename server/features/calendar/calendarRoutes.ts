@@ -47,7 +47,7 @@ export function calendarRoutes(api: Api, context: Context) {
     const link = await linkOf(context.db, member.id);
     return {
       isGoogleSetUp: context.settings.google !== undefined,
-      googleEmail: (link && (await openGrant(context, link))?.email) ?? null,
+      googleEmail: (link && openGrant(context, link)?.email) ?? null,
       feedUrl: await feedUrlOf(context, member),
     };
   }

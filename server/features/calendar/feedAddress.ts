@@ -41,6 +41,6 @@ export async function replaceFeed(
       .values({ ...owner, token })
       .execute();
   }
-  const sealedKey = await loggedKeys.seal(context, token);
+  const sealedKey = loggedKeys.seal(context, token);
   await logRevocation(context, db, { kind: 'calendarFeed', ...owner, sealedKey });
 }

@@ -34,14 +34,14 @@ export async function withGrant<Result>(
   link: GoogleLink,
   work: (client: GoogleClient) => Promise<Result>,
 ) {
-  const grant = await openGrant(context, link);
+  const grant = openGrant(context, link);
   if (!grant) throw new GoogleFault('revoked', ACCESS_ENDED);
   const client = googleClient(context, { ...grant.tokens });
   try {
     return await work(client);
   } finally {
     if (client.credentials.access_token !== grant.tokens.access_token) {
-      const sealedGrant = await sealGrant(context, {
+      const sealedGrant = sealGrant(context, {
         email: grant.email,
         tokens: client.credentials,
       });

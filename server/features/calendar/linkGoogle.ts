@@ -55,10 +55,10 @@ export async function finishLinking(
   );
   const earlier = await linkOf(context.db, userId);
   if (earlier?.subject === subject)
-    tokens.refresh_token ??= (await openGrant(context, earlier))?.tokens.refresh_token;
+    tokens.refresh_token ??= openGrant(context, earlier)?.tokens.refresh_token;
   if (!tokens.refresh_token)
     throw new Refusal('invalid', 'Google gave no lasting access. Try again');
-  const sealedGrant = await sealGrant(context, { email, tokens });
+  const sealedGrant = sealGrant(context, { email, tokens });
 
   await writeTeam(context, teamId, async (transaction) => {
     const { db } = transaction;

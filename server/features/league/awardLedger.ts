@@ -1,5 +1,6 @@
 import type { Award } from '@domain/league/awards';
 import { monthIn } from '@domain/league/monthIn';
+import { Parameters, runSql } from '@server/db/runSql';
 import { sql } from 'kysely';
 import { insertRows } from '../sync/saveRecords';
 import type { TeamTransaction } from '../sync/writeTeam';
@@ -63,11 +64,12 @@ async function fileAwards(
     at,
     month: monthIn(timeZone, at),
   }));
+  const parameters = new Parameters();
   // Someone erased has no address. History still names them, but must not bring their score back.
-  const filed = await sql<MemberMonth>`
-    ${insertRows('league_awards', rows)}
-    where user_id in (select id from users where team_id = ${teamId} and email <> '')
+  const text = `
+    ${insertRows(parameters, 'league_awards', rows)}
+    where user_id in (select id from users where team_id = ${parameters.add(teamId)} and email <> '')
     on conflict (team_id, record_id, kind) do update set month = excluded.month
-    returning user_id, month`.execute(db);
-  return filed.rows;
+    returning user_id, month`;
+  return runSql<MemberMonth>(db, text, parameters.values);
 }

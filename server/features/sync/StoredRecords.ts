@@ -3,8 +3,7 @@ import { rulesFor, type AnyRecord, type RecordOf, type RecordType } from '@domai
 import { RecordSet } from '@domain/store/RecordSet';
 import { recordKey, type RecordSource, type Stamps } from '@domain/store/RecordSource';
 import type { Database } from '@server/db/connect';
-import { isAnyOf } from '@server/db/preparing';
-import { sql } from 'kysely';
+import { Parameters, runSql } from '@server/db/runSql';
 import { columnOf, recordJson, tableOf } from './recordTables';
 
 interface Lookup {
@@ -77,12 +76,13 @@ export class StoredRecords implements RecordSource {
 
   /** Whether it found anything. If not, the reads that found nothing were right. */
   private async loadMissed() {
+    const parameters = new Parameters();
     const selects = [...this.lookups.values()]
       .filter(({ missed }) => missed.length > 0)
-      .map((lookup) => this.select(lookup));
+      .map((lookup) => this.select(lookup, parameters));
     if (selects.length === 0) return false;
     const known = this.rows.size;
-    const { rows } = await sql<StoredRow>`${sql.join(selects, sql` union all `)}`.execute(this.db);
+    const rows = await runSql<StoredRow>(this.db, selects.join(' union all '), parameters.values);
     for (const row of rows) {
       this.rows.set(recordKey(row.type, row.record.id), row);
       this.loaded.put(row.type, row.record);
@@ -90,14 +90,14 @@ export class StoredRecords implements RecordSource {
     return this.rows.size > known;
   }
 
-  private select({ type, field, missed }: Lookup) {
-    const column = sql.id('t', columnOf(field));
+  private select({ type, field, missed }: Lookup, parameters: Parameters) {
     const values = missed.splice(0);
     const isList = rulesFor(type).writes?.lists?.includes(field);
-    return sql`
-      select ${sql.lit(type)} as type, ${sql.raw(recordJson(type))} as record, t.stamps, t.audience
-      from ${sql.id(tableOf(type))} t
-      where t.team_id = ${this.teamId} and ${isList ? sql`${column} && ${values}` : sql`${column} ${isAnyOf(values)}`}`;
+    const matches = isList ? `&& ${parameters.add(values)}` : parameters.isAnyOf(values);
+    return `
+      select '${type}' as type, ${recordJson(type)} as record, t.stamps, to_json(t.audience) as audience
+      from ${tableOf(type)} t
+      where t.team_id = ${parameters.add(this.teamId)} and t."${columnOf(field)}" ${matches}`;
   }
 
   private ask(type: RecordType, field: string, value: string) {

@@ -1,9 +1,10 @@
 import type { Actor } from '@domain/access';
 import { LOAD_GROUPS, type RecordType } from '@domain/records';
 import type { Database } from '@server/db/connect';
+import { runSql } from '@server/db/runSql';
 import type { Tables } from '@server/db/Tables';
 import { HttpError } from '@server/http/errors';
-import { CompiledQuery, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import { removedFromTeam } from '../accounts/caller';
 
 /** Removals come first, then each group of record types. */
@@ -18,7 +19,9 @@ interface Cursor {
   positions: number[];
 }
 
-export type Standing = Actor & Selectable<Tables['teamCounters']> & { syncEpoch: string };
+type CounterRow = Selectable<Tables['teamCounters']>;
+export type Counter = Pick<CounterRow, 'version' | 'removalsFrom'>;
+export type Standing = Actor & Counter & { syncEpoch: string };
 
 const SELECT_STANDING = `
   select users.id, users.team_id, role, sync_epoch, counter.version, latest, removals_from
@@ -27,11 +30,9 @@ const SELECT_STANDING = `
 
 /** The member's role and the team's counter, as of one moment. */
 export async function readStanding(db: Database, { id, teamId }: Actor) {
-  const { rows } = await db.executeQuery<Standing>(
-    CompiledQuery.raw(SELECT_STANDING, [teamId, id]),
-  );
-  if (!rows[0]) throw removedFromTeam();
-  return rows[0];
+  const [standing] = await runSql<Standing & CounterRow>(db, SELECT_STANDING, [teamId, id]);
+  if (!standing) throw removedFromTeam();
+  return standing;
 }
 
 export const formatCursor = ({ scope, positions }: Cursor) => [scope, ...positions].join('.');

@@ -34,10 +34,12 @@ export const sync: Feature = {
     api.post(
       '/sync',
       { schema: { body: pushBody }, bodyLimit: MAX_PUSH_BYTES },
-      async (request, reply) =>
-        reply
+      async (request, reply) => {
+        const sender = { ...memberOf(request), syncEpoch: request.caller.syncEpoch };
+        return reply
           .type('application/json')
-          .send(await pushChanges(context, memberOf(request), request.body)),
+          .send(await pushChanges(context, sender, request.body));
+      },
     );
   },
 

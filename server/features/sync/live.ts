@@ -1,7 +1,5 @@
-import { isInAudience } from '@domain/access';
 import { LIVE_HEARTBEAT, LIVE_REFUSED, type LiveMessage } from '@domain/sync/wire';
 import { SECOND } from '@domain/time';
-import { oneAtATime } from '@domain/oneAtATime';
 import type { WebSocket } from '@fastify/websocket';
 import type { Context } from '@server/Context';
 import type { Signals } from '@server/db/signals';
@@ -9,14 +7,9 @@ import { HttpError } from '@server/http/errors';
 import type { FastifyBaseLogger } from 'fastify';
 import { z } from 'zod';
 import { asMember, callerFromToken, findCaller, removedFromTeam } from '../accounts/caller';
-import { cursorAtEnd, readStanding, unlessExpired } from './cursor';
-import { pageJson, readPage } from './readPage';
+import { NewsFeed } from './NewsFeed';
 
 const HELLO_DEADLINE = 10 * SECOND;
-
-// More than this goes by a pull, which is compressed and can be resumed.
-const MAX_RECORDS = 100;
-const MAX_BUFFERED_BYTES = 1024 * 1024;
 
 const helloSchema = z.object({ token: z.string(), cursor: z.string().nullish() });
 
@@ -54,28 +47,11 @@ async function follow(
   fail: (error: unknown) => void,
 ) {
   const caller = await callerFromToken(context, hello.token);
-  let member = asMember(caller);
-  let cursor = hello.cursor;
+  const member = asMember(caller);
   if (socket.readyState !== socket.OPEN) return;
 
+  const feed = new NewsFeed(context, socket, member, hello.cursor);
   const send = (message: LiveMessage) => socket.send(JSON.stringify(message));
-
-  const sendNews = oneAtATime(async () => {
-    const from = cursor;
-    const fits = from && socket.bufferedAmount < MAX_BUFFERED_BYTES;
-    const page =
-      fits &&
-      (await readPage(context, member, { cursor: from, limit: MAX_RECORDS }).catch(unlessExpired));
-    const standing = page ? page.standing : await readStanding(context.db, member);
-    member = standing;
-    if (page && page.isEmpty) return;
-    cursor = cursorAtEnd(standing);
-    if (!page || page.more) send({ type: 'changed' });
-    else
-      socket.send(
-        `{"type":"changed","from":${JSON.stringify(from)},"page":${pageJson(page, context.clock())}}`,
-      );
-  });
 
   async function checkAccess() {
     if (asMember(await findCaller(context, caller)).teamId !== member.teamId)
@@ -96,13 +72,10 @@ async function follow(
   const stops = [
     () => clearInterval(heartbeat),
     signals.on(member.id, () => checkAccess().catch(fail)),
-    signals.on(
-      member.teamId,
-      (audience) => isInAudience(member, audience) && sendNews().catch(fail),
-    ),
+    signals.on(member.teamId, (detail) => feed.hear(detail).catch(fail)),
   ];
   socket.once('close', () => stops.forEach((stop) => stop()));
 
   send({ type: 'ready' });
-  await sendNews();
+  await feed.send();
 }

@@ -3,7 +3,14 @@ import type { Context } from '@server/Context';
 import type { Database } from '@server/db/connect';
 import maxBy from 'lodash/maxBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { cursorAtEnd, formatCursor, parseCursor, readStanding, STREAMS } from './cursor';
+import {
+  cursorAtEnd,
+  formatCursor,
+  parseCursor,
+  readStanding,
+  STREAMS,
+  type Standing,
+} from './cursor';
 import { countVisible, readParts, type Part } from './pageQueries';
 
 export interface PageRequest {
@@ -11,7 +18,17 @@ export interface PageRequest {
   limit: number;
 }
 
-export type StoredPage = Awaited<ReturnType<typeof readUnlessOvertaken>>;
+type Items = Pick<Part, 'type' | 'items'>[];
+
+export interface StoredPage {
+  cursor: string;
+  more: boolean;
+  total?: number;
+  records: Items;
+  removed: Items;
+  /** The reader's, at the moment that the page shows. */
+  standing: Standing;
+}
 
 class Overtaken extends Error {}
 
@@ -25,7 +42,11 @@ export function readPage({ db }: Context, member: Actor, request: PageRequest) {
   });
 }
 
-async function readUnlessOvertaken(db: Database, member: Actor, request: PageRequest) {
+async function readUnlessOvertaken(
+  db: Database,
+  member: Actor,
+  request: PageRequest,
+): Promise<StoredPage> {
   const standing = await readStanding(db, member);
   const { scope, positions } = parseCursor(request.cursor, standing);
   const streams = STREAMS.map((sources, index) => {
@@ -36,12 +57,11 @@ async function readUnlessOvertaken(db: Database, member: Actor, request: PageReq
   if (!parts) throw new Overtaken();
 
   const [removed = [], ...records] = parts;
-  const count = sumBy(parts.flat(), 'count');
-  const more = count === request.limit;
+  const more = sumBy(parts.flat(), 'count') === request.limit;
   const reached = positions.map((from, index) => maxBy(parts[index], 'last')?.last ?? from);
   const cursor = more ? formatCursor({ scope, positions: reached }) : cursorAtEnd(standing);
   const total = more && !request.cursor ? await countVisible(db, standing) : undefined;
-  return { cursor, more, total, records: records.flat(), removed, isEmpty: count === 0, standing };
+  return { cursor, more, total, records: records.flat(), removed, standing };
 }
 
 export function pageJson({ cursor, more, total, records, removed }: StoredPage, now: Date) {
@@ -49,5 +69,5 @@ export function pageJson({ cursor, more, total, records, removed }: StoredPage, 
   return `${head},"records":${asJson(records)},"removed":${asJson(removed)}}`;
 }
 
-const asJson = (parts: Part[]) =>
+const asJson = (parts: Items) =>
   `{${parts.map(({ type, items }) => `"${type}":[${items}]`).join()}}`;

@@ -1,8 +1,7 @@
 import { Refusal } from '@domain/Refusal';
 import type { Receipts, Received } from '@domain/sync/applyBatch';
 import type { RefusalReason } from '@domain/sync/wire';
-import { isAnyOf } from '@server/db/preparing';
-import { sql } from 'kysely';
+import { Parameters, runSql } from '@server/db/runSql';
 import { insertRows } from './saveRecords';
 import type { TeamTransaction } from './writeTeam';
 
@@ -19,24 +18,33 @@ interface Row {
 }
 
 /**
- * The answers that these changes were given before. A restore loses the receipts since its backup,
- * so a change that went into a record erased since then counts as applied too.
+ * Gives the answers that these changes had before, and files the others as applied, which nearly
+ * all will be. A restore loses the receipts since its backup, so a change that went into a record
+ * erased since then counts as applied before.
  */
-export async function readReceipts({ db, teamId }: TeamTransaction, batch: readonly Received[]) {
+export async function fileReceipts({ db, teamId }: TeamTransaction, batch: readonly Received[]) {
+  const ids = batch.flatMap(({ receiptId }) => receiptId ?? []);
   const reviving = batch.flatMap(({ change }) =>
     !(change instanceof Refusal) && (change.op === 'create' || change.resent) ? change : [],
   );
-  const { rows } = await sql<Row>`
-    select id, refusal, null as erased_at from change_receipts
-    where team_id = ${teamId} and id ${isAnyOf(batch.flatMap(({ receiptId }) => receiptId ?? []))}
+  const parameters = new Parameters();
+  const team = `${parameters.add(teamId)}::uuid`;
+  const text = `
+    with earlier as (
+      select id, refusal from change_receipts where team_id = ${team} and id ${parameters.isAnyOf(ids)}
+    ), filed as (
+      insert into change_receipts (team_id, id)
+      select ${team}, string_to_table(${parameters.add(ids.join())}, ',')::uuid
+      except select ${team}, id from earlier
+    )
+    select id, refusal, null as erased_at from earlier
     union all
     select id, null, erased_at from erased_records
-    where team_id = ${teamId} and id ${isAnyOf(reviving.map(({ recordId }) => recordId))}
-  `.execute(db);
+    where team_id = ${team} and id ${parameters.isAnyOf(reviving.map(({ recordId }) => recordId))}`;
 
   const receipts: Receipts = new Map();
   const erased = new Map<string, string>();
-  for (const { id, refusal, erasedAt } of rows) {
+  for (const { id, refusal, erasedAt } of await runSql<Row>(db, text, parameters.values)) {
     if (erasedAt) erased.set(id, erasedAt.toISOString());
     else receipts.set(id, refusal);
   }
@@ -46,7 +54,21 @@ export async function readReceipts({ db, teamId }: TeamTransaction, batch: reado
   return receipts;
 }
 
-export async function saveReceipts({ db, teamId }: TeamTransaction, receipts: Receipts) {
-  const rows = [...receipts].map(([id, refusal]) => ({ team_id: teamId, id, refusal }));
-  if (rows.length > 0) await insertRows('change_receipts', rows).execute(db);
+/** Puts right the receipts just filed for `ids`. A change with no final answer keeps none. */
+export async function correctReceipts(
+  { db, teamId }: TeamTransaction,
+  ids: readonly string[],
+  final: Receipts,
+) {
+  const wrong = ids.filter((id) => final.get(id) !== null);
+  if (wrong.length === 0) return;
+  await runSql(db, 'delete from change_receipts where team_id = $1 and id = any($2)', [
+    teamId,
+    wrong,
+  ]);
+  const rows = [...final].flatMap(([id, refusal]) =>
+    refusal ? { team_id: teamId, id, refusal } : [],
+  );
+  const parameters = new Parameters();
+  await runSql(db, insertRows(parameters, 'change_receipts', rows), parameters.values);
 }

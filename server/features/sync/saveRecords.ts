@@ -1,30 +1,43 @@
 import type { RecordType } from '@domain/records';
 import type { Database } from '@server/db/connect';
-import { signal } from '@server/db/signals';
-import { sql, type RawBuilder } from 'kysely';
+import { Parameters, runSql } from '@server/db/runSql';
+import { SIGNAL_CHANNEL, signalText } from '@server/db/signals';
 import groupBy from 'lodash/groupBy.js';
+import memoize from 'lodash/memoize.js';
 import type { SavePlan } from './planSave';
 import { columnOf, fieldsOf, tableOf } from './recordTables';
 
 interface Moment {
   teamId: string;
+  /** The last one given so far. */
   version: number;
   now: string;
+  /** What the team's sockets are told on commit. */
+  detail: string;
 }
 
 const byType = <Item extends { type: RecordType }>(items: Item[]) =>
   Object.entries(groupBy(items, 'type')) as [RecordType, Item[]][];
 
 /** SQL that inserts any number of rows, given by column name, as one parameter. */
-export const insertRows = (table: string, rows: object[]) => sql`
-  insert into ${sql.id(table)} select * from json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(rows)})`;
+export const insertRows = (parameters: Parameters, table: string, rows: object[]) =>
+  `insert into ${table} select * from json_populate_recordset(null::${table}, ${parameters.add(JSON.stringify(rows))})`;
 
-/** Writes a plan in one statement, giving each row its own version. Returns the last one given. */
+const orReplace = memoize((type: RecordType) => {
+  const updates = ['version', 'stamps', 'audience', ...fieldsOf(type).map(columnOf)]
+    .filter((column) => column !== 'id' && column !== 'team_id')
+    .map((column) => `"${column}" = excluded."${column}"`);
+  return `on conflict (team_id, id) do update set ${updates.join(', ')}`;
+});
+
+/** Writes a plan in one statement, giving each row and removal its own version. */
 export async function saveRecords(db: Database, moment: Moment, { rows, removals }: SavePlan) {
-  const { teamId, now } = moment;
+  const { teamId, now, detail } = moment;
   let { version } = moment;
+  const parameters = new Parameters();
+  const ofTeam = `team_id = ${parameters.add(teamId)}`;
   const latest: Record<string, number> = {};
-  const steps: RawBuilder<unknown>[] = [];
+  const steps: string[] = [];
 
   for (const [type, group] of byType(rows)) {
     const columns = fieldsOf(type).map((field) => [field, columnOf(field)] as const);
@@ -33,19 +46,13 @@ export async function saveRecords(db: Database, moment: Moment, { rows, removals
       for (const [field, column] of columns) row[column] = record[field] ?? undefined;
       return row;
     });
-    const updates = ['version', 'stamps', 'audience', ...columns.map(([, column]) => column)]
-      .filter((column) => column !== 'id' && column !== 'team_id')
-      .map((column) => `"${column}" = excluded."${column}"`);
-    steps.push(
-      sql`${insertRows(tableOf(type), values)} on conflict (team_id, id) do update set ${sql.raw(updates.join(', '))}`,
-    );
+    steps.push(`${insertRows(parameters, tableOf(type), values)} ${orReplace(type)}`);
     latest[type] = version;
   }
 
   for (const [type, group] of byType(removals.filter(({ purged }) => purged))) {
-    steps.push(
-      sql`delete from ${sql.id(tableOf(type))} where team_id = ${teamId} and id = any(${group.map(({ id }) => id)})`,
-    );
+    const ids = parameters.add(group.map(({ id }) => id));
+    steps.push(`delete from ${tableOf(type)} where ${ofTeam} and id = any(${ids})`);
   }
 
   if (removals.length > 0) {
@@ -57,19 +64,16 @@ export async function saveRecords(db: Database, moment: Moment, { rows, removals
       record_id: id,
       removed_at: now,
     }));
-    steps.push(insertRows('removals', values));
+    steps.push(insertRows(parameters, 'removals', values));
     latest.removals = version;
   }
 
-  steps.push(
-    sql`update team_counters set version = ${version}, latest = latest || ${JSON.stringify(latest)} where team_id = ${teamId}`,
-  );
+  steps.push(`
+    update team_counters
+    set version = ${parameters.add(version)}, latest = latest || ${parameters.add(JSON.stringify(latest))}
+    where ${ofTeam}`);
 
-  const audiences = [...rows, ...removals].map(({ audience }) => audience);
-  const concerned = audiences.every((audience) => audience !== null)
-    ? [...new Set(audiences.flat())]
-    : null;
-  const named = steps.map((step, index) => sql`${sql.id(`step${index}`)} as (${step})`);
-  await sql`with ${sql.join(named)} ${signal(teamId, concerned)}`.execute(db);
-  return version;
+  const named = steps.map((step, index) => `step${index} as (${step})`);
+  const notify = `select pg_notify('${SIGNAL_CHANNEL}', ${parameters.add(signalText(teamId, detail))})`;
+  await runSql(db, `with ${named.join()} ${notify}`, parameters.values);
 }

@@ -6,8 +6,11 @@ import { Deed, type Workspace } from '@domain/sync/Deed';
 import { SHARED_EFFECTS } from '@domain/sync/sharedEffects';
 import type { Context } from '@server/Context';
 import type { Database } from '@server/db/connect';
+import { runSql } from '@server/db/runSql';
 import { removedFromTeam } from '../accounts/caller';
+import type { Counter } from './cursor';
 import { inTeamsTurn } from './inTeamsTurn';
+import { newsOf, sealNews, type News } from './news';
 import { planSave } from './planSave';
 import { saveRecords } from './saveRecords';
 import { StoredRecords } from './StoredRecords';
@@ -17,11 +20,16 @@ import { StoredRecords } from './StoredRecords';
  * load, so they change nothing but the workspace.
  */
 export class TeamTransaction {
+  /** One for each save so far. */
+  readonly news: News[] = [];
+
   constructor(
     readonly context: Context,
     readonly db: Database,
     readonly teamId: string,
-    private version: number,
+    /** As it stood when the lock was taken. */
+    readonly counter: Counter,
+    private readonly tellsRecords: boolean,
   ) {}
 
   /** `foresee` reads the records that `work` will surely need, which saves it a run. */
@@ -43,7 +51,10 @@ export class TeamTransaction {
       return { result: work({ records, teamId, now, effects }), plan: planSave(records, stored) };
     });
     if (plan.writes.length > 0) {
-      this.version = await saveRecords(db, { teamId, version: this.version, now }, plan);
+      const version = this.news.at(-1)?.to ?? this.counter.version;
+      const news = newsOf({ teamId, from: version }, plan, this.tellsRecords);
+      await saveRecords(db, { teamId, version, now, detail: sealNews(context, news) }, plan);
+      this.news.push(news);
       for (const feature of context.features) await feature.afterSave?.(this, plan.writes);
     }
     return result;
@@ -56,26 +67,27 @@ export class TeamTransaction {
   }
 }
 
+const LOCK_COUNTER =
+  'select version, removals_from from team_counters where team_id = $1 for no key update';
+
 /**
  * The one way to change a team's records. Writers take turns on the team's counter and number
  * their rows from it, so versions commit in order and no cursor can skip a row.
+ *
+ * With `tellsRecords`, sockets pass on each save's records unread. That suits only work in which
+ * no later save takes back what an earlier one wrote.
  */
 export function writeTeam<Result>(
   context: Context,
   teamId: string,
   work: (transaction: TeamTransaction) => Promise<Result>,
-  { isNew = false } = {},
+  { isNew = false, tellsRecords = false } = {},
 ) {
   async function underLock(db: Database) {
     if (isNew) await db.insertInto('teamCounters').values({ teamId }).execute();
-    const counter = await db
-      .selectFrom('teamCounters')
-      .select('version')
-      .where('teamId', '=', teamId)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
+    const [counter] = await runSql<Counter>(db, LOCK_COUNTER, [teamId]);
     if (!counter) throw removedFromTeam();
-    return work(new TeamTransaction(context, db, teamId, counter.version));
+    return work(new TeamTransaction(context, db, teamId, counter, tellsRecords));
   }
   return inTeamsTurn(context.db, teamId, () => context.db.transaction().execute(underLock));
 }
