@@ -2,6 +2,7 @@ import { CustomerList } from '@/features/customers/components/CustomerList';
 import { ListingList } from '@/features/listings/components/ListingList';
 import { ProjectList } from '@/features/listings/components/ProjectList';
 import { RequestList } from '@/features/requests/components/RequestList';
+import { useHasOnlyHome } from '@/sync/hooks';
 import { themedStyles } from '@/theme/useTheme';
 import { usePathname } from 'expo-router';
 import type { ComponentType } from 'react';
@@ -19,7 +20,7 @@ export function ListPane() {
   const styles = useStyles();
   const [, section = '', openId] = /^\/([\w-]+)(?:\/([\da-f-]{36}))?$/.exec(usePathname()) ?? [];
   const List = LISTS[section];
-  if (!List) return null;
+  if (useHasOnlyHome() || !List) return null;
   return (
     <View style={styles.pane}>
       <List openId={openId} />

@@ -1,5 +1,7 @@
-import { BottomClearance } from '@/components/Screen';
+import { BottomClearance, PageScroll } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useHasOnlyHome } from '@/sync/hooks';
 import { PausableRecords } from '@/sync/PausableRecords';
 import { Stack } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
@@ -46,6 +48,7 @@ function StackedScreen({
   const isForm = isFormPath(route.name);
   const isWide = useIsWide();
   const barHeight = useBottomBarHeight();
+  const mustWait = useHasOnlyHome() && pathOf(route.name) !== '/';
   const depth = useNavigationState(({ routes }) =>
     Math.min(
       SCREENS_KEPT,
@@ -56,7 +59,13 @@ function StackedScreen({
   return (
     <View style={[styles.screen, depth > 0 && styles.covered]}>
       <BottomClearance value={isWide || isForm ? 0 : barHeight}>
-        <PausableRecords paused={depth > 0}>{children}</PausableRecords>
+        {mustWait ? (
+          <PageScroll>
+            <Skeleton />
+          </PageScroll>
+        ) : (
+          <PausableRecords paused={depth > 0}>{children}</PausableRecords>
+        )}
       </BottomClearance>
     </View>
   );

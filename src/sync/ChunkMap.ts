@@ -5,8 +5,8 @@ const RECORDS_PER_CHUNK = 200;
 export interface Chunk {
   type: RecordType;
   ids: string[];
-  /** The number it is stored under. Absent while it differs from the disk. */
-  serial?: number;
+  /** The numbers it was last stored under: several, if it was too long for one value. */
+  serials: number[];
 }
 
 interface Shelf {
@@ -17,6 +17,8 @@ interface Shelf {
 /** Which records are stored together. A record stays in the chunk that it first joined. */
 export class ChunkMap {
   readonly all = new Set<Chunk>();
+  /** Those that differ from the disk. */
+  readonly changed = new Set<Chunk>();
   private readonly shelves: Partial<Record<RecordType, Shelf>> = {};
 
   add(chunk: Chunk) {
@@ -32,17 +34,19 @@ export class ChunkMap {
     for (const id of chunk.ids) shelf.chunkOf.delete(id);
     if (shelf.open === chunk) shelf.open = undefined;
     this.all.delete(chunk);
+    this.changed.delete(chunk);
   }
 
   noteWritten(type: RecordType, id: string) {
     const { chunkOf, open } = this.shelf(type);
     let chunk = chunkOf.get(id);
     if (!chunk) {
-      chunk = open && open.ids.length < RECORDS_PER_CHUNK ? open : this.add({ type, ids: [] });
+      const hasRoom = open && open.ids.length < RECORDS_PER_CHUNK;
+      chunk = hasRoom ? open : this.add({ type, ids: [], serials: [] });
       chunk.ids.push(id);
       chunkOf.set(id, chunk);
     }
-    chunk.serial = undefined;
+    this.changed.add(chunk);
   }
 
   noteDropped(type: RecordType, id: string) {
@@ -51,13 +55,8 @@ export class ChunkMap {
     if (!chunk) return;
     chunkOf.delete(id);
     chunk.ids.splice(chunk.ids.indexOf(id), 1);
-    chunk.serial = undefined;
+    this.changed.add(chunk);
     if (chunk.ids.length === 0) this.discard(chunk);
-  }
-
-  /** Moves half of a chunk into a new one. */
-  split({ type, ids }: Chunk) {
-    this.add({ type, ids: ids.splice(Math.ceil(ids.length / 2)) });
   }
 
   private shelf(type: RecordType): Shelf {

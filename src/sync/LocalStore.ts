@@ -11,7 +11,9 @@ import type { ChangeResult } from '@domain/sync/wire';
 import { toInstant } from '@domain/time';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ChangeQueue, reasonOf } from './ChangeQueue';
+import { ChunkStorage } from './ChunkStorage';
 import { customerBehind } from './customerBehind';
+import { readHomeCopy } from './HomeCopy';
 import { RecordCache, type ReceivedPage } from './RecordCache';
 import { RESEND_TERM, SentLog } from './SentLog';
 import { SortedLists } from './SortedLists';
@@ -29,6 +31,7 @@ export class LocalStore {
   readonly state: StoreApi<SyncState>;
   private readonly queue: ChangeQueue;
   private readonly sent: SentLog;
+  private readonly disk: ChunkStorage;
   private readonly cache: RecordCache;
   private readonly lists = new SortedLists();
   private readonly inTurn = inTurns();
@@ -45,7 +48,8 @@ export class LocalStore {
   ) {
     this.queue = new ChangeQueue(device.storage, queuePrefix(owner));
     this.sent = new SentLog(device.storage, sentPrefix(owner));
-    this.cache = new RecordCache(device.storage, cachePrefix(owner), (type, record) =>
+    this.disk = new ChunkStorage(device.storage, cachePrefix(owner));
+    this.cache = new RecordCache(this.disk, owner.userId, (type, record) =>
       this.lists.markChanged(type, record),
     );
     this.overlay = new Draft(this.cache.records);
@@ -76,8 +80,10 @@ export class LocalStore {
 
   /** Reads the disk, first what Home needs. Later calls pick up what another tab wrote. */
   async load() {
-    if (this.state.getState().loaded === 'nothing')
-      await this.loadTypes(LOAD_GROUPS.slice(0, -1).flat(), 'main');
+    if (this.state.getState().loaded === 'nothing') await this.inTurn(() => this.loadMain());
+    // The queue first: a change that has left it by then is in the records.
+    await this.inTurn(() => this.queue.load());
+    // Saving does not wait for this: a large office's history takes seconds to read.
     await this.loadTypes(RECORD_TYPES, 'all');
   }
 
@@ -170,10 +176,17 @@ export class LocalStore {
     await Promise.all([this.flush(), this.inTurn(async () => {})]);
   }
 
-  /** Saving does not wait for it: a large office's history takes seconds to read. */
+  private async loadMain() {
+    await this.queue.load();
+    // A waiting change may build on any record, and Home must not be shown without it.
+    if (this.waiting.length === 0) {
+      const home = await readHomeCopy(this.disk, this.device.clock()).catch(() => undefined);
+      if (home) this.state.setState({ ...home, queue: this.queue.entries, loaded: 'home' });
+    }
+    await this.loadTypes(LOAD_GROUPS.slice(0, -1).flat(), 'main');
+  }
+
   private async loadTypes(types: readonly RecordType[], loaded: SyncState['loaded']) {
-    // The queue first: a change that has left it by then is in the records.
-    await this.inTurn(() => this.queue.load());
     // Half a copy under a whole copy's cursor would never be made good.
     await this.cache.load(types).catch(() => this.cache.clear());
     this.rebuild();
@@ -245,6 +258,7 @@ export class LocalStore {
     };
     return {
       records,
+      requestTotals: null,
       hasCopy: this.cache.position?.complete ?? false,
       lastSyncAt: this.cache.position?.heardAt ?? null,
       queue: this.queue.entries,

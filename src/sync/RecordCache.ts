@@ -1,43 +1,13 @@
-import { keysUnder, readValue, type KeyValueStore } from '@/services/KeyValueStore';
-import { parseStored } from '@/utils/parseStored';
-import { RECORD_TYPES, rulesFor, type AnyRecord, type RecordType } from '@domain/records';
-import { derivedId } from '@domain/derivedId';
+import { RECORD_TYPES, type AnyRecord, type RecordType } from '@domain/records';
 import { RecordSet } from '@domain/store/RecordSet';
 import type { Page } from '@domain/sync/wire';
 import inBatches from 'lodash/chunk.js';
 import clamp from 'lodash/clamp.js';
-import { z } from 'zod';
-import { ChunkMap, type Chunk } from './ChunkMap';
-
-// Android refuses a value near 2 MB, and a character takes up to three bytes.
-const MAX_CHUNK_CHARACTERS = 500_000;
-
-// Between two reads the screen can answer a tap.
-const CHUNKS_PER_READ = 40;
-
-/** Changes with any record's fields, so that a new version of the app fetches them afresh. */
-const FORMAT = derivedId(
-  ...RECORD_TYPES.flatMap((type) => [type, ...Object.keys(rulesFor(type).schema.shape)]),
-);
-
-const positionSchema = z.object({
-  cursor: z.string(),
-  /** Whether a first sync has ever run to its end. */
-  complete: z.boolean(),
-  /** The server's clock when last heard, and how far ahead of this device's it was. */
-  heardAt: z.string(),
-  clockOffset: z.number(),
-});
-
-const manifestSchema = z.object({
-  format: z.literal(FORMAT),
-  position: positionSchema,
-  lastSerial: z.number(),
-  chunks: z.partialRecord(z.enum(RECORD_TYPES), z.array(z.number())),
-});
-type Manifest = z.infer<typeof manifestSchema>;
-
-const chunkSchema = z.custom<AnyRecord[]>(Array.isArray);
+import isEqual from 'lodash/isEqual.js';
+import { ChunkMap } from './ChunkMap';
+import { CHUNKS_AT_A_TIME, listedIn, serialsOf, type ChunkStorage } from './ChunkStorage';
+import { HomeCopy } from './HomeCopy';
+import type { Manifest } from './manifest';
 
 /** Both times are by this device's clock. A page that came unasked may be of any age. */
 export interface ReceivedPage {
@@ -46,20 +16,20 @@ export interface ReceivedPage {
   receivedAt: number;
 }
 
-/**
- * The server's last word, in memory and on disk. A changed chunk is written under a new key, and
- * then one manifest names the chunks and the cursor, so a crash at any point leaves a whole copy.
- */
+/** The server's last word, in memory and on disk. */
 export class RecordCache {
   records = new RecordSet();
   position: Manifest['position'] | undefined;
   private chunks = new ChunkMap();
-  private lastSerial = 0;
-  private keysOnDisk: Set<string> | undefined;
+  private home = new HomeCopy();
+  /** Counts changes to the records. */
+  private revision = 0;
+  private flushed:
+    (Pick<Manifest, 'position' | 'chunks' | 'home'> & { revision: number }) | undefined;
 
   constructor(
-    private readonly storage: KeyValueStore,
-    private readonly prefix: string,
+    private readonly disk: ChunkStorage,
+    private readonly userId: string,
     private readonly onChanged: (type: RecordType, record: AnyRecord | undefined) => void,
   ) {}
 
@@ -67,11 +37,11 @@ export class RecordCache {
     const { records, removed, cursor, more, now } = page;
     for (const type of RECORD_TYPES) {
       for (const id of removed[type] ?? []) {
-        this.drop(type, id);
+        this.replace(type, id, undefined);
         this.chunks.noteDropped(type, id);
       }
       for (const record of records[type] ?? []) {
-        this.put(type, record);
+        this.replace(type, record.id, record);
         this.chunks.noteWritten(type, record.id);
       }
     }
@@ -87,45 +57,39 @@ export class RecordCache {
       for (const id of ids) this.onChanged(type, this.records.get(type, id));
     this.records = new RecordSet();
     this.chunks = new ChunkMap();
+    this.home = new HomeCopy();
     this.position = undefined;
+    this.revision++;
   }
 
   /** Brings these types in line with the disk, reading only the chunks that it does not hold. */
   async load(types: readonly RecordType[]): Promise<void> {
-    const manifestText = await readValue(this.storage, this.manifestKey);
-    const manifest = parseStored(manifestSchema, manifestText);
+    const manifest = await this.disk.readManifest();
     if (!manifest) return this.clear();
-    this.lastSerial = manifest.lastSerial;
 
     const held = [...this.chunks.all].filter(({ type }) => types.includes(type));
-    const heldSerials = new Set(held.map(({ serial }) => serial));
-    const listed = types.flatMap((type) =>
-      (manifest.chunks[type] ?? []).map((serial) => ({ type, serial })),
-    );
+    const heldSerials = new Set(held.flatMap(({ serials }) => serials));
+    const listed = listedIn(manifest.chunks, types);
     const wanted = listed.filter(({ serial }) => !heldSerials.has(serial));
-    const listedSerials = new Set<number | undefined>(listed.map(({ serial }) => serial));
-    const stale = held.filter(({ serial }) => !listedSerials.has(serial));
+    const listedSerials = new Set(listed.map(({ serial }) => serial));
+    const stale = held.filter(({ serials }) => !serials.some((one) => listedSerials.has(one)));
 
     // What replaces stale chunks comes in one batch, so that no record vanishes in between.
-    for (const batch of stale.length > 0 ? [wanted] : inBatches(wanted, CHUNKS_PER_READ)) {
-      const stored = await this.storage.getMany(batch.map(({ serial }) => this.prefix + serial));
-      const read = batch.map((chunk) => ({
-        ...chunk,
-        records: parseStored(chunkSchema, stored[this.prefix + chunk.serial]),
-      }));
-      if (read.some(({ records }) => !records)) {
+    for (const batch of stale.length > 0 ? [wanted] : inBatches(wanted, CHUNKS_AT_A_TIME)) {
+      const read = await this.disk.read(batch);
+      if (!read) {
         // Either another tab has moved on since the manifest was read, or the copy is damaged.
-        const movedOn = (await readValue(this.storage, this.manifestKey)) !== manifestText;
+        const movedOn = !isEqual(await this.disk.readManifest(), manifest);
         return movedOn ? this.load(types) : this.clear();
       }
 
       for (const chunk of stale) {
-        for (const id of chunk.ids) this.drop(chunk.type, id);
+        for (const id of chunk.ids) this.replace(chunk.type, id, undefined);
         this.chunks.discard(chunk);
       }
-      for (const { type, serial, records = [] } of read) {
-        for (const record of records) this.put(type, record);
-        this.chunks.add({ type, serial, ids: records.map(({ id }) => id) });
+      for (const { type, serial, records } of read) {
+        for (const record of records) this.replace(type, record.id, record);
+        this.chunks.add({ type, serials: [serial], ids: records.map(({ id }) => id) });
       }
     }
     this.position = manifest.position;
@@ -133,58 +97,52 @@ export class RecordCache {
 
   /** Writes what has changed. Calls must not overlap. */
   async flush() {
-    const onDisk = (this.keysOnDisk ??= new Set(await keysUnder(this.storage, this.prefix)));
-    const { position } = this;
-    if (!position) return;
+    const { position, revision, flushed } = this;
+    if (!position || position === flushed?.position) return;
+    // Home's copy ages even while no record changes.
+    const isSameDay = flushed?.position.heardAt.startsWith(position.heardAt.slice(0, 10));
+    if (!flushed?.home || !isSameDay || revision !== flushed.revision)
+      return this.writeRecords(position);
+    await this.disk.writeManifest({ position, chunks: flushed.chunks, home: flushed.home });
+    flushed.position = position;
+  }
 
-    const changed = new Map<Chunk, [key: string, text: string]>();
-    const chunks: Manifest['chunks'] = {};
-    const inUse = new Set([this.manifestKey]);
-    for (const chunk of this.chunks.all) {
-      if (chunk.serial === undefined) {
-        // A copy that could not be read is still on disk, and stays whole until it is replaced.
-        do chunk.serial = ++this.lastSerial;
-        while (onDisk.has(this.prefix + chunk.serial));
-        changed.set(chunk, [this.prefix + chunk.serial, this.serialize(chunk)]);
-        onDisk.add(this.prefix + chunk.serial);
-      }
-      (chunks[chunk.type] ??= []).push(chunk.serial);
-      inUse.add(this.prefix + chunk.serial);
-    }
+  private async writeRecords(position: Manifest['position']) {
+    // All is picked out before the first write, as more pages may come during it.
+    const { records, revision, disk } = this;
+    const summary =
+      position.complete && this.home.renew(records, this.userId, Date.parse(position.heardAt));
+    const [whole, ofHome] = [[...this.chunks.all], [...this.home.chunks.all]];
+    const contents = [this.chunks, this.home.chunks].flatMap((map) => {
+      const changed = [...map.changed];
+      map.changed.clear();
+      return changed.map((chunk) => ({
+        map,
+        chunk,
+        records: chunk.ids.map((id) => records.get(chunk.type, id)),
+      }));
+    });
 
-    const manifest: Manifest = { format: FORMAT, position, lastSerial: this.lastSerial, chunks };
     try {
-      if (changed.size > 0) await this.storage.setMany(Object.fromEntries(changed.values()));
-      await this.storage.setMany({ [this.manifestKey]: JSON.stringify(manifest) });
+      await disk.write(contents);
     } catch (error) {
-      for (const chunk of changed.keys()) chunk.serial = undefined;
+      for (const { map, chunk } of contents) if (map.all.has(chunk)) map.changed.add(chunk);
       throw error;
     }
-
-    const stale = [...onDisk].filter((key) => !inUse.has(key));
-    if (stale.length > 0) await this.storage.removeMany(stale);
-    this.keysOnDisk = inUse;
+    const home = summary ? { ...summary, chunks: serialsOf(ofHome) } : undefined;
+    const manifest = { position, chunks: serialsOf(whole), home };
+    await disk.writeManifest(manifest);
+    await disk.removeAllBut(whole.concat(ofHome));
+    this.flushed = { ...manifest, revision };
   }
 
-  private get manifestKey() {
-    return `${this.prefix}manifest`;
-  }
-
-  private serialize(chunk: Chunk): string {
-    const text = JSON.stringify(chunk.ids.map((id) => this.records.get(chunk.type, id)));
-    if (text.length <= MAX_CHUNK_CHARACTERS || chunk.ids.length === 1) return text;
-    this.chunks.split(chunk);
-    return this.serialize(chunk);
-  }
-
-  private put(type: RecordType, record: AnyRecord) {
-    this.onChanged(type, this.records.get(type, record.id));
+  private replace(type: RecordType, id: string, record: AnyRecord | undefined) {
+    const earlier = this.records.get(type, id);
+    this.onChanged(type, earlier);
     this.onChanged(type, record);
-    this.records.put(type, record);
-  }
-
-  private drop(type: RecordType, id: string) {
-    this.onChanged(type, this.records.get(type, id));
-    this.records.drop(type, id);
+    if (type === 'request') this.home.recount(earlier, record);
+    if (record) this.records.put(type, record);
+    else this.records.drop(type, id);
+    this.revision++;
   }
 }

@@ -1,4 +1,5 @@
 import type { RecordOf, RecordType } from '@domain/records';
+import type { RequestStatus } from '@domain/records/request';
 import type { RecordSource } from '@domain/store/RecordSource';
 import type { QueuedChange } from './ChangeQueue';
 
@@ -20,9 +21,11 @@ export interface LinkStatus {
 export interface SyncState extends LinkStatus {
   /** A new object whenever any record changes. */
   records: RecordView;
-  /** Read from disk so far: `main` is all but notes, answers and history. */
-  loaded: 'nothing' | 'main' | 'all';
-  /** A first sync has run to its end. */
+  /** Read from disk so far: what `home` shows, then in `main` all but notes, answers and history. */
+  loaded: 'nothing' | 'home' | 'main' | 'all';
+  /** While only Home's records are loaded: how many requests the whole copy holds. */
+  requestTotals: Record<RequestStatus, number> | null;
+  /** A first sync has run to its end, and its main records are loaded. */
   hasCopy: boolean;
   lastSyncAt: string | null;
   /** Waiting and refused changes, oldest first. */

@@ -78,6 +78,13 @@ export const useMemberName = (id: string | null) => useSelect((records) => membe
 export const useIsFilling = () =>
   useSyncState(({ hasCopy, loaded }) => !hasCopy || loaded !== 'all');
 
+/** Whether the records so far are those for Home alone. */
+export const useHasOnlyHome = () => useSyncState(({ loaded }) => loaded === 'home');
+
+/** Whether Home has all that it shows. */
+export const useIsHomeFilled = () =>
+  useSyncState(({ hasCopy, loaded }) => hasCopy || loaded === 'home');
+
 /** What the signed-in user may do to a record, by the rules that the server applies. */
 export function usePermissions<Type extends RecordType>(type: Type, record: RecordOf<Type>) {
   const me = useMe();

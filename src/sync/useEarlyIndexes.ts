@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useReadRecords } from './hooks';
+import { useHasOnlyHome, useReadRecords } from './hooks';
 
 /**
  * A field is indexed when it is first searched. Notes and history load last, so searching them now
@@ -7,8 +7,10 @@ import { useReadRecords } from './hooks';
  */
 export function useEarlyIndexes() {
   const readRecords = useReadRecords();
+  const hasOnlyHome = useHasOnlyHome();
   useEffect(() => {
+    if (hasOnlyHome) return;
     readRecords().where('note', 'parentId', '');
     readRecords().where('historyEvent', 'requestId', '');
-  }, [readRecords]);
+  }, [hasOnlyHome, readRecords]);
 }

@@ -281,3 +281,17 @@ test('a sign-out that is cut short as the sign-in screen shows is finished at th
   await next.restore();
   expect([next.state.getState().account, reloaded.storage.values.size]).toEqual([null, 0]);
 });
+
+test('records too long to share one stored value are split, and all come back', async () => {
+  const customer = newCustomer('Ana');
+  const note = { parentType: 'customer', parentId: customer.recordId, text: 'é'.repeat(5000) };
+  const notes = Array.from({ length: 150 }, () => edits.create('note', randomUUID(), note));
+  server.apply(lena.user, [customer, ...notes]);
+  await (await startApp(lena)).session.close();
+  const lengths = [...device.storage.values.values()].map(({ length }) => length);
+  expect(Math.max(...lengths)).toBeLessThanOrEqual(500_000);
+
+  server.isReachable = false;
+  const { sync } = await startApp();
+  expect(sync.state.getState().records.list('note')).toHaveLength(150);
+});

@@ -9,7 +9,7 @@ export const countRefused = ({ queue }: SyncState) => queue.filter(({ refusal })
 
 /** The most pressing thing that there is to say about sync. */
 export function syncStatus(state: SyncState): { icon: IconName; tone: Tone; words: string } {
-  const { queue, unreachable, hasCopy } = state;
+  const { queue, unreachable, hasCopy, loaded } = state;
   const refused = countRefused(state);
   if (refused > 0)
     return { icon: 'alert-circle', tone: 'red', words: `${countOf(refused, 'change')} refused` };
@@ -21,6 +21,7 @@ export function syncStatus(state: SyncState): { icon: IconName; tone: Tone; word
     };
   if (unreachable)
     return { icon: 'cloud-offline', tone: 'yellow', words: 'Offline, with nothing to send' };
-  if (!hasCopy) return { icon: 'cloud-download', tone: 'blue', words: 'Fetching records' };
+  if (!hasCopy && loaded !== 'home')
+    return { icon: 'cloud-download', tone: 'blue', words: 'Fetching records' };
   return { icon: 'cloud-done', tone: 'green', words: 'All changes sent' };
 }

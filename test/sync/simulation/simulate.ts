@@ -4,6 +4,7 @@ import { openTeam } from './openTeam';
 import { checkChanges } from './oracles/checkChanges';
 import { checkDevices } from './oracles/checkDevices';
 import { checkFields } from './oracles/checkFields';
+import { checkHomeCopies } from './oracles/checkHomeCopies';
 import { checkLeague } from './oracles/checkLeague';
 import { checkRecords } from './oracles/checkRecords';
 import { backupSteps } from './steps/backupSteps';
@@ -93,6 +94,7 @@ async function check(world) {
   checkFields(world, truth);
   checkRecords(truth);
   checkLeague(world, truth);
+  await checkHomeCopies(world, truth);
 
   world.log('every device restarts with no network');
   for (const device of world.devices) {

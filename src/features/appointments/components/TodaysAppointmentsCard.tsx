@@ -3,7 +3,7 @@ import { Card } from '@/components/Card';
 import { Row, Rows } from '@/components/Row';
 import { Skeleton } from '@/components/Skeleton';
 import { useNow } from '@/hooks/useNow';
-import { useList, useMe, useSelect, useSyncState } from '@/sync/hooks';
+import { useIsHomeFilled, useList, useMe, useSelect } from '@/sync/hooks';
 import { remindedOf } from '@domain/appointments/reminders';
 import { countOf } from '@domain/text/plural';
 import { router } from 'expo-router';
@@ -16,7 +16,7 @@ export function TodaysAppointmentsCard() {
   const me = useMe();
   const now = useNow();
   const appointments = useList('appointment');
-  const hasCopy = useSyncState((state) => state.hasCopy);
+  const isFilled = useIsHomeFilled();
   const today = useMemo(
     () => onDay(appointments, now).filter(({ outcome }) => outcome !== 'cancelled'),
     [appointments, now],
@@ -27,7 +27,7 @@ export function TodaysAppointmentsCard() {
       return request && remindedOf(appointment, request).includes(me.id);
     }),
   );
-  if (!hasCopy && mine.length === 0) return <Skeleton cards={1} />;
+  if (!isFilled && mine.length === 0) return <Skeleton cards={1} />;
 
   const others = today.length - mine.length;
   const book = (

@@ -8,10 +8,9 @@ import { Text } from '@/components/Text';
 import { RequestRow } from '@/features/requests/components/RequestRow';
 import { showRequests } from '@/features/requests/hooks/useRequestFilters';
 import { useNow } from '@/hooks/useNow';
-import { useMe, useRecord, useRecords, useSyncState } from '@/sync/hooks';
+import { useIsHomeFilled, useLinked, useMe, useRecord, useRecords } from '@/sync/hooks';
 import { formatAge, formatDay } from '@/utils/dates';
 import { optionsFrom } from '@/utils/options';
-import { isLive } from '@domain/records';
 import type { CustomerRequest } from '@domain/records/request';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -34,14 +33,11 @@ export function CallListCard() {
   const me = useMe();
   const now = useNow();
   const records = useRecords();
-  const hasCopy = useSyncState((state) => state.hasCopy);
-  const due = useMemo(
-    () =>
-      groupByUrgency(records.where('request', 'assigneeId', me.id).filter(isLive), records, now),
-    [me.id, now, records],
-  );
+  const isFilled = useIsHomeFilled();
+  const mine = useLinked('request', 'assigneeId', me.id);
+  const due = useMemo(() => groupByUrgency(mine, records, now), [mine, now, records]);
   const groups = optionsFrom(URGENCY_LABELS).filter(({ value }) => due[value].length > 0);
-  if (!hasCopy && groups.length === 0) return <Skeleton cards={2} />;
+  if (!isFilled && groups.length === 0) return <Skeleton cards={2} />;
 
   return (
     <Card title="Call list">

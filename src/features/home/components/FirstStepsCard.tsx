@@ -1,17 +1,17 @@
 import { Card } from '@/components/Card';
 import { Row, Rows } from '@/components/Row';
-import { useMe, useMembers, useSyncState } from '@/sync/hooks';
+import { useIsHomeFilled, useMe, useMembers } from '@/sync/hooks';
 import { isLead } from '@domain/access';
 import { router } from 'expo-router';
+import { useRequestTotals } from '../hooks/useRequestTotals';
 
 /** Shown until the user has a request to work on. */
 export function FirstStepsCard() {
-  const isEmpty = useSyncState(
-    ({ hasCopy, records }) => hasCopy && records.list('request').length === 0,
-  );
+  const isFilled = useIsHomeFilled();
+  const hasRequests = Object.values(useRequestTotals()).some((total) => total > 0);
   const me = useMe();
   const isAlone = useMembers().length === 1;
-  if (!isEmpty) return null;
+  if (!isFilled || hasRequests) return null;
   return (
     <Card title="First steps">
       <Rows>

@@ -8,12 +8,11 @@ import { groupByStatus } from '@/features/requests/groupByStatus';
 import { showRequests } from '@/features/requests/hooks/useRequestFilters';
 import { useNow } from '@/hooks/useNow';
 import { useList, useMe, useMemberName } from '@/sync/hooks';
+import { NEW_REQUESTS_ON_HOME } from '@/sync/neededByHome';
 import { formatAge } from '@/utils/dates';
 import type { CustomerRequest } from '@domain/records/request';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-
-const SHOWN = 4;
 
 /** Colleagues' new requests, for a lead or whoever shares them. One's own are on the call list. */
 export function NewRequestsCard() {
@@ -33,7 +32,7 @@ export function NewRequestsCard() {
       }
     >
       <Rows>
-        {fresh.slice(0, SHOWN).map((request) => (
+        {fresh.slice(0, NEW_REQUESTS_ON_HOME).map((request) => (
           <RequestRow
             key={request.id}
             request={request}

@@ -1,10 +1,9 @@
 import { Inline } from '@/components/layout';
 import { CounterTile } from '@/components/list/CounterTile';
-import { groupByStatus } from '@/features/requests/groupByStatus';
 import { showRequests } from '@/features/requests/hooks/useRequestFilters';
 import { STATUS_LOOK } from '@/features/requests/statusLook';
-import { useList } from '@/sync/hooks';
 import sum from 'lodash/sum.js';
+import { useRequestTotals } from '../hooks/useRequestTotals';
 
 const TILES = [
   {
@@ -18,14 +17,14 @@ const TILES = [
 ] as const;
 
 export function RequestTiles() {
-  const byStatus = groupByStatus(useList('request'));
+  const totals = useRequestTotals();
   return (
     <Inline wrap>
       {TILES.map(({ statuses, ...tile }) => (
         <CounterTile
           key={tile.label}
           {...tile}
-          count={sum(statuses.map((status) => byStatus[status].length))}
+          count={sum(statuses.map((status) => totals[status]))}
           onPress={() => showRequests({ status: statuses })}
         />
       ))}

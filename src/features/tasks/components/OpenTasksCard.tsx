@@ -2,7 +2,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row, Rows } from '@/components/Row';
 import { Skeleton } from '@/components/Skeleton';
-import { useList, useMe, useSyncState } from '@/sync/hooks';
+import { useIsHomeFilled, useList, useMe } from '@/sync/hooks';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { byUrgency } from '../dueDates';
@@ -14,12 +14,12 @@ const SHOWN = 4;
 export function OpenTasksCard() {
   const { id: myId } = useMe();
   const tasks = useList('task');
-  const hasCopy = useSyncState((state) => state.hasCopy);
+  const isFilled = useIsHomeFilled();
   const open = useMemo(
     () => byUrgency(tasks.filter(({ assigneeId, done }) => assigneeId === myId && !done)),
     [tasks, myId],
   );
-  if (!hasCopy && open.length === 0) return <Skeleton cards={1} />;
+  if (!isFilled && open.length === 0) return <Skeleton cards={1} />;
 
   const action =
     open.length > SHOWN ? (
