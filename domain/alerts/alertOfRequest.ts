@@ -23,6 +23,7 @@ const SHARED: News = {
 export const alertOfRequest: Effect = ({ type, before, after }, deed) => {
   if (type !== 'request' || after.deletedAt) return;
   const { id, assigneeId, customerId } = after;
+  if (before?.assigneeId === assigneeId && before.sharedWith === after.sharedWith) return;
 
   const tell = (recipientIds: string[], { many, ...news }: News) => {
     if (recipientIds.every((recipientId) => recipientId === deed.actorId)) return;

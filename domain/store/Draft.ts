@@ -13,24 +13,28 @@ export type Write<Types extends RecordType = RecordType> = {
   };
 }[Types];
 
+const undo = (steps: (() => void)[]) => steps.reverse().forEach((step) => step());
+
 /** Unsaved writes on top of other records, which stay untouched. */
 export class Draft implements RecordSource {
   readonly writes = new Map<string, Write>();
   private readonly written = new RecordSet();
+  private hasDropped = false;
   private undoSteps: (() => void)[] | undefined;
 
   constructor(private readonly base: RecordSource) {}
 
   get<Type extends RecordType>(type: Type, id: string) {
-    const write = this.writes.size > 0 ? this.writes.get(recordKey(type, id)) : undefined;
-    return write ? (write.after as RecordOf<Type> | undefined) : this.base.get(type, id);
+    return (
+      this.written.get(type, id) ?? (this.isDropped(type, id) ? undefined : this.base.get(type, id))
+    );
   }
 
   where<Type extends RecordType>(type: Type, field: keyof RecordOf<Type> & string, value: string) {
     const stored = this.base.where(type, field, value);
     if (this.writes.size === 0) return stored;
     return stored
-      .filter(({ id }) => !this.writes.has(recordKey(type, id)))
+      .filter(({ id }) => !this.written.get(type, id) && !this.isDropped(type, id))
       .concat(this.written.where(type, field, value));
   }
 
@@ -43,6 +47,7 @@ export class Draft implements RecordSource {
   }
 
   drop(type: RecordType, id: string) {
+    this.hasDropped = true;
     this.write(type, id, undefined);
   }
 
@@ -50,24 +55,29 @@ export class Draft implements RecordSource {
   attempt(work: () => void) {
     const outer = this.undoSteps;
     const steps: (() => void)[] = (this.undoSteps = []);
-    const undo = () => steps.reverse().forEach((step) => step());
     try {
       work();
-      outer?.push(undo);
+      outer?.push(() => undo(steps));
     } catch (error) {
-      undo();
+      undo(steps);
       throw error;
     } finally {
       this.undoSteps = outer;
     }
   }
 
+  /** For a record that is not among the written. Most drafts drop none, and so build no key. */
+  private isDropped(type: RecordType, id: string) {
+    return this.hasDropped && this.writes.has(recordKey(type, id));
+  }
+
   private write(type: RecordType, id: string, after: AnyRecord | undefined, newStamps?: Stamps) {
-    const earlier = this.writes.get(recordKey(type, id));
+    const key = recordKey(type, id);
+    const earlier = this.writes.get(key);
     const before = earlier ? earlier.before : this.stored(type, id);
-    const stamps = { ...this.stamps(type, id), ...newStamps };
-    this.undoSteps?.push(() => this.place(type, id, earlier));
-    this.place(type, id, { type, id, before, after, stamps } as Write);
+    const stamps = { ...(earlier?.stamps ?? this.base.stamps?.(type, id)), ...newStamps };
+    this.undoSteps?.push(() => this.place(key, type, id, earlier));
+    this.place(key, type, id, { type, id, before, after, stamps } as Write);
   }
 
   // A record that is replaced was read first, so there is no need to go looking for it.
@@ -75,9 +85,9 @@ export class Draft implements RecordSource {
     return this.base.peek ? this.base.peek(type, id) : this.base.get(type, id);
   }
 
-  private place(type: RecordType, id: string, write: Write | undefined) {
-    if (write) this.writes.set(recordKey(type, id), write);
-    else this.writes.delete(recordKey(type, id));
+  private place(key: string, type: RecordType, id: string, write: Write | undefined) {
+    if (write) this.writes.set(key, write);
+    else this.writes.delete(key);
     if (write?.after) this.written.put(type, write.after);
     else this.written.drop(type, id);
   }

@@ -33,7 +33,8 @@ export function readBatch(sent: readonly unknown[]): Received[] {
   return sent.map((input) => {
     const sentId = withId.safeParse(input).data?.id ?? '';
     const change = orRefusal(() => parseOrRefuse(changeSchema, input));
-    return { id: sentId, receiptId: id.safeParse(sentId).data, change };
+    const receiptId = change instanceof Refusal ? id.safeParse(sentId).data : change.id;
+    return { id: sentId, receiptId, change };
   });
 }
 
