@@ -1,8 +1,8 @@
 import { join } from 'node:path';
+import { HASHED_NAME } from '@server/http/webApp';
 import { generateSW } from 'workbox-build';
 
 const ANSWERED_BY_SERVER = /^\/(api|inquiry|delete-account)([/?]|$)/;
-const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
 
 /** Lets the app built in `folder` open at any of its addresses with no network. */
 export async function writeServiceWorker(folder: string) {

@@ -3,7 +3,7 @@ import staticFiles from '@fastify/static';
 import type { Api } from './Api';
 import { HttpError } from './errors';
 
-const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
+export const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
 
 /** Serves the built app, and its one page at every address that is neither a call nor a file. */
 export async function serveWebApp(site: Api, root: string | undefined) {
