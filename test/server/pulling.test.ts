@@ -153,3 +153,33 @@ test('writers that wait for one team’s lock hold up no other team', async () =
   release();
   await Promise.all(waiting);
 });
+
+test('a first sync starts with a short page, and its pages hold an agent’s records once', async () => {
+  const {
+    lead,
+    agents: [tom, eve],
+  } = await openOffice(server, ['Tom', 'Eve']);
+  const customerId = await lead.create('customer', { name: 'Ana' });
+  const holders = [
+    { assigneeId: tom.id },
+    { assigneeId: eve.id, sharedWith: [tom.id] },
+    { assigneeId: tom.id, sharedWith: [eve.id] },
+    { assigneeId: eve.id },
+    { assigneeId: eve.id, sharedWith: [lead.id] },
+  ];
+  const requests = Array.from({ length: 1500 }, (_, index) =>
+    edits.create('request', randomUUID(), {
+      customerId,
+      transactionType: 'sale',
+      ...holders[index % 5],
+    }),
+  );
+  await lead.apply(...requests.slice(0, 1000));
+  await lead.apply(...requests.slice(1000));
+
+  const [first, { records }] = [await tom.ok('/sync'), await tom.pull()];
+  expect(first).toMatchObject({ more: true, total: Object.values(records).flat().length });
+  expect(ids(records.request).sort()).toEqual(
+    requests.flatMap(({ recordId }, index) => (index % 5 < 3 ? recordId : [])).sort(),
+  );
+});

@@ -1,10 +1,9 @@
-// Written as plain text: every socket runs these for every change, and the query builder
-// is slow to put them together. Only names from the schemas and numbers are spliced in.
+// Only names from the schemas, and numbers, are spliced into these texts.
 import { audienceKeys, isLead, type Actor } from '@domain/access';
 import { RECORD_TYPES, type RecordType } from '@domain/records';
 import { LEAD_ONLY_TEAM_FIELDS } from '@domain/records/team';
 import type { Database } from '@server/db/connect';
-import { CompiledQuery } from 'kysely';
+import { runSql } from '@server/db/runSql';
 import type { Standing } from './cursor';
 import { asRecord, tableOf } from './recordTables';
 
@@ -27,6 +26,16 @@ export interface Part {
 const IN_AUDIENCE = '(t.audience is null or t.audience && $2)';
 const VISIBLE = `t.team_id = $1 and ${IN_AUDIENCE}`;
 
+const INDEXED_BY_AGENT: readonly RecordType[] = ['request', 'note', 'answer', 'historyEvent'];
+
+/** Conditions that between them take each row in sight once. Each is one stretch of an index. */
+export function rangesInSight(viewer: Actor, type: RecordType) {
+  if (isLead(viewer) || !INDEXED_BY_AGENT.includes(type)) return [VISIBLE];
+  return ['($2::uuid[])[1]', '$1::uuid'].map(
+    (agent) => `${VISIBLE} and sole_agent(t.team_id, t.audience) = (select ${agent})`,
+  );
+}
+
 // In a subquery a number cannot sway the planner, so one plan along the index is kept for all.
 const LIMIT = 'limit (select $4::bigint)';
 const isNewTo = (stream: number) => `t.version > (select ($5::bigint[])[${stream + 1}])`;
@@ -44,15 +53,17 @@ const selectRemovals = (stream: number) => `
 
 function selectRecords(viewer: Actor, type: RecordType, stream: number) {
   const withheld = type === 'team' && !isLead(viewer) ? LEAD_ONLY_TEAM_FIELDS : [];
-  return `
+  return rangesInSight(viewer, type).map(
+    (range) => `
     select '${type}' as type, t.version, row_to_json(record)::text as item
     from ${tableOf(type)} t, lateral ${asRecord(type, withheld)}
-    where ${VISIBLE} and ${isNewTo(stream)}`;
+    where ${range} and ${isNewTo(stream)}`,
+  );
 }
 
 function selectStream(viewer: Actor, { sources }: Stream, stream: number) {
   const tables = sources
-    .map((source) =>
+    .flatMap((source) =>
       source === 'removals' ? selectRemovals(stream) : selectRecords(viewer, source, stream),
     )
     // Ordered one by one, the tables are merged from their indexes and none is read to its end.
@@ -81,20 +92,20 @@ export async function readParts(db: Database, viewer: Standing, streams: Stream[
     limit,
     streams.map(({ after }) => after),
   ];
-  const { rows } = await db.executeQuery<Part & { stream: number | null }>(
-    CompiledQuery.raw(text, values),
-  );
+  const rows = await runSql<Part & { stream: number | null }>(db, text, values);
   if (rows.length === 0) return undefined;
   return streams.map((_stream, index) => rows.filter(({ stream }) => stream === index));
 }
 
 export async function countVisible(db: Database, viewer: Actor) {
-  const counts = RECORD_TYPES.map(
-    (type) => `(select count(*) from ${tableOf(type)} t where ${VISIBLE})`,
+  const counts = RECORD_TYPES.flatMap((type) =>
+    rangesInSight(viewer, type).map(
+      (range) => `(select count(*) from ${tableOf(type)} t where ${range})`,
+    ),
   );
-  const query = CompiledQuery.raw(`select ${counts.join(' + ')} as total`, [
+  const [sum] = await runSql<{ total: number }>(db, `select ${counts.join(' + ')} as total`, [
     viewer.teamId,
     audienceKeys(viewer),
   ]);
-  return (await db.executeQuery<{ total: number }>(query)).rows[0]?.total;
+  return sum?.total;
 }

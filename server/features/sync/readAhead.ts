@@ -7,35 +7,40 @@ import { readPage, type PageRequest, type StoredPage } from './readPage';
 const MAX_HELD = 8;
 const HELD_FOR = 10 * SECOND;
 
+/** A first sync starts small, so that a screen shows soon, and doubles its pages from there. */
+const FIRST_PAGE = 1500;
+
 /**
  * As `readPage`, but reads each page of a long run while the one before is on its way. Such a page
  * is used only if the team has not changed since, so it is just what a fresh read would give.
  */
 export function readingAhead(context: Context) {
-  const held = new Map<string, Promise<StoredPage | undefined>>();
+  const held = new Map<string, { limit: number; reading: Promise<StoredPage | undefined> }>();
   const keyOf = ({ id }: Actor, { cursor, limit }: PageRequest) => [id, cursor, limit].join();
 
-  function hold(member: Actor, request: PageRequest) {
+  function hold(member: Actor, request: PageRequest, limit: number) {
     const key = keyOf(member, request);
-    held.set(
-      key,
-      readPage(context, member, request).catch(() => undefined),
-    );
+    const reading = readPage(context, member, { ...request, limit }).catch(() => undefined);
+    held.set(key, { limit, reading });
     setTimeout(() => held.delete(key), HELD_FOR).unref();
   }
 
-  async function take(member: Actor, request: PageRequest) {
-    const key = keyOf(member, request);
-    const page = await held.get(key);
-    held.delete(key);
-    if (!page) return undefined;
-    const standing = await readStanding(context.db, member);
-    return cursorAtEnd(standing) === cursorAtEnd(page.standing) ? page : undefined;
-  }
+  const isCurrent = async (member: Actor, { standing }: StoredPage) =>
+    cursorAtEnd(await readStanding(context.db, member)) === cursorAtEnd(standing);
 
   return async (member: Actor, request: PageRequest) => {
-    const page = (await take(member, request)) ?? (await readPage(context, member, request));
-    if (page.more && held.size < MAX_HELD) hold(member, { ...request, cursor: page.cursor });
+    const key = keyOf(member, request);
+    const ahead = held.get(key);
+    const early = await ahead?.reading;
+    held.delete(key);
+
+    const limit = ahead?.limit ?? Math.min(request.limit, request.cursor ? Infinity : FIRST_PAGE);
+    const page =
+      early && (await isCurrent(member, early))
+        ? early
+        : await readPage(context, member, { ...request, limit });
+    if (page.more && held.size < MAX_HELD)
+      hold(member, { ...request, cursor: page.cursor }, Math.min(request.limit, 2 * limit));
     return page;
   };
 }

@@ -53,14 +53,18 @@ async function readUnlessOvertaken(
     const after = positions[index] ?? 0;
     return { after, sources: sources.filter((source) => (standing.latest[source] ?? 0) > after) };
   });
-  const parts = await readParts(db, standing, streams, request.limit);
+  const mayStartRun = !request.cursor && standing.version >= request.limit;
+  const [parts, inSight] = await Promise.all([
+    readParts(db, standing, streams, request.limit),
+    mayStartRun ? countVisible(db, standing) : undefined,
+  ]);
   if (!parts) throw new Overtaken();
 
   const [removed = [], ...records] = parts;
   const more = sumBy(parts.flat(), 'count') === request.limit;
   const reached = positions.map((from, index) => maxBy(parts[index], 'last')?.last ?? from);
   const cursor = more ? formatCursor({ scope, positions: reached }) : cursorAtEnd(standing);
-  const total = more && !request.cursor ? await countVisible(db, standing) : undefined;
+  const total = more ? inSight : undefined;
   return { cursor, more, total, records: records.flat(), removed, standing };
 }
 

@@ -23,7 +23,7 @@ interface Row {
  * erased since then counts as applied before.
  */
 export async function fileReceipts({ db, teamId }: TeamTransaction, batch: readonly Received[]) {
-  const ids = batch.flatMap(({ receiptId }) => receiptId ?? []);
+  const ids = [...new Set(batch.flatMap(({ receiptId }) => receiptId ?? []))];
   const reviving = batch.flatMap(({ change }) =>
     !(change instanceof Refusal) && (change.op === 'create' || change.resent) ? change : [],
   );
@@ -34,8 +34,8 @@ export async function fileReceipts({ db, teamId }: TeamTransaction, batch: reado
       select id, refusal from change_receipts where team_id = ${team} and id ${parameters.isAnyOf(ids)}
     ), filed as (
       insert into change_receipts (team_id, id)
-      select ${team}, string_to_table(${parameters.add(ids.join())}, ',')::uuid
-      except select ${team}, id from earlier
+      select ${team}, id from unnest((select ${parameters.add(ids)}::uuid[])) id
+      where id not in (select id from earlier)
     )
     select id, refusal, null as erased_at from earlier
     union all
