@@ -49,7 +49,7 @@ export async function exportRecords(db: Database, member: Actor, { kind, format,
   if (format === 'vcf') return Buffer.from((await mapRecords('customer', toVCard)).join(''));
   const headers = Object.keys(EXPORT_COLUMNS[kind]).map((slot) => slotLabel(kind, slot as Slot));
   const rows = await mapRecords(kind, rowWriter(kind));
-  const isLarge = rows.length * headers.length > LARGE_FROM_CELLS;
+  const isLarge = format === 'xlsx' && rows.length * headers.length > LARGE_FROM_CELLS;
   return workOnFile('writeTable', [format, headers, rows], { isLarge });
 }
 
