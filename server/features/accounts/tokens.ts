@@ -1,5 +1,5 @@
 import { createHmac, timingSafeEqual, webcrypto } from 'node:crypto';
-import { MINUTE } from '@domain/time';
+import { MINUTE, SECOND } from '@domain/time';
 import type { Context } from '@server/Context';
 import { jwtVerify, SignJWT } from 'jose';
 import memoize from 'lodash/memoize.js';
@@ -9,6 +9,12 @@ const ACCESS_LIFETIME = 15 * MINUTE;
 export interface SessionRef {
   accountId: string;
   sessionId: string;
+}
+
+interface Claims {
+  sub: string;
+  sid: string;
+  exp: number;
 }
 
 const importKey = memoize((key: Buffer) =>
@@ -27,13 +33,26 @@ export const signAccessToken = async (context: Context, { accountId, sessionId }
     .setExpirationTime(new Date(context.clock().getTime() + ACCESS_LIFETIME))
     .sign(await accessKey(context));
 
+// A device shows the same token for a quarter of an hour, and checking it waits for a thread.
+const MAX_REMEMBERED = 10_000;
+const verifiedTokens = memoize((_context: Context) => new Map<string, Claims>());
+
 export async function readAccessToken(
   context: Context,
   token: string,
 ): Promise<SessionRef | undefined> {
-  const options = { algorithms: ['HS256'], currentDate: context.clock() };
-  return jwtVerify<{ sub: string; sid: string }>(token, await accessKey(context), options).then(
-    ({ payload }) => ({ accountId: payload.sub, sessionId: payload.sid }),
+  const verified = verifiedTokens(context);
+  const claims = verified.get(token) ?? (await verify(context, token));
+  if (!claims || claims.exp * SECOND <= context.clock().getTime()) return undefined;
+  if (verified.size >= MAX_REMEMBERED) verified.clear();
+  verified.set(token, claims);
+  return { accountId: claims.sub, sessionId: claims.sid };
+}
+
+async function verify(context: Context, token: string) {
+  const options = { algorithms: ['HS256'], currentDate: context.clock(), requiredClaims: ['exp'] };
+  return jwtVerify<Claims>(token, await accessKey(context), options).then(
+    ({ payload }) => payload,
     () => undefined,
   );
 }

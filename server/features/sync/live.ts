@@ -8,6 +8,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { z } from 'zod';
 import { asMember, callerFromToken, findCaller, removedFromTeam } from '../accounts/caller';
 import { NewsFeed } from './NewsFeed';
+import { enlist } from './openFeeds';
 
 const HELLO_DEADLINE = 10 * SECOND;
 
@@ -70,9 +71,10 @@ async function follow(
   }, LIVE_HEARTBEAT);
 
   const stops = [
+    enlist(context, member, feed),
     () => clearInterval(heartbeat),
     signals.on(member.id, () => checkAccess().catch(fail)),
-    signals.on(member.teamId, (detail) => feed.hear(detail).catch(fail)),
+    signals.on(member.teamId, (detail) => feed.hear(detail)?.catch(fail)),
   ];
   socket.once('close', () => stops.forEach((stop) => stop()));
 

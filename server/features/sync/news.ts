@@ -64,15 +64,17 @@ export function sealNews(keys: { keyFor: KeyFor }, { rows, ...headline }: News) 
   return whole && whole.length <= MAX_DETAIL_BYTES ? whole : sealer.seal(keys, headline);
 }
 
+export const follows = (news: News, { teamId, version }: Pick<Standing, 'teamId' | 'version'>) =>
+  news.teamId === teamId && news.from === version;
+
 /** The page that a read would give a member who has had all up to `standing`, if the news tells. */
 export function pageFromNews(standing: Standing, heard: readonly News[]): StoredPage | undefined {
   let { version } = standing;
   const rows: NonNullable<News['rows']>[] = [];
   for (const news of heard) {
-    if (news.teamId !== standing.teamId) return undefined;
     if (news.to <= version) continue;
     const told = isInAudience(standing, news.concerned) ? news.rows : [];
-    if (news.from !== version || !told) return undefined;
+    if (!told || !follows(news, { teamId: standing.teamId, version })) return undefined;
     rows.push(told.filter(({ audience }) => isInAudience(standing, audience)));
     version = news.to;
   }

@@ -1,10 +1,14 @@
 import type { Actor } from '@domain/access';
+import { id as idSchema } from '@domain/fields';
+import type { LooseRecord } from '@domain/records';
+import { linksOf } from '@domain/records/links';
 import { Refusal } from '@domain/Refusal';
 import type { RecordSource } from '@domain/store/RecordSource';
 import { applyBatch, readBatch, type Received } from '@domain/sync/applyBatch';
 import type { Context } from '@server/Context';
-import { cursorAtEnd, parseCursor, unlessExpired, type Standing } from './cursor';
+import { parseCursor, unlessExpired, type Standing } from './cursor';
 import { pageFromNews } from './news';
+import { isKnownUpToDate } from './openFeeds';
 import { pageJson, readPage, type PageRequest } from './readPage';
 import { correctReceipts, fileReceipts } from './receipts';
 import { currentMember, writeTeam, type TeamTransaction } from './writeTeam';
@@ -18,7 +22,7 @@ export async function pushChanges(
   { changes, ...next }: PageRequest & { changes: unknown[] },
 ) {
   const batch = readBatch(changes);
-  const { results, standing, news } = await writeTeam(
+  const { results, standing, wasUpToDate, news } = await writeTeam(
     context,
     sender.teamId,
     (transaction) => applyOnce(transaction, sender, batch, next),
@@ -26,9 +30,8 @@ export async function pushChanges(
   );
 
   const saved = (news.at(-1)?.to ?? standing.version) - standing.version;
-  const isAllNews = next.cursor === cursorAtEnd(standing) && saved < next.limit;
   const page =
-    (isAllNews && pageFromNews(standing, news)) ||
+    (wasUpToDate && saved < next.limit && pageFromNews(standing, news)) ||
     // The batch itself ends the cursor if it changes the sender's role.
     (next.cursor && (await readPage(context, sender, next).catch(unlessExpired)));
   return `{"results":${JSON.stringify(results)}${page ? `,"page":${pageJson(page, context.clock())}` : ''}}`;
@@ -43,22 +46,35 @@ async function applyOnce(
 ) {
   const earlier = await fileReceipts(transaction, batch);
 
-  function readTargets(records: RecordSource) {
-    records.get('team', sender.teamId);
-    records.get('user', sender.id);
-    for (const { change } of batch)
-      if (!(change instanceof Refusal)) records.get(change.type, change.recordId);
-  }
-
-  const { results, receipts, standing } = await transaction.edit((workspace) => {
-    const member = currentMember(workspace.records, sender);
-    const standing = { ...sender, ...transaction.counter, role: member.role };
-    // After a restore, a device has older changes to send first, so it must hear of it beforehand.
-    parseCursor(cursor, standing);
-    return { standing, ...applyBatch(workspace, member, batch, earlier) };
-  }, readTargets);
+  const { results, receipts, standing } = await transaction.edit(
+    (workspace) => {
+      const member = currentMember(workspace.records, sender);
+      const standing = { ...sender, ...transaction.counter, role: member.role };
+      // After a restore, a device has older changes to send first, so it must hear of it beforehand.
+      parseCursor(cursor, standing);
+      return { standing, ...applyBatch(workspace, member, batch, earlier) };
+    },
+    (records) => readNamed(records, sender, batch),
+  );
 
   const filed = batch.flatMap(({ receiptId: id }) => (id && !earlier.has(id) ? id : []));
   await correctReceipts(transaction, filed, receipts);
-  return { results, standing, news: transaction.news };
+  const wasUpToDate = cursor && isKnownUpToDate(transaction.context, standing, cursor);
+  return { results, standing, wasUpToDate, news: transaction.news };
+}
+
+/** Asks for the records that the changes name, which the rules would find missing one by one. */
+function readNamed(records: RecordSource, sender: Actor, batch: Received[]) {
+  records.get('team', sender.teamId);
+  records.get('user', sender.id);
+  for (const { change } of batch) {
+    if (change instanceof Refusal) continue;
+    const { type, recordId, op, set } = change;
+    records.get(type, recordId);
+    if (op !== 'create' || !set) continue;
+    for (const { field, to } of linksOf(type, set as LooseRecord)) {
+      const linkedId = set[field] ? idSchema.safeParse(set[field]).data : undefined;
+      if (linkedId) records.get(to, linkedId);
+    }
+  }
 }
