@@ -1,10 +1,8 @@
 // Runs in the service worker, which is where a browser reports a tap on a notification.
 
-const HOLDS_NO_APP = /^\/(api|inquiry|delete-account)(\/|$)/;
-
 async function openTarget(target) {
   const windows = await self.clients.matchAll({ type: 'window' });
-  const app = windows.find(({ url }) => !HOLDS_NO_APP.test(new URL(url).pathname));
+  const app = windows.find(({ url }) => !self.ANSWERED_BY_SERVER.test(new URL(url).pathname));
   if (!app) return self.clients.openWindow(target.path);
   app.postMessage(target);
   return app.focus();

@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { HASHED_NAME } from '@server/http/webApp';
 import { generateSW } from 'workbox-build';
@@ -6,6 +7,10 @@ const ANSWERED_BY_SERVER = /^\/(api|inquiry|delete-account)([/?]|$)/;
 
 /** Lets the app built in `folder` open at any of its addresses with no network. */
 export async function writeServiceWorker(folder: string) {
+  await writeFile(
+    join(folder, 'server-paths.js'),
+    `self.ANSWERED_BY_SERVER = ${ANSWERED_BY_SERVER};`,
+  );
   const { warnings } = await generateSW({
     swDest: join(folder, 'service-worker.js'),
     globDirectory: folder,
@@ -16,7 +21,7 @@ export async function writeServiceWorker(folder: string) {
     dontCacheBustURLsMatching: HASHED_NAME,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [ANSWERED_BY_SERVER],
-    importScripts: ['/notification-taps.js'],
+    importScripts: ['/server-paths.js', '/notification-taps.js'],
     // Or a new version would wait until every tab had closed, which at an agent's desk is never.
     skipWaiting: true,
     clientsClaim: true,
