@@ -1,9 +1,6 @@
 import type { Tone } from '@/theme/palettes';
-import { useTheme } from '@/theme/useTheme';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Tinted } from './Tinted';
 
 const TONES: Tone[] = ['green', 'blue', 'purple', 'orange', 'teal'];
 
@@ -24,46 +21,3 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
     </Tinted>
   );
 }
-
-/** An icon on a tinted square, or disc. */
-export function IconBadge({
-  icon,
-  tone = 'green',
-  size = 36,
-  round,
-}: {
-  icon: IconName;
-  tone?: Tone;
-  size?: number;
-  round?: boolean;
-}) {
-  return (
-    <Tinted tone={tone} size={size} radius={size * (round ? 0.5 : 0.28)}>
-      <Icon name={icon} ink={tone} size={Math.max(14, Math.round(size * 0.48))} />
-    </Tinted>
-  );
-}
-
-function Tinted({
-  tone,
-  size,
-  radius,
-  children,
-}: {
-  tone: Tone;
-  size: number;
-  radius: number;
-  children: ReactNode;
-}) {
-  const backgroundColor = useTheme().tones[tone].wash;
-  return (
-    <View
-      aria-hidden
-      style={[styles.centred, { width: size, height: size, borderRadius: radius, backgroundColor }]}
-    >
-      {children}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ centred: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconBadge } from './Avatar';
 import { Card } from './Card';
 import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
 import { Column } from './layout';
 import { Text } from './Text';
 

@@ -1,4 +1,4 @@
-import { IconBadge } from '@/components/Avatar';
+import { IconBadge } from '@/components/IconBadge';
 import { openSheet } from '@/components/overlays';
 import { SearchBox } from '@/components/SearchBox';
 import { Sheet } from '@/components/Sheet';

@@ -1,5 +1,6 @@
-import { Avatar, IconBadge } from '@/components/Avatar';
+import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
+import { IconBadge } from '@/components/IconBadge';
 import { Column, Inline } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { GAP, RADIUS, SHADOW } from '@/theme/metrics';

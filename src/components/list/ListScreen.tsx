@@ -1,8 +1,8 @@
 import { useIsWide } from '@/hooks/useIsWide';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconBadge } from '../Avatar';
 import type { IconName } from '../Icon';
+import { IconBadge } from '../IconBadge';
 import { Column } from '../layout';
 import { Page } from '../Screen';
 import { Text } from '../Text';

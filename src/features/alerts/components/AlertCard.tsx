@@ -1,5 +1,5 @@
 import { deleteAction } from '@/components/ActionMenu';
-import { IconBadge } from '@/components/Avatar';
+import { IconBadge } from '@/components/IconBadge';
 import { Column, Inline } from '@/components/layout';
 import { SwipeCard } from '@/components/SwipeCard';
 import { Text } from '@/components/Text';

@@ -1,5 +1,5 @@
-import { IconBadge } from '@/components/Avatar';
 import { Button } from '@/components/Button';
+import { IconBadge } from '@/components/IconBadge';
 import { IconButton } from '@/components/IconButton';
 import { Column, Inline } from '@/components/layout';
 import { Text } from '@/components/Text';

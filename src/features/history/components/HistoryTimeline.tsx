@@ -1,5 +1,5 @@
-import { IconBadge } from '@/components/Avatar';
 import { Card, Inset } from '@/components/Card';
+import { IconBadge } from '@/components/IconBadge';
 import { Column } from '@/components/layout';
 import { ShowMore } from '@/components/ShowMore';
 import { Text } from '@/components/Text';

@@ -1,6 +1,6 @@
-import { IconBadge } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Inset } from '@/components/Card';
+import { IconBadge } from '@/components/IconBadge';
 import { Column, Inline } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { LIMITS } from '@domain/limits';

@@ -1,4 +1,5 @@
-import { Avatar, IconBadge } from '@/components/Avatar';
+import { Avatar } from '@/components/Avatar';
+import { IconBadge } from '@/components/IconBadge';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';

@@ -1,4 +1,4 @@
-import { IconBadge } from '@/components/Avatar';
+import { IconBadge } from '@/components/IconBadge';
 import { Column } from '@/components/layout';
 import { LongList } from '@/components/list/LongList';
 import { openSheet } from '@/components/overlays';

@@ -1,7 +1,7 @@
 import type { ImportJob } from '@/api/transferCalls';
-import { IconBadge } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { IconBadge } from '@/components/IconBadge';
 import { Inline } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { FOOTER } from '@/components/Sheet';
