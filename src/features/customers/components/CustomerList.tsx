@@ -1,16 +1,12 @@
 import { ActionMenu } from '@/components/ActionMenu';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { CardList } from '@/components/list/CardList';
 import { countChosen } from '@/components/list/listFilters';
 import { ListHeader } from '@/components/list/ListHeader';
 import { NoMatches } from '@/components/list/NoMatches';
 import { Page } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
+import { NoRecordsYet } from '@/features/records/NoRecordsYet';
 import { useWarmUpOf } from '@/features/search/warmUp';
-import { ImportButton } from '@/features/transfer/components/ImportButton';
 import { transferActions } from '@/features/transfer/transferActions';
-import { useIsFilling } from '@/sync/hooks';
 import { countOf } from '@domain/text/plural';
 import { router } from 'expo-router';
 import { useCustomerFilters, useFilteredCustomers } from '../hooks/useFilteredCustomers';
@@ -61,18 +57,13 @@ export function CustomerList({ openId }: { openId?: string }) {
 }
 
 function NoCustomersYet() {
-  if (useIsFilling()) return <Skeleton />;
   return (
-    <EmptyState
+    <NoRecordsYet
       icon="people"
       title="No customers yet"
       hint="Add one here, or while you log their first request."
-      action={
-        <>
-          <Button icon="add" label="Add a customer" onPress={addCustomer} />
-          <ImportButton kind="customer" />
-        </>
-      }
+      add={{ label: 'Add a customer', onPress: addCustomer }}
+      imports="customer"
     />
   );
 }

@@ -1,16 +1,12 @@
 import { ActionMenu } from '@/components/ActionMenu';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { CardList } from '@/components/list/CardList';
 import { countChosen } from '@/components/list/listFilters';
 import { ListHeader } from '@/components/list/ListHeader';
 import { NoMatches } from '@/components/list/NoMatches';
 import { StatusCounters } from '@/components/list/StatusCounters';
 import { Page } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
-import { ImportButton } from '@/features/transfer/components/ImportButton';
+import { NoRecordsYet } from '@/features/records/NoRecordsYet';
 import { transferActions } from '@/features/transfer/transferActions';
-import { useIsFilling } from '@/sync/hooks';
 import { LISTING_STATUS_LABELS } from '@domain/listings/labels';
 import { countOf } from '@domain/text/plural';
 import { router } from 'expo-router';
@@ -55,18 +51,13 @@ export function ListingList({ openId }: { openId?: string }) {
 }
 
 function NoListingsYet() {
-  if (useIsFilling()) return <Skeleton />;
   return (
-    <EmptyState
+    <NoRecordsYet
       icon="key"
       title="No listings yet"
       hint="Add a property, and see at once which of your requests it fits."
-      action={
-        <>
-          <Button icon="add" label="Add a listing" onPress={addListing} />
-          <ImportButton kind="listing" />
-        </>
-      }
+      add={{ label: 'Add a listing', onPress: addListing }}
+      imports="listing"
     />
   );
 }

@@ -1,12 +1,9 @@
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { CardList } from '@/components/list/CardList';
 import { countChosen } from '@/components/list/listFilters';
 import { ListHeader } from '@/components/list/ListHeader';
 import { NoMatches } from '@/components/list/NoMatches';
 import { Page } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
-import { useIsFilling } from '@/sync/hooks';
+import { NoRecordsYet } from '@/features/records/NoRecordsYet';
 import { countOf } from '@domain/text/plural';
 import { router } from 'expo-router';
 import { useFilteredProjects, useProjectFilters } from '../hooks/useFilteredProjects';
@@ -38,13 +35,12 @@ export function ProjectList({ openId }: { openId?: string }) {
 }
 
 function NoProjectsYet() {
-  if (useIsFilling()) return <Skeleton />;
   return (
-    <EmptyState
+    <NoRecordsYet
       icon="business"
       title="No projects yet"
       hint="A project groups the listings of one building or development."
-      action={<Button icon="add" label="Add a project" onPress={addProject} />}
+      add={{ label: 'Add a project', onPress: addProject }}
     />
   );
 }

@@ -1,6 +1,4 @@
 import { ActionMenu } from '@/components/ActionMenu';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { CardList } from '@/components/list/CardList';
 import { countChosen } from '@/components/list/listFilters';
 import { ListHeader } from '@/components/list/ListHeader';
@@ -9,12 +7,10 @@ import { SelectionHeader } from '@/components/list/SelectionHeader';
 import { StatusCounters } from '@/components/list/StatusCounters';
 import { useSelection } from '@/components/list/useSelection';
 import { Page } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
+import { NoRecordsYet } from '@/features/records/NoRecordsYet';
 import { useWarmUpOf } from '@/features/search/warmUp';
 import { SelectionActions } from '@/features/sharing/components/SelectionActions';
-import { ImportButton } from '@/features/transfer/components/ImportButton';
 import { transferActions } from '@/features/transfer/transferActions';
-import { useIsFilling } from '@/sync/hooks';
 import { STATUS_LABELS } from '@domain/labels';
 import { countOf } from '@domain/text/plural';
 import { router } from 'expo-router';
@@ -98,18 +94,13 @@ export function RequestList({ openId }: { openId?: string }) {
 }
 
 export function NoRequestsYet() {
-  if (useIsFilling()) return <Skeleton />;
   return (
-    <EmptyState
+    <NoRecordsYet
       icon="file-tray"
       title="No requests yet — add your first"
       hint="A name and what they are after is enough, with or without a signal."
-      action={
-        <>
-          <Button icon="add" label="Add a request" onPress={addRequest} />
-          <ImportButton kind="request" />
-        </>
-      }
+      add={{ label: 'Add a request', onPress: addRequest }}
+      imports="request"
     />
   );
 }
