@@ -1,10 +1,21 @@
 import { matcherFor } from '@domain/text/search';
+import { joinLists } from './joinLists';
+import { perStretch } from './perStretch';
 
 /** Makes a search over the `searchText` of each item. An empty query finds them all. */
-export function searchBy<Item>(textOf: (item: Item) => string) {
-  return (items: readonly Item[], query: string) => {
-    if (!query.trim()) return items;
-    const matches = matcherFor(query);
-    return items.filter((item) => matches(textOf(item)));
-  };
+export function searchBy<Item extends object>(textOf: (item: Item) => string) {
+  // Laid out side by side, as finding each text again would cost a keystroke more than reading it.
+  const withTexts = perStretch((items: readonly Item[]) => ({ items, texts: items.map(textOf) }));
+
+  const where = (all: readonly Item[], passes: (text: string, item: Item) => boolean) =>
+    joinLists(
+      Array.from(withTexts(all), ({ items, texts }) =>
+        items.filter((item, index) => passes(texts[index] ?? '', item)),
+      ),
+    );
+
+  const search = (all: readonly Item[], query: string) =>
+    query.trim() ? where(all, matcherFor(query)) : all;
+
+  return Object.assign(search, { where, withTexts });
 }

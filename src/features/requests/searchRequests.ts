@@ -1,12 +1,12 @@
-import { customerSearchText } from '@/features/customers/searchCustomers';
+import { searchCustomers } from '@/features/customers/searchCustomers';
 import type { RecordView } from '@/sync/SyncState';
-import { perRecord } from '@/utils/perRecord';
+import { searchBy } from '@/utils/searchBy';
 import { TRANSACTION_LABELS } from '@domain/labels';
 import type { CustomerRequest } from '@domain/records/request';
 import { describeRequest } from '@domain/requests/describeRequest';
-import { matcherFor, searchText } from '@domain/text/search';
+import { searchText, wordTestsFor } from '@domain/text/search';
 
-const ownText = perRecord((request: CustomerRequest) =>
+const searchOwnText = searchBy((request: CustomerRequest) =>
   searchText(
     describeRequest(request),
     TRANSACTION_LABELS[request.transactionType],
@@ -14,25 +14,22 @@ const ownText = perRecord((request: CustomerRequest) =>
   ),
 );
 
-/** Laid out side by side, as finding each text again costs a keystroke more than reading it. */
-const textsIn = perRecord((records: RecordView) =>
-  perRecord((requests: readonly CustomerRequest[]) => ({
-    own: requests.map(ownText),
-    customers: requests.map(({ customerId }) => {
-      const customer = records.get('customer', customerId);
-      return customer && customerSearchText(customer);
-    }),
-  })),
-);
-
-/** Looks in each request and in its customer. */
+/** Each word may be in the request or in its customer. */
 export function searchRequests(
   requests: readonly CustomerRequest[],
   query: string,
   records: RecordView,
 ) {
   if (!query.trim()) return requests;
-  const matches = matcherFor(query);
-  const { own, customers } = textsIn(records)(requests);
-  return requests.filter((_request, index) => matches(own[index] ?? '', customers[index]));
+  const words = wordTestsFor(query).map((isIn) => {
+    const customers = searchCustomers.where(records.list('customer'), isIn);
+    return { isIn, customerIds: new Set(customers.map(({ id }) => id)) };
+  });
+  return searchOwnText.where(requests, (text, request) =>
+    words.every(
+      ({ isIn, customerIds }) =>
+        isIn(text) || (customerIds.size > 0 && customerIds.has(request.customerId)),
+    ),
+  );
 }
+searchRequests.withTexts = searchOwnText.withTexts;

@@ -1,6 +1,6 @@
 import { contactLine } from '@/features/customers/contactLine';
 import { customerName } from '@/features/customers/customerName';
-import { customerSearchText, searchCustomers } from '@/features/customers/searchCustomers';
+import { searchCustomers } from '@/features/customers/searchCustomers';
 import { searchListings, searchProjects } from '@/features/listings/searchListings';
 import { searchRequests } from '@/features/requests/searchRequests';
 import type { RecordView } from '@/sync/SyncState';
@@ -9,9 +9,7 @@ import { isLive, type RecordOf } from '@domain/records';
 import type { Customer } from '@domain/records/customer';
 import type { RequestStatus } from '@domain/records/request';
 import { describeRequest } from '@domain/requests/describeRequest';
-import { fold } from '@domain/text/search';
-import chunk from 'lodash/chunk.js';
-import partition from 'lodash/partition.js';
+import { fold, matcherFor } from '@domain/text/search';
 import { describeNote, searchNotes } from './searchNotes';
 
 export type SearchedType = 'customer' | 'request' | 'listing' | 'project' | 'note';
@@ -25,16 +23,16 @@ export interface Hit {
   status?: RequestStatus;
 }
 
-const RECORDS_PER_STEP = 1000;
+interface Search<Item> {
+  (all: readonly Item[], query: string, records: RecordView): readonly Item[];
+  /** Each step folds the text of some of them, which later searches find ready. */
+  withTexts(all: readonly Item[]): Iterable<unknown>;
+}
 
 function source<Type extends SearchedType>(
   type: Type,
   label: string,
-  search: (
-    all: readonly RecordOf<Type>[],
-    query: string,
-    records: RecordView,
-  ) => readonly RecordOf<Type>[],
+  search: Search<RecordOf<Type>>,
   describe: (
     record: RecordOf<Type>,
     records: RecordView,
@@ -51,13 +49,7 @@ function source<Type extends SearchedType>(
     hitOf,
     find: (records: RecordView, query: string): readonly { id: string }[] =>
       search(records.list(type), query, records),
-    // Any search leaves the folded text of each record, and then of the whole list, remembered.
-    warmUpSteps(records: RecordView) {
-      const all = records.list(type);
-      return [...chunk(all, RECORDS_PER_STEP), all].map(
-        (some) => () => void search(some, '*', records),
-      );
-    },
+    foldTexts: (records: RecordView) => search.withTexts(records.list(type)),
   };
 }
 
@@ -65,12 +57,13 @@ function source<Type extends SearchedType>(
 function searchCustomersByName(customers: readonly Customer[], query: string) {
   const start = fold(query).trim();
   const laterWord = ` ${start}`;
-  const [leading, others] = partition(searchCustomers(customers, query), (customer) => {
-    const text = customerSearchText(customer);
-    return text.startsWith(start) || text.includes(laterWord);
-  });
-  return leading.concat(others);
+  const matches = matcherFor(query);
+  const leads = (text: string) => text.startsWith(start) || text.includes(laterWord);
+  return searchCustomers
+    .where(customers, leads)
+    .concat(searchCustomers.where(customers, (text) => matches(text) && !leads(text)));
 }
+searchCustomersByName.withTexts = searchCustomers.withTexts;
 
 export const SOURCES = [
   source('customer', 'Customers', searchCustomersByName, (customer) => ({

@@ -1,7 +1,6 @@
 import { nameRequest } from '@/features/requests/nameRequest';
 import type { RecordView } from '@/sync/SyncState';
 import { formatDay } from '@/utils/dates';
-import { perRecord } from '@/utils/perRecord';
 import { searchBy } from '@/utils/searchBy';
 import type { Note } from '@domain/records/note';
 import { fold, matcherFor } from '@domain/text/search';
@@ -9,7 +8,7 @@ import { fold, matcherFor } from '@domain/text/search';
 const WORDS_BEFORE = 4;
 const WORDS_SHOWN = 30;
 
-export const searchNotes = searchBy(perRecord(({ text }: Note) => fold(text)));
+export const searchNotes = searchBy(({ text }: Note) => fold(text));
 
 export function describeNote(note: Note, records: RecordView, query: string) {
   const { parentType, parentId, text, createdAt } = note;

@@ -13,7 +13,8 @@ export function useFilteredCustomers() {
     const fits = ({ ownerId, tags }: Customer) =>
       allows(chosen.ownerId, ownerId) &&
       (!chosen.tags?.length || tags.some((tag) => allows(chosen.tags, tag)));
-    return searchCustomers(countChosen(chosen) > 0 ? all.filter(fits) : all, query);
+    const found = searchCustomers(all, query);
+    return countChosen(chosen) > 0 ? found.filter(fits) : found;
   }, [all, chosen, query]);
   return { customers, total: all.length };
 }

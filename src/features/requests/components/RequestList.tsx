@@ -25,7 +25,7 @@ export const addRequest = () => router.push('/requests/new');
 
 export function RequestList({ openId }: { openId?: string }) {
   const filters = useRequestFilters();
-  const warmUp = useWarmUpOf('request');
+  const warmUp = useWarmUpOf('request', 'customer');
   const { requests, total, countByStatus } = useFilteredRequests();
   const selection = useSelection(requests);
   return (

@@ -16,24 +16,20 @@ export function useFilteredRequests() {
   const readsOthers = Boolean(query || chosen.urgency?.length || chosen.order?.length);
   const records = useSelect((view) => (readsOthers ? view : null));
 
-  const filtered = useMemo(() => {
-    let found = all;
+  const ofAnyStatus = useMemo(() => {
+    // Searched first, as it is the whole list whose text is kept ready.
+    let found = records ? searchRequests(all, query, records) : all;
     for (const facet of FIELD_FACETS) {
       if (chosen[facet]?.length)
         found = found.filter((request) => allows(chosen[facet], request[facet]));
     }
-    return found;
-  }, [all, chosen]);
-
-  const ofAnyStatus = useMemo(() => {
-    if (!records) return filtered;
-    let found = searchRequests(filtered, query, records);
+    if (!records) return found;
     if (chosen.urgency?.length) {
       const urgencyOf = urgencyAt(records, now);
       found = found.filter((request) => allows(chosen.urgency, urgencyOf(request)));
     }
     return chosen.order?.length ? Object.values(groupByUrgency(found, records, now)).flat() : found;
-  }, [filtered, chosen, now, query, records]);
+  }, [all, chosen, now, query, records]);
 
   return useMemo(
     () => ({
