@@ -1,4 +1,5 @@
 import { AlertListener } from '@/features/alerts/components/AlertListener';
+import { useEarlyLedgers } from '@/features/performance/hooks/useEarlyLedgers';
 import { useSearchShortcut } from '@/features/search/hooks/useSearchShortcut';
 import { useRoleNews } from '@/features/team/hooks/useRoleNews';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -24,6 +25,7 @@ export function Shell() {
   useRoleNews();
   useSearchShortcut();
   useEarlyIndexes();
+  useEarlyLedgers();
   return (
     <SafeAreaView edges={isWide ? undefined : EDGES_ABOVE_BAR} style={styles.window}>
       <SyncStrip />

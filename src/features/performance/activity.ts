@@ -1,11 +1,14 @@
-import { isWithin, type Span } from '@/components/period/periods';
+import type { Span } from '@/components/period/periods';
 import { isFollowUpOverdue } from '@/features/followUps/followUpState';
 import type { RecordView } from '@/sync/SyncState';
-import { appointmentAward, taskAward, type Award } from '@domain/league/awards';
+import { joinLists } from '@/utils/joinLists';
+import type { Award } from '@domain/league/awards';
 import { REQUEST_STATUSES, type CustomerRequest } from '@domain/records/request';
-import { milestonesOf, movesIn, type Move } from '@domain/requests/milestones';
 import { toInstant } from '@domain/time';
 import groupBy from 'lodash/groupBy.js';
+import memoize from 'lodash/memoize.js';
+import sortedIndexBy from 'lodash/sortedIndexBy.js';
+import { ledgersOf } from './ledgers';
 
 /** One thing that counts towards a member's figures. */
 export interface Entry extends Omit<Award, 'kind'> {
@@ -15,6 +18,8 @@ export interface Entry extends Omit<Award, 'kind'> {
   wait?: number;
   /** For a request that came in: how far it got, as a place in `FUNNEL`. */
   stage?: number;
+  /** For a task not done on time: one that is still open counts only once it is due. */
+  done?: boolean;
 }
 
 export const FUNNEL = REQUEST_STATUSES.filter((status) => status !== 'lost');
@@ -26,79 +31,44 @@ export function activityOf(entries: readonly Entry[]): Activity {
   return (kind) => byKind[kind] ?? [];
 }
 
-/** All that happened in a span. Offers, wins, appointments and tasks count as in the league. */
-export function entriesIn(records: RecordView, span: Span, now: number) {
-  const entries: Entry[] = [];
-  const add = (entry: Entry | undefined) =>
-    entry && isWithin(span, entry.at) && entries.push(entry);
+const KINDS: readonly Entry['kind'][] = [
+  'request',
+  'offer',
+  'won',
+  'lost',
+  'appointment',
+  'task',
+  'lateTask',
+  'overdue',
+];
 
-  for (const request of records.list('request')) {
-    // History is read only for requests that were alive and moving then.
-    if (request.createdAt < span.to && request.updatedAt >= span.from)
-      knownEntries(request, records).forEach(add);
-  }
-  for (const appointment of records.list('appointment')) add(appointmentAward(appointment));
+export const entriesOf = (activity: Activity) => joinLists(KINDS.map((kind) => activity(kind)));
 
+/** All that happened in a span, in the team or for one member, and what is overdue at `now`. */
+export function activityIn(
+  records: RecordView,
+  span: Span,
+  now: number,
+  userId?: string,
+): Activity {
+  const ledgers = [...ledgersOf(records)];
   const instant = toInstant(now);
-  for (const task of records.list('task')) {
-    const { id, assigneeId, dueAt, done } = task;
-    if (dueAt && (done || dueAt < instant))
-      add(taskAward(task) ?? { kind: 'lateTask', recordId: id, userId: assigneeId, at: dueAt });
+
+  function inTeam(kind: Entry['kind']) {
+    const ofKind = ledgers.map((ledger) => ledger[kind] ?? []);
+    if (kind === 'overdue')
+      return joinLists(ofKind).filter(({ request }) => request && isFollowUpOverdue(request, now));
+    const within = joinLists(ofKind.map((entries) => partIn(span, entries)));
+    return kind === 'lateTask' ? within.filter(({ done, at }) => done || at < instant) : within;
   }
-  return entries;
+
+  return memoize((kind) =>
+    userId ? inTeam(kind).filter((entry) => entry.userId === userId) : inTeam(kind),
+  );
 }
 
-/** These are about the present, whatever the period. */
-export const overdueEntries = (records: RecordView, now: number) =>
-  records
-    .list('request')
-    .filter((request) => isFollowUpOverdue(request, now))
-    .map((request) =>
-      entryFor('overdue', request, { userId: request.assigneeId, at: request.followUpAt ?? '' }),
-    );
-
-const entryFor = (
-  kind: Entry['kind'],
-  request: CustomerRequest,
-  { userId, at }: Pick<Move, 'userId' | 'at'>,
-): Entry => ({
-  kind,
-  recordId: request.id,
-  userId,
-  at,
-  request,
-});
-
-// A move makes a new request object, so each request's history is read only once.
-const known = new WeakMap<CustomerRequest, Entry[]>();
-
-function knownEntries(request: CustomerRequest, records: RecordView) {
-  const earlier = known.get(request);
-  if (earlier) return earlier;
-  const moves = movesIn(records.where('historyEvent', 'requestId', request.id));
-  const entries = requestEntries(request, moves);
-  // In a long catch-up, its last move may come a page after the request.
-  if (moves[0]?.to === request.status) known.set(request, entries);
-  return entries;
-}
-
-function requestEntries(request: CustomerRequest, moves: Move[]) {
-  const { importId, assigneeId, createdAt, status } = request;
-  const milestones = milestonesOf(request, moves);
-  const entries: Entry[] = [];
-  for (const kind of ['offer', 'won', 'lost'] as const) {
-    const move = milestones[kind];
-    // What an import brought along did not happen on the day of the import.
-    if (move && (move.from || !importId)) entries.push(entryFor(kind, request, move));
-  }
-  if (importId) return entries;
-
-  const received = entryFor('request', request, { userId: assigneeId, at: createdAt });
-  const contact = moves.findLast(({ to }) => to !== 'new' && to !== 'lost');
-  if (contact?.from) received.wait = Math.max(0, Date.parse(contact.at) - Date.parse(createdAt));
-  const lostFrom = milestones.offer
-    ? 'offer'
-    : moves.find(({ to }) => to !== 'won' && to !== 'lost')?.to;
-  received.stage = REQUEST_STATUSES.indexOf(status === 'lost' ? (lostFrom ?? 'new') : status);
-  return [received, ...entries];
+function partIn({ from, to }: Span, earliestFirst: readonly Entry[]) {
+  const placeOf = (instant: string) =>
+    sortedIndexBy<Pick<Entry, 'at'>>(earliestFirst, { at: instant }, ({ at }) => at);
+  return earliestFirst.slice(placeOf(from), placeOf(to));
 }

@@ -29,6 +29,9 @@ const shareAmong = (behind: Figure['behind'], counts: (entry: Entry) => boolean)
   behind,
 });
 
+const contacted = (activity: Activity) =>
+  activity('request').filter(({ wait }) => wait !== undefined);
+
 export const FIGURES = {
   requests: {
     label: 'Requests',
@@ -42,9 +45,9 @@ export const FIGURES = {
     short: 'First contact',
     icon: 'stopwatch',
     tone: 'purple',
-    measure: (activity) => medianOf(activity('request').flatMap(({ wait }) => wait ?? [])),
+    measure: (activity) => medianOf(contacted(activity).map(({ wait = 0 }) => wait)),
     format: formatWait,
-    behind: (activity) => activity('request').filter(({ wait }) => wait !== undefined),
+    behind: contacted,
     lowerIsBetter: true,
   },
   appointments: {
@@ -69,7 +72,7 @@ export const FIGURES = {
     icon: 'trending-up',
     tone: 'green',
     ...shareAmong(
-      (activity) => [...activity('won'), ...activity('lost')],
+      (activity) => activity('won').concat(activity('lost')),
       ({ kind }) => kind === 'won',
     ),
   },
@@ -79,7 +82,7 @@ export const FIGURES = {
     icon: 'checkmark-circle',
     tone: 'teal',
     ...shareAmong(
-      (activity) => [...activity('lateTask'), ...activity('task')],
+      (activity) => activity('lateTask').concat(activity('task')),
       ({ kind }) => kind === 'task',
     ),
   },

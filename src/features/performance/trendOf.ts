@@ -13,7 +13,7 @@ const YEARS = { unit: 'year', format: 'YYYY' } as const;
 export function trendOf(entries: readonly Entry[], span: Span) {
   const days = moment(span.to).diff(span.from, 'days');
   const step = STEPS.find(({ upToDays }) => days <= upToDays) ?? YEARS;
-  const parts = [];
+  const parts: (Span & { label: string; entries: Entry[] })[] = [];
   for (let from = span.from; from < span.to;) {
     const next = moment(from)
       .add(1, step.unit)
@@ -21,10 +21,18 @@ export function trendOf(entries: readonly Entry[], span: Span) {
       .toISOString();
     const part = { from, to: next < span.to ? next : span.to };
     parts.push({
+      ...part,
       label: 'format' in step ? moment(from).format(step.format) : formatSpan(part),
-      entries: entries.filter(({ at }) => isWithin(part, at)),
+      entries: [],
     });
     from = next;
+  }
+
+  let part = parts[0];
+  for (const entry of entries) {
+    // Neighbours mostly fall in the same part.
+    if (!part || !isWithin(part, entry.at)) part = parts.find((other) => isWithin(other, entry.at));
+    part?.entries.push(entry);
   }
   return parts;
 }

@@ -5,21 +5,21 @@ import { memberName } from '@/sync/hooks';
 import { router } from 'expo-router';
 import groupBy from 'lodash/groupBy.js';
 import { useMemo } from 'react';
-import { activityOf } from '../activity';
+import { activityOf, entriesOf } from '../activity';
 import { FIGURES } from '../figures';
 import type { Performance } from '../hooks/usePerformance';
 import { figureColumn, nameColumn } from '../tableColumns';
 
-export function MemberTable({ performance: { entries, records } }: { performance: Performance }) {
+export function MemberTable({ performance: { activity, records } }: { performance: Performance }) {
   const rows = useMemo(() => {
-    const byMember = groupBy(entries, 'userId');
+    const byMember = groupBy(entriesOf(activity), 'userId');
     for (const { id } of records.list('user')) byMember[id] ??= [];
     return Object.entries(byMember).map(([id, own]) => ({
       id,
       name: memberName(records, id),
       activity: activityOf(own),
     }));
-  }, [entries, records]);
+  }, [activity, records]);
 
   return (
     <Card>

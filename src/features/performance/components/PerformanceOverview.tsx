@@ -9,7 +9,7 @@ import { formatPart } from '@/utils/figures';
 import { groupByWording } from '@/utils/groupByWording';
 import { STATUS_LABELS } from '@domain/labels';
 import { StyleSheet } from 'react-native';
-import { FUNNEL, type Entry } from '../activity';
+import { entriesOf, FUNNEL, type Entry } from '../activity';
 import { FIGURES } from '../figures';
 import type { Performance } from '../hooks/usePerformance';
 import { listEntries } from '../listEntries';
@@ -17,7 +17,8 @@ import { FigureTiles } from './FigureTiles';
 import { TrendCard } from './TrendCard';
 
 export function PerformanceOverview({ performance }: { performance: Performance }) {
-  const { activity, entries } = performance;
+  const { activity } = performance;
+  const entries = entriesOf(activity);
   return (
     <>
       {entries.length > 0 && (

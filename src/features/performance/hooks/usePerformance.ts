@@ -3,7 +3,7 @@ import { useNow } from '@/hooks/useNow';
 import { useIsFilling, useMe, useRecords } from '@/sync/hooks';
 import { isLead } from '@domain/access';
 import { useMemo } from 'react';
-import { activityOf, entriesIn, overdueEntries, type Entry } from '../activity';
+import { activityIn } from '../activity';
 import { usePeriodChoice } from './usePeriodChoice';
 
 export type Performance = NonNullable<ReturnType<typeof usePerformance>>;
@@ -19,15 +19,11 @@ export function usePerformance(memberId?: string) {
 
   return useMemo(() => {
     if (isFilling) return null;
-    const theirs = (all: Entry[]) =>
-      userId ? all.filter((entry) => entry.userId === userId) : all;
-    const entries = theirs([...entriesIn(records, period, now), ...overdueEntries(records, now)]);
     return {
       records,
       period,
-      entries,
-      activity: activityOf(entries),
-      previous: period.previous && activityOf(theirs(entriesIn(records, period.previous, now))),
+      activity: activityIn(records, period, now, userId),
+      previous: period.previous && activityIn(records, period.previous, now, userId),
     };
   }, [isFilling, records, period, userId, now]);
 }

@@ -1,0 +1,31 @@
+import { REQUEST_STATUSES, type CustomerRequest } from '@domain/records/request';
+import { milestonesOf, type Move } from '@domain/requests/milestones';
+import type { Entry } from './activity';
+
+/** What one request adds to the figures. Offers and wins count as in the league. */
+export function requestEntries(request: CustomerRequest, moves: readonly Move[]) {
+  const { id, importId, assigneeId, createdAt, status, followUpAt } = request;
+  const entries: Entry[] = [];
+  const add = (kind: Entry['kind'], userId: string, at: string, wait?: number, stage?: number) =>
+    entries.push({ kind, recordId: id, userId, at, request, wait, stage });
+
+  if (followUpAt) add('overdue', assigneeId, followUpAt);
+  const milestones = milestonesOf(request, moves);
+  for (const kind of ['offer', 'won', 'lost'] as const) {
+    const move = milestones[kind];
+    // What an import brought along did not happen on the day of the import.
+    if (move && (move.from || !importId)) add(kind, move.userId, move.at);
+  }
+  if (importId) return entries;
+
+  const contact = moves.findLast(({ to }) => to !== 'new' && to !== 'lost');
+  const wait = contact?.from
+    ? Math.max(0, Date.parse(contact.at) - Date.parse(createdAt))
+    : undefined;
+  const lostFrom = milestones.offer
+    ? 'offer'
+    : moves.find(({ to }) => to !== 'won' && to !== 'lost')?.to;
+  const stage = REQUEST_STATUSES.indexOf(status === 'lost' ? (lostFrom ?? 'new') : status);
+  add('request', assigneeId, createdAt, wait, stage);
+  return entries;
+}
