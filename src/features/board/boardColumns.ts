@@ -1,4 +1,5 @@
-import { groupByStatus } from '@/features/requests/groupByStatus';
+import { groupStretchesByStatus } from '@/features/requests/groupByStatus';
+import { joinLists } from '@/utils/joinLists';
 import { perRecord } from '@/utils/perRecord';
 import {
   REQUEST_STATUSES,
@@ -18,14 +19,20 @@ export interface StatusColumn {
 
 /** What changed from `since` on comes first, so that a moved card lands where it can be seen. */
 export function boardColumns(requests: readonly CustomerRequest[], since: string): StatusColumn[] {
-  const byStatus = groupByStatus(requests);
+  const stretches = [...groupStretchesByStatus(requests)];
+  const freshAndRest = (part: CustomerRequest[]) =>
+    summaryOf(part).lastChange >= since
+      ? partition(part, ({ updatedAt }) => updatedAt >= since)
+      : ([[], part] as const);
+
   return REQUEST_STATUSES.map((status) => {
-    const held = byStatus[status];
-    const [fresh, rest] = partition(held, ({ updatedAt }) => updatedAt >= since);
+    const parts = stretches.map((groups) => groups[status]);
+    const split = parts.map(freshAndRest);
+    const fresh = sortBy(joinLists(split.map(([changed]) => changed)), 'updatedAt').reverse();
     return {
       status,
-      requests: sortBy(fresh, 'updatedAt').reverse().concat(rest),
-      value: describeValue(held),
+      requests: joinLists([fresh, ...split.map(([, rest]) => rest)]),
+      value: describeValue(parts),
     };
   });
 }
@@ -33,13 +40,25 @@ export function boardColumns(requests: readonly CustomerRequest[], since: string
 const valueOf = ({ status, closingPrice, budgetMax, budgetMin }: CustomerRequest) =>
   (status === 'won' ? closingPrice : null) ?? budgetMax ?? budgetMin;
 
-const describeValue = perRecord((requests: readonly CustomerRequest[]) => {
+const addTo = (totals: Map<string, number>, currency: string, amount: number) =>
+  totals.set(currency, (totals.get(currency) ?? 0) + amount);
+
+const summaryOf = perRecord((requests: readonly CustomerRequest[]) => {
   const totals = new Map<string, number>();
+  let lastChange = '';
   for (const request of requests) {
     const value = valueOf(request);
-    if (value) totals.set(request.currency, (totals.get(request.currency) ?? 0) + value);
+    if (value) addTo(totals, request.currency, value);
+    if (request.updatedAt > lastChange) lastChange = request.updatedAt;
   }
+  return { totals, lastChange };
+});
+
+function describeValue(parts: readonly CustomerRequest[][]) {
+  const totals = new Map<string, number>();
+  for (const part of parts)
+    summaryOf(part).totals.forEach((amount, currency) => addTo(totals, currency, amount));
   return sortBy([...totals], ([currency]) => currency)
     .map(([currency, total]) => formatShortMoney(total, currency))
     .join(' · ');
-});
+}

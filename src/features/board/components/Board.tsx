@@ -18,7 +18,7 @@ export function Board({ columns }: { columns: readonly StatusColumn[] }) {
   const isWide = useIsWide();
   const { scroller, scrollProps, scroll } = useBoardScroll();
   const { frame, handlers, held, target, heldStyle } = useCardDrag(scroll);
-  const drawn = useRisingCount(Math.ceil(scroll.width / scroll.columnWidth), columns.length);
+  const drawn = useRisingCount(Math.floor(scroll.width / scroll.columnWidth), columns.length);
   return (
     <>
       {!isWide && (
@@ -61,7 +61,7 @@ export function Board({ columns }: { columns: readonly StatusColumn[] }) {
   );
 }
 
-/** Columns out of view are filled one by one, so that a touch never waits for them all. */
+/** Columns that are not wholly in view are filled one by one, so a touch never waits for all. */
 function useRisingCount(from: number, to: number) {
   const [count, setCount] = useState(from);
   useEffect(() => {
