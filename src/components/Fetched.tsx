@@ -6,12 +6,17 @@ import { Skeleton } from './Skeleton';
 
 interface Props<Data> {
   query: UseQueryResult<Data>;
+  meanwhile?: ReactNode;
   children(data: Data): ReactNode;
 }
 
 /** Shows what only the server knows, or why it cannot. */
-export function Fetched<Data>({ query, children }: Props<Data>) {
-  if (query.isPending) return <Skeleton cards={2} />;
+export function Fetched<Data>({
+  query,
+  meanwhile = <Skeleton cards={2} />,
+  children,
+}: Props<Data>) {
+  if (query.isPending) return meanwhile;
   if (query.isSuccess) return children(query.data);
   return (
     <EmptyState
