@@ -1,5 +1,4 @@
 import { PillTabs } from '@/components/PillTabs';
-import { useIsWide } from '@/hooks/useIsWide';
 import { GUTTER, RADIUS, SHADOW } from '@/theme/metrics';
 import { STATUS_LABELS } from '@domain/labels';
 import { REQUEST_STATUSES } from '@domain/records/request';
@@ -15,13 +14,12 @@ import { BoardColumn, CARD_INSET } from './BoardColumn';
 const PAUSE_BETWEEN_COLUMNS = 60;
 
 export function Board({ columns }: { columns: readonly StatusColumn[] }) {
-  const isWide = useIsWide();
   const { scroller, scrollProps, scroll } = useBoardScroll();
   const { frame, handlers, held, target, heldStyle } = useCardDrag(scroll);
   const drawn = useRisingCount(Math.floor(scroll.width / scroll.columnWidth), columns.length);
   return (
     <>
-      {!isWide && (
+      {!scroll.showsAll && (
         <View style={styles.tabs}>
           <PillTabs
             tabs={columns.map(({ status, requests }) => ({
@@ -34,7 +32,11 @@ export function Board({ columns }: { columns: readonly StatusColumn[] }) {
           />
         </View>
       )}
-      <View ref={frame} collapsable={false} style={[styles.frame, isWide && styles.wideFrame]}>
+      <View
+        ref={frame}
+        collapsable={false}
+        style={[styles.frame, scroll.showsAll && styles.wideFrame]}
+      >
         <ScrollView ref={scroller} {...scrollProps}>
           {columns.map((column, index) => (
             <BoardColumn

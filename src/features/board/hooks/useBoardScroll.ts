@@ -1,4 +1,3 @@
-import { useIsWide } from '@/hooks/useIsWide';
 import { GUTTER } from '@/theme/metrics';
 import { REQUEST_STATUSES } from '@domain/records/request';
 import clamp from 'lodash/clamp.js';
@@ -11,18 +10,21 @@ const COLUMNS = REQUEST_STATUSES.length;
 const NARROW_COLUMN = 290;
 // Enough of each neighbour shows to say that there is more, and to drop a card on.
 const NEIGHBOURS = 80;
+// In a narrower window, six columns beside the rail would cut names and prices short.
+const ALL_IN_VIEW_FROM = 1080;
 
 export type BoardScroll = ReturnType<typeof useBoardScroll>['scroll'];
 
 /** Lays the columns out: all in view on a wide screen, one at a time in the middle of a phone. */
 export function useBoardScroll() {
-  const isWide = useIsWide();
-  const [width, setWidth] = useState(useWindowDimensions().width);
+  const windowWidth = useWindowDimensions().width;
+  const showsAll = windowWidth >= ALL_IN_VIEW_FROM;
+  const [width, setWidth] = useState(windowWidth);
   const [current, setCurrent] = useState(0);
   const scroller = useRef<ScrollView>(null);
   const offset = useRef(0);
 
-  const columnWidth = isWide
+  const columnWidth = showsAll
     ? Math.floor((width - 2 * GUTTER + COLUMN_GAP) / COLUMNS) - COLUMN_GAP
     : Math.min(NARROW_COLUMN, width - NEIGHBOURS);
   const pitch = columnWidth + COLUMN_GAP;
@@ -58,5 +60,9 @@ export function useBoardScroll() {
     if (x !== undefined) scroller.current?.scrollTo({ x });
   }
 
-  return { scroller, scrollProps, scroll: { width, columnWidth, current, columnAt, show, step } };
+  return {
+    scroller,
+    scrollProps,
+    scroll: { showsAll, width, columnWidth, current, columnAt, show, step },
+  };
 }
