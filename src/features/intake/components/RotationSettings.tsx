@@ -1,7 +1,9 @@
 import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
 import { pickOption } from '@/components/pickOption';
 import { Row, RowGroup, SwitchRow } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { MemberList } from '@/features/team/components/MemberList';
 import { useMembers, useSave, useTeam } from '@/sync/hooks';
 import { edits } from '@domain/sync/edits';
 import { countOf } from '@domain/text/plural';
@@ -39,19 +41,20 @@ export function RotationSettings() {
           onPress={pickWait}
         />
       </RowGroup>
-      <RowGroup title="Who takes a turn">
-        {members.map(({ id, name }) => (
-          <SwitchRow
-            key={id}
-            leading={<Avatar name={name} size={36} />}
-            title={name}
-            value={!team.outOfRotation.includes(id)}
-            onChange={(takesTurn) =>
-              save(edits[takesTurn ? 'remove' : 'add']('team', team.id, { outOfRotation: [id] }))
-            }
-          />
-        ))}
-      </RowGroup>
+      <Card title="Who takes a turn">
+        <MemberList members={members}>
+          {({ id, name }) => (
+            <SwitchRow
+              leading={<Avatar name={name} size={36} />}
+              title={name}
+              value={!team.outOfRotation.includes(id)}
+              onChange={(takesTurn) =>
+                save(edits[takesTurn ? 'remove' : 'add']('team', team.id, { outOfRotation: [id] }))
+              }
+            />
+          )}
+        </MemberList>
+      </Card>
       <Text variant="secondary" ink="supporting">
         A customer with an open request goes to that request’s agent. With nobody switched on,
         entries go to a lead.
