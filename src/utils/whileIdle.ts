@@ -1,7 +1,7 @@
 const LONGEST_TURN = 6;
 
 // Safari has no idle callbacks.
-const whenIdle = (work: () => void) =>
+export const whenIdle = (work: () => void) =>
   typeof requestIdleCallback === 'function' ? requestIdleCallback(work) : setTimeout(work);
 
 /** Works through `steps` in turns too short to hold up a touch. Returns a function that stops it. */

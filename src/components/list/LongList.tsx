@@ -1,3 +1,4 @@
+import { whenIdle } from '@/utils/whileIdle';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useState, type Ref } from 'react';
 import { ListCell } from './ListCell';
@@ -30,7 +31,8 @@ export function LongList<Item>({
       onEndReachedThreshold={4}
       overrideProps={FIRST_BATCH}
       drawDistance={isShown ? drawDistance : 0}
-      onLoad={() => setShown(true)}
+      // Rows out of view wait until the screen has nothing more pressing to do.
+      onLoad={() => whenIdle(() => setShown(true))}
     />
   );
 }
