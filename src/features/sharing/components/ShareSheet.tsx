@@ -10,8 +10,8 @@ import { isLead } from '@domain/access';
 import type { CustomerRequest } from '@domain/records/request';
 import type { Member } from '@domain/records/user';
 import { countOf } from '@domain/text/plural';
-import { useMemo } from 'react';
-import { useController } from 'react-hook-form';
+import { memo, useMemo } from 'react';
+import { useController, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { latestOf, shareEdits, tallyPeople } from '../sharingEdits';
 import { AloneNotice } from './AloneNotice';
@@ -31,10 +31,8 @@ function ShareSheet({
   requests: readonly CustomerRequest[];
   close: Close<true>;
 }) {
-  const members = useMembers();
   const readRecords = useReadRecords();
   const saveMany = useSaveMany();
-  const tallyOf = useMemo(() => tallyPeople(requests), [requests]);
 
   const form = useZodForm(schema, { decided: {} }, async ({ decided }) => {
     const changes = shareEdits(latestOf(requests, readRecords()), decided);
@@ -42,9 +40,32 @@ function ShareSheet({
     close(true);
     if (changes.length > 0) toast.success('Sharing updated');
   });
+  return (
+    <FormSheet
+      title={`Share ${requests.length > 1 ? countOf(requests.length, 'request') : 'request'}`}
+      form={{ ...form, isDirty: false }}
+      onClose={close}
+    >
+      <Text ink="supporting">Those you tick can view, edit and add notes, and get alerts.</Text>
+      <AloneNotice />
+      <Sharers control={form.control} requests={requests} />
+    </FormSheet>
+  );
+}
+
+/** Kept apart from the form, which is redrawn twice on its way to saving. */
+const Sharers = memo(function Sharers({
+  control,
+  requests,
+}: {
+  control: Control<z.infer<typeof schema>>;
+  requests: readonly CustomerRequest[];
+}) {
+  const members = useMembers();
+  const tallyOf = useMemo(() => tallyPeople(requests), [requests]);
   const {
     field: { value: decided, onChange },
-  } = useController({ control: form.control, name: 'decided' });
+  } = useController({ control, name: 'decided' });
 
   function choiceFor(member: Member) {
     const { shared, shareable } = tallyOf(member.id);
@@ -66,16 +87,8 @@ function ShareSheet({
   }
 
   return (
-    <FormSheet
-      title={`Share ${requests.length > 1 ? countOf(requests.length, 'request') : 'request'}`}
-      form={{ ...form, isDirty: false }}
-      onClose={close}
-    >
-      <Text ink="supporting">Those you tick can view, edit and add notes, and get alerts.</Text>
-      <AloneNotice />
-      <MemberList role="group" aria-label="Shared with" members={members}>
-        {choiceFor}
-      </MemberList>
-    </FormSheet>
+    <MemberList role="group" aria-label="Shared with" members={members}>
+      {choiceFor}
+    </MemberList>
   );
-}
+});
