@@ -7,10 +7,10 @@ export function searchBy<Item extends object>(textOf: (item: Item) => string) {
   // Laid out side by side, as finding each text again would cost a keystroke more than reading it.
   const withTexts = perStretch((items: readonly Item[]) => ({ items, texts: items.map(textOf) }));
 
-  const where = (all: readonly Item[], passes: (text: string, item: Item) => boolean) =>
+  const where = (all: readonly Item[], passes: (text: string) => boolean) =>
     joinLists(
       Array.from(withTexts(all), ({ items, texts }) =>
-        items.filter((item, index) => passes(texts[index] ?? '', item)),
+        items.filter((_item, index) => passes(texts[index] ?? '')),
       ),
     );
 

@@ -1,19 +1,23 @@
+import pull from 'lodash/pull.js';
+
 const LONGEST_TURN = 6;
 
 // Safari has no idle callbacks.
 export const whenIdle = (work: () => void) =>
   typeof requestIdleCallback === 'function' ? requestIdleCallback(work) : setTimeout(work);
 
+/** The latest goes first, as it follows from what the user did last. */
+const jobs: Iterator<unknown>[] = [];
+
 /** Works through `steps` in turns too short to hold up a touch. Returns a function that stops it. */
 export function whileIdle(steps: Iterator<unknown>) {
-  let isOver = false;
-  function takeTurn() {
-    const end = performance.now() + LONGEST_TURN;
-    while (!isOver && performance.now() < end) isOver = Boolean(steps.next().done);
-    if (!isOver) whenIdle(takeTurn);
-  }
+  jobs.unshift(steps);
   whenIdle(takeTurn);
-  return () => {
-    isOver = true;
-  };
+  return () => void pull(jobs, steps);
+}
+
+function takeTurn() {
+  const end = performance.now() + LONGEST_TURN;
+  while (jobs[0] && performance.now() < end) if (jobs[0].next().done) jobs.shift();
+  if (jobs[0]) whenIdle(takeTurn);
 }
