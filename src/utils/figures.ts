@@ -7,7 +7,7 @@ export const NO_FIGURE = '–';
 export const shareOf = (part: number, whole: number) => (whole > 0 ? part / whole : null);
 
 export function medianOf(values: readonly number[]) {
-  const sorted = Float64Array.from(values).sort();
+  const sorted = new Float64Array(values).sort();
   const [low, high] = [sorted[(sorted.length - 1) >> 1], sorted[sorted.length >> 1]];
   return low === undefined || high === undefined ? null : (low + high) / 2;
 }

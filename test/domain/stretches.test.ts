@@ -116,10 +116,10 @@ function recount(records, span) {
           at: task.dueAt,
         },
     );
-  return [...ofRequests, ...ofTasks, ...records.list('appointment').map(appointmentAward)].filter(
-    (entry) =>
-      entry?.kind === 'overdue'
-        ? isFollowUpOverdue(entry.request, NOW)
-        : entry && isWithin(span, entry.at),
+  const others = [...ofTasks, ...records.list('appointment').map(appointmentAward)]
+    .filter(Boolean)
+    .map((award) => ({ ...award, at: Date.parse(award.at) }));
+  return [...ofRequests, ...others].filter(({ kind, request, at }) =>
+    kind === 'overdue' ? isFollowUpOverdue(request, NOW) : isWithin(span, toInstant(at)),
   );
 }

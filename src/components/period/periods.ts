@@ -1,9 +1,9 @@
 import moment, { type Moment } from 'moment';
 
 /** Instants: `from` is in it, `to` is not. */
-export interface Span {
-  from: string;
-  to: string;
+export interface Span<Time = string> {
+  from: Time;
+  to: Time;
 }
 
 export interface Period extends Span {
@@ -30,7 +30,13 @@ export type PeriodChoice = keyof typeof PRESET_LABELS | DayRange;
 
 const DAYS = { week: 7, month: 30, quarter: 90 };
 
-export const isWithin = ({ from, to }: Span, at: string) => at >= from && at < to;
+export const isWithin = <Time>({ from, to }: Span<Time>, at: Time) => at >= from && at < to;
+
+/** The span in milliseconds. */
+export const timesOf = ({ from, to }: Span): Span<number> => ({
+  from: from ? Date.parse(from) : -Infinity,
+  to: Date.parse(to),
+});
 
 /** Whole days in the device's zone. A month or year so far is compared with as much of the last. */
 export function periodFor(choice: PeriodChoice, now: number): Period {

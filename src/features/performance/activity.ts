@@ -1,23 +1,28 @@
-import type { Span } from '@/components/period/periods';
+import { timesOf, type Span } from '@/components/period/periods';
 import { isFollowUpOverdue } from '@/features/followUps/followUpState';
 import type { RecordView } from '@/sync/SyncState';
 import { joinLists } from '@/utils/joinLists';
 import type { Award } from '@domain/league/awards';
 import { REQUEST_STATUSES, type CustomerRequest } from '@domain/records/request';
-import { toInstant } from '@domain/time';
 import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
+import min from 'lodash/min.js';
 import sortedIndexBy from 'lodash/sortedIndexBy.js';
+import sumBy from 'lodash/sumBy.js';
 import { ledgersOf } from './ledgers';
 
 /** One thing that counts towards a member's figures. */
-export interface Entry extends Omit<Award, 'kind'> {
+export interface Entry extends Omit<Award, 'kind' | 'at'> {
   kind: Award['kind'] | 'lost' | 'lateTask' | 'overdue';
+  /** In milliseconds, which compare many times faster than text. */
+  at: number;
   request?: CustomerRequest;
   /** For a request that came in: how long it waited for a first contact, if it has had one. */
   wait?: number;
   /** For a request that came in: how far it got, as a place in `FUNNEL`. */
   stage?: number;
+  /** For a loss: the request's, copied to be at hand when thousands are grouped. */
+  reason?: string | null;
   /** For a task not done on time: one that is still open counts only once it is due. */
   done?: boolean;
 }
@@ -44,31 +49,32 @@ const KINDS: readonly Entry['kind'][] = [
 
 export const entriesOf = (activity: Activity) => joinLists(KINDS.map((kind) => activity(kind)));
 
+export const countAll = (activity: Activity) => sumBy(KINDS, (kind) => activity(kind).length);
+
 /** All that happened in a span, in the team or for one member, and what is overdue at `now`. */
-export function activityIn(
-  records: RecordView,
-  span: Span,
-  now: number,
-  userId?: string,
-): Activity {
+export function activityIn(records: RecordView, span: Span, now: number, userId?: string) {
   const ledgers = [...ledgersOf(records)];
-  const instant = toInstant(now);
+  const times = timesOf(span);
 
-  function inTeam(kind: Entry['kind']) {
-    const ofKind = ledgers.map((ledger) => ledger[kind] ?? []);
+  function counted(kind: Entry['kind'], entries: Entry[] = []) {
     if (kind === 'overdue')
-      return joinLists(ofKind).filter(({ request }) => request && isFollowUpOverdue(request, now));
-    const within = joinLists(ofKind.map((entries) => partIn(span, entries)));
-    return kind === 'lateTask' ? within.filter(({ done, at }) => done || at < instant) : within;
+      return entries.filter(({ request }) => request && isFollowUpOverdue(request, now));
+    const within = partIn(times, entries);
+    return kind === 'lateTask' ? within.filter(({ done, at }) => done || at < now) : within;
   }
-
-  return memoize((kind) =>
-    userId ? inTeam(kind).filter((entry) => entry.userId === userId) : inTeam(kind),
+  const theirs = (entries: Entry[]) =>
+    userId ? entries.filter((entry) => entry.userId === userId) : entries;
+  const partsOf = memoize((kind: Entry['kind']) =>
+    ledgers.map((ledger) => theirs(counted(kind, ledger[kind]))),
   );
+
+  const activity: Activity = memoize((kind) => joinLists(partsOf(kind)));
+  const earliest = () => min(KINDS.flatMap((kind) => partsOf(kind).map(([first]) => first?.at)));
+  return Object.assign(activity, { earliest });
 }
 
-function partIn({ from, to }: Span, earliestFirst: readonly Entry[]) {
-  const placeOf = (instant: string) =>
-    sortedIndexBy<Pick<Entry, 'at'>>(earliestFirst, { at: instant }, ({ at }) => at);
+function partIn({ from, to }: Span<number>, earliestFirst: readonly Entry[]) {
+  const placeOf = (time: number) =>
+    sortedIndexBy<Pick<Entry, 'at'>>(earliestFirst, { at: time }, ({ at }) => at);
   return earliestFirst.slice(placeOf(from), placeOf(to));
 }

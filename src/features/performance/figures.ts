@@ -22,11 +22,11 @@ const counting = (kind: Entry['kind']) => ({
   behind: (activity: Activity) => activity(kind),
 });
 
-const shareAmong = (behind: Figure['behind'], counts: (entry: Entry) => boolean) => ({
+const successRate = (success: Entry['kind'], failure: Entry['kind']) => ({
   measure: (activity: Activity) =>
-    shareOf(behind(activity).filter(counts).length, behind(activity).length),
+    shareOf(activity(success).length, activity(success).length + activity(failure).length),
   format: formatShare,
-  behind,
+  behind: (activity: Activity) => activity(success).concat(activity(failure)),
 });
 
 const contacted = (activity: Activity) =>
@@ -71,20 +71,14 @@ export const FIGURES = {
     short: 'Conversion',
     icon: 'trending-up',
     tone: 'green',
-    ...shareAmong(
-      (activity) => activity('won').concat(activity('lost')),
-      ({ kind }) => kind === 'won',
-    ),
+    ...successRate('won', 'lost'),
   },
   tasks: {
     label: 'Tasks on time',
     short: 'Tasks on time',
     icon: 'checkmark-circle',
     tone: 'teal',
-    ...shareAmong(
-      (activity) => activity('lateTask').concat(activity('task')),
-      ({ kind }) => kind === 'task',
-    ),
+    ...successRate('task', 'lateTask'),
   },
   overdue: {
     label: 'Overdue follow-ups',

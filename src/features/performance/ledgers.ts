@@ -1,6 +1,6 @@
 import type { RecordView } from '@/sync/SyncState';
 import { perStretch } from '@/utils/perStretch';
-import { appointmentAward, taskAward } from '@domain/league/awards';
+import { appointmentAward, taskAward, type Award } from '@domain/league/awards';
 import type { Appointment } from '@domain/records/appointment';
 import type { CustomerRequest } from '@domain/records/request';
 import type { Task } from '@domain/records/task';
@@ -21,14 +21,14 @@ export function* ledgersOf(records: RecordView) {
 
 function ledgerOf(entries: readonly Entry[]): Ledger {
   const byKind = groupBy(entries, ({ kind }) => kind);
-  for (const ofKind of Object.values(byKind)) ofKind.sort(earliestFirst);
+  for (const ofKind of Object.values(byKind)) ofKind.sort((a, b) => a.at - b.at);
   return byKind;
 }
 
-const earliestFirst = (a: Entry, b: Entry) => (a.at < b.at ? -1 : Number(a.at > b.at));
+const entryFor = (award: Award | undefined) => award && { ...award, at: Date.parse(award.at) };
 
 const appointmentLedgers = perStretch((visits: readonly Appointment[]) =>
-  ledgerOf(visits.flatMap((visit) => appointmentAward(visit) ?? [])),
+  ledgerOf(visits.flatMap((visit) => entryFor(appointmentAward(visit)) ?? [])),
 );
 
 const taskLedgers = perStretch((tasks: readonly Task[]) =>
@@ -37,7 +37,13 @@ const taskLedgers = perStretch((tasks: readonly Task[]) =>
       const { id, assigneeId, dueAt, done } = task;
       if (!dueAt) return [];
       return (
-        taskAward(task) ?? { kind: 'lateTask', recordId: id, userId: assigneeId, at: dueAt, done }
+        entryFor(taskAward(task)) ?? {
+          kind: 'lateTask',
+          recordId: id,
+          userId: assigneeId,
+          at: Date.parse(dueAt),
+          done,
+        }
       );
     }),
   ),

@@ -1,4 +1,4 @@
-import { formatSpan, isWithin, type Span } from '@/components/period/periods';
+import { formatSpan, isWithin, timesOf, type Span } from '@/components/period/periods';
 import moment from 'moment';
 import type { Entry } from './activity';
 
@@ -13,7 +13,7 @@ const YEARS = { unit: 'year', format: 'YYYY' } as const;
 export function trendOf(entries: readonly Entry[], span: Span) {
   const days = moment(span.to).diff(span.from, 'days');
   const step = STEPS.find(({ upToDays }) => days <= upToDays) ?? YEARS;
-  const parts: (Span & { label: string; entries: Entry[] })[] = [];
+  const parts: (Span<number> & { label: string; entries: Entry[] })[] = [];
   for (let from = span.from; from < span.to;) {
     const next = moment(from)
       .add(1, step.unit)
@@ -21,7 +21,7 @@ export function trendOf(entries: readonly Entry[], span: Span) {
       .toISOString();
     const part = { from, to: next < span.to ? next : span.to };
     parts.push({
-      ...part,
+      ...timesOf(part),
       label: 'format' in step ? moment(from).format(step.format) : formatSpan(part),
       entries: [],
     });

@@ -7,9 +7,10 @@ import { Text } from '@/components/Text';
 import { STATUS_LOOK } from '@/features/requests/statusLook';
 import { formatPart } from '@/utils/figures';
 import { groupByWording } from '@/utils/groupByWording';
+import { joinLists } from '@/utils/joinLists';
 import { STATUS_LABELS } from '@domain/labels';
 import { StyleSheet } from 'react-native';
-import { entriesOf, FUNNEL, type Entry } from '../activity';
+import { countAll, FUNNEL, type Entry } from '../activity';
 import { FIGURES } from '../figures';
 import type { Performance } from '../hooks/usePerformance';
 import { listEntries } from '../listEntries';
@@ -18,13 +19,11 @@ import { TrendCard } from './TrendCard';
 
 export function PerformanceOverview({ performance }: { performance: Performance }) {
   const { activity } = performance;
-  const entries = entriesOf(activity);
+  const total = countAll(activity);
   return (
     <>
-      {entries.length > 0 && (
-        <FigureTiles figures={Object.values(FIGURES)} performance={performance} />
-      )}
-      {entries.length === activity('overdue').length ? (
+      {total > 0 && <FigureTiles figures={Object.values(FIGURES)} performance={performance} />}
+      {total === activity('overdue').length ? (
         <EmptyState
           icon="bar-chart"
           title="Nothing happened in this period"
@@ -50,8 +49,10 @@ const barFor = (label: string, entries: Entry[]) => ({
 });
 
 function FunnelCard({ received }: { received: Entry[] }) {
+  const stoppedAt = FUNNEL.map((): Entry[] => []);
+  for (const entry of received) stoppedAt[entry.stage ?? 0]?.push(entry);
   const bars = FUNNEL.map((status, index) => {
-    const reached = received.filter(({ stage = 0 }) => stage >= index);
+    const reached = joinLists(stoppedAt.slice(index));
     return {
       ...barFor(index === 0 ? 'Received' : STATUS_LABELS[status], reached),
       text: formatPart(reached.length, received.length),
@@ -73,7 +74,7 @@ function FunnelCard({ received }: { received: Entry[] }) {
 const REASONS_SHOWN = 5;
 
 function LostReasonsCard({ losses }: { losses: Entry[] }) {
-  const reasons = groupByWording(losses, ({ request }) => request?.lostReason ?? '');
+  const reasons = groupByWording(losses, ({ reason }) => reason ?? '');
   const slices = reasons.slice(0, REASONS_SHOWN).map(({ label, items }) => barFor(label, items));
   const rarer = reasons.slice(REASONS_SHOWN).flatMap(({ items }) => items);
   return (

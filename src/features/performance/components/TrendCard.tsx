@@ -3,7 +3,6 @@ import { TrendChart } from '@/components/charts/TrendChart';
 import { PillTabs } from '@/components/PillTabs';
 import moment from 'moment';
 import { useMemo, useState } from 'react';
-import { entriesOf } from '../activity';
 import { FIGURES } from '../figures';
 import type { Performance } from '../hooks/usePerformance';
 import { listEntries } from '../listEntries';
@@ -38,9 +37,6 @@ export function TrendCard({ performance }: { performance: Performance }) {
 /** All time starts on the day of the first thing that happened. */
 function spanOf({ period, activity }: Performance) {
   if (period.from) return period;
-  const first = entriesOf(activity).reduce(
-    (earliest, { at }) => (at < earliest ? at : earliest),
-    period.to,
-  );
+  const first = activity.earliest() ?? period.to;
   return { ...period, from: moment(first).startOf('day').toISOString() };
 }
