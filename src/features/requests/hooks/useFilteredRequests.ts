@@ -2,6 +2,7 @@ import { allows } from '@/components/list/listFilters';
 import { groupByUrgency, urgencyAt } from '@/features/followUps/urgency';
 import { useNow } from '@/hooks/useNow';
 import { useList, useSelect } from '@/sync/hooks';
+import { REQUEST_STATUSES, type CustomerRequest } from '@domain/records/request';
 import mapValues from 'lodash/mapValues.js';
 import { useMemo } from 'react';
 import { groupByStatus } from '../groupByStatus';
@@ -36,10 +37,16 @@ export function useFilteredRequests() {
       total: all.length,
       ofAnyStatus,
       countByStatus: mapValues(groupByStatus(ofAnyStatus), 'length'),
-      requests: chosen.status?.length
-        ? ofAnyStatus.filter(({ status }) => allows(chosen.status, status))
-        : ofAnyStatus,
+      requests: withStatusIn(ofAnyStatus, chosen.status),
     }),
     [all.length, chosen.status, ofAnyStatus],
   );
+}
+
+function withStatusIn(requests: readonly CustomerRequest[], chosen: readonly string[] = []) {
+  const [first, second] = REQUEST_STATUSES.filter((status) => chosen.includes(status));
+  if (!first) return requests;
+  return second
+    ? requests.filter(({ status }) => chosen.includes(status))
+    : groupByStatus(requests)[first];
 }
