@@ -1,8 +1,10 @@
 import { AlertListener } from '@/features/alerts/components/AlertListener';
-import { useEarlyLedgers } from '@/features/performance/hooks/useEarlyLedgers';
+import { columnSummariesOf } from '@/features/board/boardColumns';
+import { ledgersOf } from '@/features/performance/ledgers';
 import { useSearchShortcut } from '@/features/search/hooks/useSearchShortcut';
 import { useRoleNews } from '@/features/team/hooks/useRoleNews';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useWorkAhead } from '@/hooks/useWorkAhead';
 import { useEarlyIndexes } from '@/sync/useEarlyIndexes';
 import { themedStyles } from '@/theme/useTheme';
 import { usePathname } from 'expo-router';
@@ -25,7 +27,8 @@ export function Shell() {
   useRoleNews();
   useSearchShortcut();
   useEarlyIndexes();
-  useEarlyLedgers();
+  useWorkAhead(ledgersOf);
+  useWorkAhead(columnSummariesOf);
   return (
     <SafeAreaView edges={isWide ? undefined : EDGES_ABOVE_BAR} style={styles.window}>
       <SyncStrip />

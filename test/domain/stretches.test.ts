@@ -46,8 +46,8 @@ test('a list that grows one record at a time stays in few stretches', () => {
 
 describe.each([1, 2])('as the office of seed %i changes', (seed) => {
   test('its figures equal a count from scratch, even if history arrives late', () => {
-    const { records, dice, memberIds, anInstant, changes } = busyOffice(seed);
-    for (const _change of changes(40)) {
+    const { records, dice, memberIds, anInstant, keepChanging } = busyOffice(seed);
+    keepChanging(() => {
       const [from, to] = [dice.chance(0.3) ? '' : anInstant(), anInstant()].sort();
       const userId = dice.pick([undefined, undefined, ...memberIds]);
       expect(linesOf(entriesOf(activityIn(records, { from, to }, NOW, userId)))).toEqual(
@@ -55,12 +55,12 @@ describe.each([1, 2])('as the office of seed %i changes', (seed) => {
           recount(records, { from, to }).filter((entry) => !userId || entry.userId === userId),
         ),
       );
-    }
+    });
   });
 
   test('the board holds each request once, with the latest changes on top', () => {
-    const { records, anInstant, changes } = busyOffice(seed);
-    for (const _change of changes(40)) {
+    const { records, anInstant, keepChanging } = busyOffice(seed);
+    keepChanging(() => {
       const [requests, since] = [records.list('request'), anInstant()];
       for (const column of boardColumns(requests, since)) {
         const held = requests.filter(({ status }) => status === column.status);
@@ -71,13 +71,13 @@ describe.each([1, 2])('as the office of seed %i changes', (seed) => {
         );
         expect(column.value).toBe(`${totalIn('EUR')} · ${totalIn('GBP')}`);
       }
-    }
+    });
   });
 
   test('a search finds what reading each request and its customer would', () => {
-    const { records, dice, changes } = busyOffice(seed);
+    const { records, dice, keepChanging } = busyOffice(seed);
     let found = 0;
-    for (const _change of changes(40)) {
+    keepChanging(() => {
       const words = times(dice.int(1, 2), () => dice.pick(WORDS));
       const requests = records.list('request');
       const expected = requests.filter(({ description, customerId }) => {
@@ -86,7 +86,7 @@ describe.each([1, 2])('as the office of seed %i changes', (seed) => {
       });
       expect(searchRequests(requests, fold(words.join(' ')), records)).toEqual(expected);
       found += expected.length;
-    }
+    });
     expect(found).toBeGreaterThan(0);
   });
 });

@@ -82,16 +82,16 @@ export function busyOffice(seed) {
     times(count, () => create(type));
   times(600, () => update('request'));
 
-  /** Yields twice for each change: before its history has arrived, and after. */
-  function* changes(count) {
+  /** Checks twice for each change: before its history has arrived, and after. */
+  function keepChanging(check) {
     const binnedId = dice.pick(ids.request);
     const aType = () => dice.pick([...Object.keys(ids), 'request', 'request']);
-    for (let made = 0; made < count; made++) {
+    for (let made = 0; made < 40; made++) {
       if (dice.chance(0.1)) deed()[dice.pick(['delete', 'restore'])]('request', binnedId);
       else dice.pick([create, update, update])(aType());
-      for (isHistoryLate of [true, false]) yield;
+      for (isHistoryLate of [true, false]) check();
     }
   }
 
-  return { records, dice, memberIds, anInstant, changes };
+  return { records, dice, memberIds, anInstant, keepChanging };
 }

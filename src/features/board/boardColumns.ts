@@ -1,4 +1,5 @@
 import { groupStretchesByStatus } from '@/features/requests/groupByStatus';
+import type { RecordView } from '@/sync/SyncState';
 import { joinLists } from '@/utils/joinLists';
 import { perRecord } from '@/utils/perRecord';
 import {
@@ -35,6 +36,12 @@ export function boardColumns(requests: readonly CustomerRequest[], since: string
       value: describeValue(parts),
     };
   });
+}
+
+/** The part of the unfiltered board's work that reads every request. */
+export function* columnSummariesOf(records: RecordView) {
+  for (const groups of groupStretchesByStatus(records.list('request')))
+    yield Object.values(groups).map(summaryOf);
 }
 
 const valueOf = ({ status, closingPrice, budgetMax, budgetMin }: CustomerRequest) =>
