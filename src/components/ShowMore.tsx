@@ -1,5 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Button } from './Button';
+
+// About a screenful. The rest follow the first frame.
+const DRAWN_FIRST = 12;
 
 /** Draws a long run of items inside a scrolling page a few at a time. */
 export function ShowMore<Item>({
@@ -12,9 +15,10 @@ export function ShowMore<Item>({
   children(item: Item, index: number): ReactNode;
 }) {
   const [shown, setShown] = useState(step);
+  const drawn = useDeferredValue(shown, Math.min(step, DRAWN_FIRST));
   return (
     <>
-      {items.slice(0, shown).map(children)}
+      {items.slice(0, drawn).map(children)}
       {items.length > shown && (
         <Button
           variant="quiet"
