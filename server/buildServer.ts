@@ -1,5 +1,4 @@
 import { MINUTE } from '@domain/time';
-import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
@@ -7,6 +6,7 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import type { Context } from './Context';
 import { listenForSignals } from './db/signals';
 import { requireSignIn } from './features/accounts/caller';
+import { compressAnswers } from './http/compression';
 import { answerWithError } from './http/errors';
 import { discreetLogger, type LogOptions } from './http/logging';
 import { describeApi } from './http/openApi';
@@ -43,13 +43,7 @@ export async function buildServer(context: Context, { webRoot, logger }: Options
 
   await site.register(
     async (api) => {
-      // The lowest level: a first sync is held up more by compressing than by the extra bytes.
-      await api.register(compress, {
-        encodings: ['gzip'],
-        zlibOptions: { level: 1 },
-        threshold: 4096,
-        globalDecompression: false,
-      });
+      await compressAnswers(api);
       api.addHook(
         'onRequest',
         async (_request, reply) => void reply.header('cache-control', 'no-store'),

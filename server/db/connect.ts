@@ -15,7 +15,8 @@ export function openPool(connectionString: string, max: number) {
     connectionString,
     max,
     connectionTimeoutMillis: 10_000,
-    options: '-c jit=off',
+    // With less memory, a full page of records is sorted on disk.
+    options: '-c jit=off -c work_mem=16MB',
   });
   // A broken connection fails its query and is replaced. Unheard, its event would end the process.
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));

@@ -1,6 +1,7 @@
 import { LIMITS } from '@domain/limits';
 import { rememberLostAccess } from '@domain/sync/permissions';
 import type { Feature } from '@server/Context';
+import { asksForGzip } from '@server/http/compression';
 import { z } from 'zod';
 import { memberOf } from '../accounts/caller';
 import { serveLiveSocket } from './live';
@@ -27,8 +28,10 @@ export const sync: Feature = {
   routes(api, context) {
     const readPage = readingAhead(context);
     api.get('/sync', { schema: { querystring: pageRequest } }, async (request, reply) => {
-      const page = await readPage(memberOf(request), request.query);
-      return reply.type('application/json').send(pageJson(page, context.clock()));
+      const { page, gzipped } = await readPage(memberOf(request), request.query);
+      reply.type('application/json');
+      if (!gzipped || !asksForGzip(request)) return reply.send(pageJson(page, context.clock()));
+      return reply.header('content-encoding', 'gzip').send(await gzipped(context.clock()));
     });
 
     api.post(

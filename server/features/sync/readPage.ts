@@ -68,9 +68,13 @@ async function readUnlessOvertaken(
   return { cursor, more, total, records: records.flat(), removed, standing };
 }
 
-export function pageJson({ cursor, more, total, records, removed }: StoredPage, now: Date) {
-  const head = JSON.stringify({ cursor, more, now, total }).slice(0, -1);
-  return `${head},"records":${asJson(records)},"removed":${asJson(removed)}}`;
+export const pageJson = (page: StoredPage, now: Date) => pageBody(page) + pageEnding(now);
+
+export const pageEnding = (now: Date) => `,"now":"${now.toISOString()}"}`;
+
+export function pageBody({ cursor, more, total, records, removed }: StoredPage) {
+  const head = JSON.stringify({ cursor, more, total }).slice(0, -1);
+  return `${head},"records":${asJson(records)},"removed":${asJson(removed)}`;
 }
 
 const asJson = (parts: Items) =>
