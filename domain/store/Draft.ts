@@ -51,6 +51,14 @@ export class Draft implements RecordSource {
     this.write(type, id, undefined);
   }
 
+  /** Takes over the writes of a draft that was made on top of this one. */
+  adopt({ writes }: Draft) {
+    for (const { type, id, after, stamps } of writes.values()) {
+      if (after) this.put(type, after, stamps);
+      else this.drop(type, id);
+    }
+  }
+
   /** Runs `work`, and takes back all that it wrote if it throws. */
   attempt(work: () => void) {
     const outer = this.undoSteps;

@@ -54,6 +54,7 @@ export async function readHomeCopy(disk: ChunkStorage, now: number) {
     get: (type, id) => held.get(type, id),
     where: (type, field, value) => held.where(type, field, value),
     list: (type) => lists.get(type, held, () => held.all(type)),
+    isWhole: () => false,
   };
   return { records, requestTotals: home.requestTotals, lastSyncAt: position.heardAt };
 }

@@ -99,15 +99,17 @@ export class LocalStore {
       const changes = edits.map((edit) =>
         parseOrRefuse(changeSchema, { ...edit, id: this.device.newId(), at, resent: undefined }),
       );
-      const trial = new Draft(this.overlay);
+      const { overlay } = this;
+      const trial = new Draft(overlay);
       for (const change of changes) this.applyTo(trial, change);
 
       await this.queue
-        .add(
-          changes.map((change) => ({ change, customerId: customerBehind(this.overlay, change) })),
-        )
+        .add(changes.map((change) => ({ change, customerId: customerBehind(overlay, change) })))
         .catch((cause) => Promise.reject(new StorageFull(cause)));
-      this.replay(changes);
+      // A page that came during the write may change what the edits do.
+      if (overlay === this.overlay) overlay.adopt(trial);
+      else this.replay(changes);
+      this.publish();
       this.onWritten?.();
     });
   }
@@ -221,6 +223,7 @@ export class LocalStore {
     this.markOverlayChanged();
     this.overlay = new Draft(this.cache.records);
     this.replay(this.waiting.filter(({ id }) => !this.coveredIds.has(id)));
+    this.publish();
   }
 
   private replay(changes: readonly Change[]) {
@@ -232,6 +235,9 @@ export class LocalStore {
         if (!(error instanceof Refusal)) throw error;
       }
     }
+  }
+
+  private publish() {
     this.markOverlayChanged();
     this.state.setState(this.snapshot());
   }
@@ -255,6 +261,7 @@ export class LocalStore {
       get: (type, id) => this.overlay.get(type, id),
       where: (type, field, value) => this.overlay.where(type, field, value),
       list: (type) => this.lists.get(type, this.overlay, () => this.everyRecord(type)),
+      isWhole: () => this.state.getState().loaded === 'all' && !this.cache.position?.more,
     };
     return {
       records,

@@ -49,7 +49,7 @@ export class RecordCache {
     // The offset moves only as far as this page proves it wrong, since a page may have been slow.
     const [least, most] = [Date.parse(now) - receivedAt, Date.parse(now) - askedAt];
     const clockOffset = clamp(this.position?.clockOffset ?? least, least, most);
-    this.position = { cursor, complete, heardAt: now, clockOffset };
+    this.position = { cursor, complete, more, heardAt: now, clockOffset };
   }
 
   clear() {

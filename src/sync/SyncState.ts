@@ -7,6 +7,8 @@ import type { QueuedChange } from './ChangeQueue';
 export interface RecordView extends RecordSource {
   /** The type's live records, newest first. */
   list<Type extends RecordType>(type: Type): readonly RecordOf<Type>[];
+  /** Whether they show one moment of the team, which they do not midway through a load or a pull. */
+  isWhole(): boolean;
 }
 
 export interface LinkStatus {

@@ -17,6 +17,8 @@ export const manifestSchema = z.object({
     cursor: z.string(),
     /** Whether a first sync has ever run to its end. */
     complete: z.boolean(),
+    /** Whether the last page said that there are more. */
+    more: z.boolean().optional(),
     /** The server's clock when last heard, and how far ahead of this device's it was. */
     heardAt: z.string(),
     clockOffset: z.number(),

@@ -24,6 +24,7 @@ const MARCH = periodFor('lastMonth', NOW);
 const draft = new Draft(new RecordSet());
 const records = Object.assign(draft, {
   list: (type) => draft.where(type, 'teamId', teamId).filter(isLive),
+  isWhole: () => true,
 });
 
 function deed(day, time = undefined) {

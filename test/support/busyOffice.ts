@@ -29,6 +29,7 @@ export function busyOffice(seed) {
       draft.where(type, field, value).filter(({ at }) => !isHistoryLate || at !== toInstant(clock)),
     list: (type) =>
       orderBy(draft.where(type, 'teamId', teamId).filter(isLive), 'createdAt', 'desc'),
+    isWhole: () => !isHistoryLate,
   };
 
   function deed() {

@@ -14,7 +14,8 @@ type Ledger = Partial<Record<Entry['kind'], Entry[]>>;
 
 /** All that may count in some period. A stretch is read once, and again when it changes. */
 export function* ledgersOf(records: RecordView) {
-  for (const reading of readingsOf(records.list('request'))) yield* readOn(reading, records);
+  for (const reading of readingsOf(records.list('request')))
+    yield reading.ledger ?? readHistory(reading, records);
   yield* appointmentLedgers(records.list('appointment'));
   yield* taskLedgers(records.list('task'));
 }
@@ -49,28 +50,20 @@ const taskLedgers = perStretch((tasks: readonly Task[]) =>
   ),
 );
 
-/** A move makes a new request object, so history that has been read stays true for its stretch. */
 interface Reading {
-  ledgers: Ledger[];
-  unread: readonly CustomerRequest[];
+  requests: readonly CustomerRequest[];
+  ledger?: Ledger;
 }
 
-const readingsOf = perStretch((unread: Reading['unread']): Reading => ({ ledgers: [], unread }));
+const readingsOf = perStretch((requests: Reading['requests']): Reading => ({ requests }));
 
-function readOn(reading: Reading, records: RecordView) {
-  if (reading.unread.length === 0) return reading.ledgers;
-
-  const settled: Entry[] = [];
-  const provisional: Entry[] = [];
-  const unread = [];
-  for (const request of reading.unread) {
-    const moves = movesIn(records.where('historyEvent', 'requestId', request.id));
-    // In a long catch-up, some of its moves may come a page after the request.
-    const isWhole = moves[0]?.to === request.status && moves.at(-1)?.from === null;
-    (isWhole ? settled : provisional).push(...requestEntries(request, moves));
-    if (!isWhole) unread.push(request);
-  }
-  reading.unread = unread;
-  if (settled.length > 0) reading.ledgers.push(ledgerOf(settled));
-  return [...reading.ledgers, ledgerOf(provisional)];
+function readHistory(reading: Reading, records: RecordView) {
+  const ledger = ledgerOf(
+    reading.requests.flatMap((request) =>
+      requestEntries(request, movesIn(records.where('historyEvent', 'requestId', request.id))),
+    ),
+  );
+  // A move makes a new request and so a new stretch, but its history may come some pages later.
+  if (records.isWhole()) reading.ledger = ledger;
+  return ledger;
 }
