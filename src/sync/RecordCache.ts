@@ -75,8 +75,13 @@ export class RecordCache {
     const stale = held.filter(({ serials }) => !serials.some((one) => listedSerials.has(one)));
 
     // What replaces stale chunks comes in one batch, so that no record vanishes in between.
-    for (const batch of stale.length > 0 ? [wanted] : inBatches(wanted, CHUNKS_AT_A_TIME)) {
-      const read = await this.disk.read(batch);
+    const batches = stale.length > 0 ? [wanted] : inBatches(wanted, CHUNKS_AT_A_TIME);
+    let ahead: ReturnType<ChunkStorage['read']> | undefined;
+    for (const [index, batch] of batches.entries()) {
+      const [reading, next] = [ahead ?? this.disk.read(batch), batches[index + 1]];
+      // The disk fetches the next batch while this one is parsed.
+      ahead = next && this.disk.read(next).catch(() => undefined);
+      const read = await reading;
       if (!read) {
         // Either another tab has moved on since the manifest was read, or the copy is damaged.
         const movedOn = !isEqual(await this.disk.readManifest(), manifest);

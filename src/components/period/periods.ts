@@ -80,8 +80,8 @@ function monthsAgo(count: number, today: Moment) {
 }
 
 /** `3 Mar`, or `3 Mar – 1 Apr 2025`. */
-export function formatSpan({ from, to }: Span) {
-  if (!from) return PRESET_LABELS.all;
+export function formatSpan({ from, to }: Span<string | number>) {
+  if (from === '') return PRESET_LABELS.all;
   const [first, last] = [moment(from), moment(to).subtract(1)];
   const date = (day: Moment, yearOf: Moment) =>
     day.format(day.isSame(yearOf, 'year') ? 'D MMM' : 'D MMM YYYY');

@@ -14,14 +14,15 @@ export function trendOf(entries: readonly Entry[], span: Span) {
   const days = moment(span.to).diff(span.from, 'days');
   const step = STEPS.find(({ upToDays }) => days <= upToDays) ?? YEARS;
   const parts: (Span<number> & { label: string; entries: Entry[] })[] = [];
-  for (let from = span.from; from < span.to;) {
+  const times = timesOf(span);
+  for (let { from } = times; from < times.to;) {
     const next = moment(from)
       .add(1, step.unit)
       .startOf('format' in step ? step.unit : 'day')
-      .toISOString();
-    const part = { from, to: next < span.to ? next : span.to };
+      .valueOf();
+    const part = { from, to: Math.min(next, times.to) };
     parts.push({
-      ...timesOf(part),
+      ...part,
       label: 'format' in step ? moment(from).format(step.format) : formatSpan(part),
       entries: [],
     });

@@ -70,7 +70,8 @@ export function InboxScreen() {
   );
 }
 
-const dayOf = (alert: InboxAlert | undefined) => alert && new Date(alert.createdAt).toDateString();
+const dayOf = (alert: InboxAlert | undefined) =>
+  alert && new Date(alert.createdAt).setHours(0, 0, 0, 0);
 
 const withDays = (alerts: readonly InboxAlert[]) =>
   alerts.map((alert, index) => ({
