@@ -153,7 +153,7 @@ export class Session {
       : null;
     const photos = sync && new PhotoClient(this.services, api, sync);
     this.state.setState({ account: { user, api, sync, photos } });
-    void sync?.open().then(() => photos?.open());
+    if (sync) void photos?.open(sync.open());
   }
 
   private async accessEnded(user: AccountUser, { code, status }: ApiError) {

@@ -85,3 +85,24 @@ test('the pictures fetched longest ago make room, but not one that is unsent or 
   await shelf.trim((id) => id !== unsent);
   expect((await shelf.list()).map(({ id }) => id)).toEqual([unsent, shown, ...ids.slice(5)]);
 });
+
+test('a waiting photo counts as unsent while history is still being read', async () => {
+  const first = await startApp(lena);
+  const id = await addPhoto(first);
+  await first.session.close();
+
+  const session = new Session(device);
+  const isPastMain = () =>
+    session.state.getState().account?.sync.state.getState().loaded === 'main';
+  const read = device.storage.getMany.bind(device.storage);
+  device.storage.getMany = (keys) =>
+    isPastMain() && keys[0]?.endsWith('manifest') ? new Promise(() => {}) : read(keys);
+  onTestFinished(() => session.close());
+  await session.restore();
+  const { sync, photos } = session.state.getState().account;
+  await Promise.all([
+    when(sync.state, isPastMain),
+    when(photos.state, ({ heldIds }) => heldIds.size),
+  ]);
+  expect(photos.unsent()).toMatchObject([{ id }]);
+});

@@ -35,11 +35,12 @@ export class PhotoClient {
     this.channel = services.tabs.openChannel<TabNews>(this.shelf.prefix, (news) => this.hear(news));
   }
 
-  /** To be called once the records and the queue have been read from disk. */
-  async open() {
+  /** What is held is known at once, so that a sign-out can warn of it. Uploads wait for the records. */
+  async open(recordsRead: Promise<void>) {
     const files = await this.shelf.list().catch(() => []);
     this.noteHeld(files.filter(({ size }) => size === 'full').map(({ id }) => id));
     this.channel.post({ type: 'opened' });
+    await recordsRead;
     void this.services.tabs.withLock(this.shelf.prefix, () => this.lead(files.map(({ id }) => id)));
   }
 
