@@ -2,6 +2,7 @@ import type { ApiClient } from '@/api/ApiClient';
 import type { AppServices } from '@/services/AppServices';
 import { oneAtATime } from '@domain/oneAtATime';
 import type { Edit } from '@domain/sync/change';
+import { SECOND } from '@domain/time';
 import { shallow } from 'zustand/vanilla/shallow';
 import { LocalStore } from './LocalStore';
 import { stayConnected } from './stayConnected';
@@ -9,6 +10,8 @@ import { ownerPrefix, type Owner } from './storageKeys';
 import type { LinkStatus } from './SyncState';
 
 type TabNews = { type: 'written' | 'pull' | 'opened' } | { type: 'status'; status: LinkStatus };
+
+const REREAD_AFTER = SECOND;
 
 const statusOf = ({ unreachable, storageFailed, progress }: LinkStatus) => ({
   unreachable,
@@ -82,6 +85,11 @@ export class SyncClient {
   private async lead() {
     // The tab that led before may have written since.
     await this.followDisk();
+    // Part of a copy, saved under the whole copy's cursor, would never be made good.
+    while (!this.closed && this.state.getState().loaded !== 'all') {
+      await new Promise<void>((resolve) => this.services.setTimer(REREAD_AFTER, resolve));
+      await this.followDisk();
+    }
     if (this.closed) return;
     this.connection = stayConnected(this.services, this.api, this.local);
     this.state.subscribe((state, previous) => {

@@ -295,3 +295,25 @@ test('records too long to share one stored value are split, and all come back', 
   const { sync } = await startApp();
   expect(sync.state.getState().records.list('note')).toHaveLength(150);
 });
+
+test('a disk that fails midway through opening is read again before anything is synced', async () => {
+  const customer = newCustomer('Ana');
+  const note = { parentType: 'customer', parentId: customer.recordId, text: 'Rang' };
+  server.apply(lena.user, [customer, edits.create('note', randomUUID(), note)]);
+  await (await startApp(lena)).session.close();
+
+  vi.useFakeTimers();
+  const session = new Session(device);
+  onTestFinished(() => session.close());
+  const state = () => session.state.getState().account?.sync.state.getState();
+  const listKeys = device.storage.getAllKeys.bind(device.storage);
+  let failuresLeft = 2;
+  device.storage.getAllKeys = () =>
+    state()?.loaded === 'main' && failuresLeft-- > 0
+      ? Promise.reject(new Error('Busy'))
+      : listKeys();
+  await session.restore();
+  await vi.advanceTimersByTimeAsync(2 * SECOND);
+  expect(state()).toMatchObject({ loaded: 'all', storageFailed: false });
+  expect(state().records.list('note')).toMatchObject([{ text: 'Rang' }]);
+});
