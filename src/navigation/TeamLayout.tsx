@@ -2,7 +2,7 @@ import { refetchOnReturn } from '@/api/refetchOnReturn';
 import { FirstSyncScreen } from '@/auth/screens/FirstSyncScreen';
 import { NewPasswordScreen } from '@/auth/screens/NewPasswordScreen';
 import { TeamSetupScreen } from '@/auth/screens/TeamSetupScreen';
-import { AccountContext, useSessionState } from '@/auth/useSession';
+import { AccountContext, useAccount, useSessionState } from '@/auth/useSession';
 import { resetListFilters } from '@/components/list/listFilters';
 import { UnderOverlays } from '@/components/Overlay';
 import { SheetHost } from '@/components/overlays';
@@ -57,15 +57,23 @@ function AccountScope({ children }: { children: ReactNode }) {
   return (
     <QueryClientProvider client={queries}>
       <UnderOverlays>{children}</UnderOverlays>
-      <SheetHost />
+      {useAccount().sync ? <TeamSheets /> : <SheetHost />}
     </QueryClientProvider>
   );
 }
 
-function OpenTeam() {
+function useIsTeamOpen() {
   const { userId, teamId } = useSync().owner;
-  const isReady = useSelect((records) =>
+  return useSelect((records) =>
     Boolean(records.get('user', userId) && records.get('team', teamId)),
   );
-  return isReady ? <Shell /> : <FirstSyncScreen />;
+}
+
+function OpenTeam() {
+  return useIsTeamOpen() ? <Shell /> : <FirstSyncScreen />;
+}
+
+/** A sheet cannot outlast the records that it shows, as when the stored copy proves damaged. */
+function TeamSheets() {
+  return <SheetHost key={String(useIsTeamOpen())} />;
 }

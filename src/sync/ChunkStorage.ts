@@ -14,6 +14,8 @@ export const CHUNKS_AT_A_TIME = 10;
 
 const chunkSchema = z.custom<AnyRecord[]>(Array.isArray);
 
+export type Listing = Omit<Manifest, 'format' | 'lastSerial'>;
+
 interface Listed {
   type: RecordType;
   serial: number;
@@ -58,8 +60,8 @@ export class ChunkStorage {
     return read.length === listed.length ? read : undefined;
   }
 
-  /** Gives each chunk its new serials. */
-  async write(contents: readonly { chunk: Chunk; records: unknown[] }[]) {
+  /** Gives each chunk its new serials, and then writes the manifest that `describe` makes of them. */
+  async write(contents: readonly { chunk: Chunk; records: unknown[] }[], describe: () => Listing) {
     const used = await this.usedSerials();
     const written: string[] = [];
     try {
@@ -78,6 +80,9 @@ export class ChunkStorage {
         written.push(...Object.keys(values));
         await this.storage.setMany(values);
       }
+      const listing = describe();
+      await this.writeManifest(listing);
+      return listing;
     } catch (error) {
       // On a full disk, what was written in vain would take the room that the queue needs.
       await this.storage.removeMany(written);
@@ -85,8 +90,8 @@ export class ChunkStorage {
     }
   }
 
-  writeManifest(contents: Omit<Manifest, 'format' | 'lastSerial'>) {
-    const manifest: Manifest = { format: FORMAT, lastSerial: this.lastSerial, ...contents };
+  writeManifest(listing: Listing) {
+    const manifest: Manifest = { format: FORMAT, lastSerial: this.lastSerial, ...listing };
     return this.storage.setMany({ [this.manifestKey]: JSON.stringify(manifest) });
   }
 

@@ -5,7 +5,13 @@ import inBatches from 'lodash/chunk.js';
 import clamp from 'lodash/clamp.js';
 import isEqual from 'lodash/isEqual.js';
 import { ChunkMap } from './ChunkMap';
-import { CHUNKS_AT_A_TIME, listedIn, serialsOf, type ChunkStorage } from './ChunkStorage';
+import {
+  CHUNKS_AT_A_TIME,
+  listedIn,
+  serialsOf,
+  type ChunkStorage,
+  type Listing,
+} from './ChunkStorage';
 import { HomeCopy } from './HomeCopy';
 import type { Manifest } from './manifest';
 
@@ -16,6 +22,10 @@ export interface ReceivedPage {
   receivedAt: number;
 }
 
+/** Even with no record changed, Home's copy is due when a first sync ends, and again each day. */
+const homeCopyKey = ({ complete, heardAt }: Manifest['position']) =>
+  complete && heardAt.slice(0, 10);
+
 /** The server's last word, in memory and on disk. */
 export class RecordCache {
   records = new RecordSet();
@@ -24,8 +34,9 @@ export class RecordCache {
   private home = new HomeCopy();
   /** Counts changes to the records. */
   private revision = 0;
-  private flushed:
-    (Pick<Manifest, 'position' | 'chunks' | 'home'> & { revision: number }) | undefined;
+  private flushed: (Listing & { revision: number }) | undefined;
+  /** Once the disk has been full, Home's copy is not worth the room. */
+  private keepsHomeCopy = true;
 
   constructor(
     private readonly disk: ChunkStorage,
@@ -104,9 +115,7 @@ export class RecordCache {
   async flush() {
     const { position, revision, flushed } = this;
     if (!position || position === flushed?.position) return;
-    // Home's copy ages even while no record changes.
-    const isSameDay = flushed?.position.heardAt.startsWith(position.heardAt.slice(0, 10));
-    if (!flushed?.home || !isSameDay || revision !== flushed.revision)
+    if (revision !== flushed?.revision || homeCopyKey(position) !== homeCopyKey(flushed.position))
       return this.writeRecords(position);
     await this.disk.writeManifest({ position, chunks: flushed.chunks, home: flushed.home });
     flushed.position = position;
@@ -116,9 +125,12 @@ export class RecordCache {
     // All is picked out before the first write, as more pages may come during it.
     const { records, revision, disk } = this;
     const summary =
-      position.complete && this.home.renew(records, this.userId, Date.parse(position.heardAt));
-    const [whole, ofHome] = [[...this.chunks.all], [...this.home.chunks.all]];
-    const contents = [this.chunks, this.home.chunks].flatMap((map) => {
+      position.complete &&
+      this.keepsHomeCopy &&
+      this.home.renew(records, this.userId, Date.parse(position.heardAt));
+    const maps = summary ? [this.chunks, this.home.chunks] : [this.chunks];
+    const [whole = [], ofHome = []] = maps.map(({ all }) => [...all]);
+    const contents = maps.flatMap((map) => {
       const changed = [...map.changed];
       map.changed.clear();
       return changed.map((chunk) => ({
@@ -128,17 +140,19 @@ export class RecordCache {
       }));
     });
 
-    try {
-      await disk.write(contents);
-    } catch (error) {
+    const describe = () => ({
+      position,
+      chunks: serialsOf(whole),
+      home: summary ? { ...summary, chunks: serialsOf(ofHome) } : undefined,
+    });
+    const listing = await disk.write(contents, describe).catch((error) => {
       for (const { map, chunk } of contents) if (map.all.has(chunk)) map.changed.add(chunk);
+      this.keepsHomeCopy = false;
       throw error;
-    }
-    const home = summary ? { ...summary, chunks: serialsOf(ofHome) } : undefined;
-    const manifest = { position, chunks: serialsOf(whole), home };
-    await disk.writeManifest(manifest);
+    });
+    this.flushed = undefined;
     await disk.removeAllBut(whole.concat(ofHome));
-    this.flushed = { ...manifest, revision };
+    this.flushed = { ...listing, revision };
   }
 
   private replace(type: RecordType, id: string, record: AnyRecord | undefined) {

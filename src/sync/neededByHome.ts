@@ -1,9 +1,10 @@
-import { peopleOn } from '@domain/access';
+import { remindedOf } from '@domain/appointments/reminders';
 import { isLive, type AnyRecord, type RecordOf, type RecordType } from '@domain/records';
 import { isUnread } from '@domain/records/notification';
 import { isOpen } from '@domain/records/request';
 import type { RecordSet } from '@domain/store/RecordSet';
 import { DAY, toInstant } from '@domain/time';
+import compact from 'lodash/compact.js';
 import { newestFirst } from './SortedLists';
 
 export const NEW_REQUESTS_ON_HOME = 4;
@@ -21,7 +22,7 @@ export function neededByHome(
     value: string,
   ) => records.where(type, field, value).filter(isLive);
   const requestOf = ({ requestId }: { requestId: string | null }) =>
-    (requestId && records.get('request', requestId)) || [];
+    compact([requestId && records.get('request', requestId)]);
 
   // A day and a month begin at other moments in other zones.
   const [from, to] = [toInstant(now - 2 * DAY), toInstant(until + 2 * DAY)];
@@ -37,18 +38,22 @@ export function neededByHome(
   const colleaguesNew = live('request', 'status', 'new')
     .filter(({ assigneeId }) => assigneeId !== userId)
     .sort(newestFirst);
+  const inbox = records.all('notification').filter(isLive);
 
   const requests = [
     ...toCall,
     ...colleaguesNew.slice(0, NEW_REQUESTS_ON_HOME),
     ...[...ownTasks, ...ownAppointments].flatMap(requestOf),
-    ...teamsAppointments.flatMap(requestOf).filter((request) => peopleOn(request).includes(userId)),
+    ...teamsAppointments.flatMap((visit) =>
+      requestOf(visit).filter((request) => remindedOf(visit, request).includes(userId)),
+    ),
   ];
   return {
     team: records.all('team'),
     user: records.all('user'),
     leagueScore: records.all('leagueScore').filter(({ month }) => month >= from.slice(0, 7)),
-    notification: records.all('notification').filter(isUnread),
+    // Any alert about a request brings up the invitation to turn alerts on.
+    notification: compact([...inbox.filter(isUnread), inbox.find(({ requestId }) => requestId)]),
     request: requests,
     customer: requests.flatMap(({ customerId }) => records.get('customer', customerId) ?? []),
     // A request with a next step, whoever's it is, has not gone quiet.

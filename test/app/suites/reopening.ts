@@ -84,6 +84,21 @@ describe('reopening', () => {
     },
   );
 
+  test('if the other records prove damaged, an open sheet closes and they are fetched again', async () => {
+    const { server, lena } = smallOffice();
+    await signInEarlier(server, lena);
+    const readTheRest = await holdBackRecords();
+    await openApp(server);
+    await press('button', 'Add a task');
+    await screen.findByRole('button', { name: 'Save' });
+    const keys = await AsyncStorage.getAllKeys();
+    await AsyncStorage.multiRemove(keys.filter((key) => /cache\/\d+$/.test(key)));
+    await readTheRest();
+
+    await see('Order the survey');
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  });
+
   test('another screen waits for all records, and so does a task ticked off on Home', async () => {
     const { server, lena, ids } = smallOffice();
     await signInEarlier(server, lena);

@@ -5,6 +5,7 @@ export class Disk {
   values = new Map();
   writesUntilFull = Infinity;
   writesUntilPowerCut = Infinity;
+  hasBeenFull = false;
   private stalled;
 
   constructor(private readonly onPowerCut) {}
@@ -54,6 +55,7 @@ export class Disk {
       removeMany: inTurn((keys) => writeEach(keys, (key) => values.delete(key))),
       setMany: inTurn((entries) =>
         writeEach(Object.entries(entries), ([key, value]) => {
+          this.hasBeenFull ||= this.writesUntilFull <= 0;
           if (this.writesUntilFull-- <= 0) throw new Error('The disk is full');
           values.set(key, value);
         }),

@@ -7,9 +7,10 @@ import { PickerBox } from '@/components/PickerBox';
 import { Row } from '@/components/Row';
 import { SearchBox } from '@/components/SearchBox';
 import { Sheet } from '@/components/Sheet';
+import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { customerName } from '@/features/customers/customerName';
-import { useList, useReadRecords, useSelect } from '@/sync/hooks';
+import { useHasOnlyHome, useList, useReadRecords, useSelect } from '@/sync/hooks';
 import { isOpen } from '@domain/records/request';
 import { describeRequest } from '@domain/requests/describeRequest';
 import { useMemo, useState } from 'react';
@@ -52,6 +53,7 @@ export function RequestField<Values extends FieldValues, Output>({
 function RequestSheet({ noneLabel, close }: { noneLabel?: string; close: Close<string | null> }) {
   const requests = useList('request');
   const readRecords = useReadRecords();
+  const hasOnlyHome = useHasOnlyHome();
   const [query, setQuery] = useState('');
   const found = useMemo(
     () => (query.trim() ? searchRequests(requests, query, readRecords()) : requests.filter(isOpen)),
@@ -79,11 +81,15 @@ function RequestSheet({ noneLabel, close }: { noneLabel?: string; close: Close<s
           );
         }}
         ListEmptyComponent={
-          <Text ink="supporting">
-            {query
-              ? 'Nothing matches. Try another spelling.'
-              : 'No open requests. Add one under Requests first.'}
-          </Text>
+          hasOnlyHome ? (
+            <Skeleton />
+          ) : (
+            <Text ink="supporting">
+              {query
+                ? 'Nothing matches. Try another spelling.'
+                : 'No open requests. Add one under Requests first.'}
+            </Text>
+          )
         }
       />
     </Sheet>

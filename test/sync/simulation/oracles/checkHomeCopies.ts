@@ -12,7 +12,9 @@ export async function checkHomeCopies({ devices, teamId }, truth) {
     if (truth.user.get(owner).deletedAt) continue;
     const prefix = cachePrefix({ userId: owner, teamId });
     const storage = new ChunkStorage(disk.storageFor({ isRunning: true }), prefix);
-    const { records, requestTotals } = await readHomeCopy(storage, 0);
+    const copy = await readHomeCopy(storage, 0);
+    if (!copy && disk.hasBeenFull) continue;
+    const { records, requestTotals } = copy;
 
     for (const type of TYPES) {
       for (const record of records.where(type, 'teamId', teamId)) {
