@@ -43,13 +43,14 @@ function busyOffice(seed) {
   return office;
 }
 
+let release;
+
 /** Lets the disk give Home's copy alone. Gives what lets the other records through. */
 async function holdBackRecords() {
   const manifestKey = (await AsyncStorage.getAllKeys()).find((key) => key.endsWith('manifest'));
   const { chunks } = JSON.parse(await AsyncStorage.getItem(manifestKey));
   const firstKey = manifestKey.replace('manifest', chunks.team[0]);
   const read = AsyncStorage.multiGet.getMockImplementation();
-  let release;
   const released = new Promise((resolve) => (release = resolve));
   AsyncStorage.multiGet.mockImplementation(async (keys) => {
     if (!keys.includes(firstKey)) return read(keys);
@@ -66,6 +67,9 @@ const allText = () =>
     .map(({ children }) => children.filter((child) => typeof child === 'string').join(''));
 
 describe('reopening', () => {
+  // Or a test that fails would leave the app unable to close.
+  afterEach(() => release());
+
   test.each([0, 3])(
     'after %i days, Home is already whole before the other records are read',
     async (days) => {
@@ -90,13 +94,17 @@ describe('reopening', () => {
     const readTheRest = await holdBackRecords();
     await openApp(server);
     await press('button', 'Add a task');
-    await screen.findByRole('button', { name: 'Save' });
+    await screen.findByRole('button', { name: 'Save task' });
+    server.isReachable = false;
     const keys = await AsyncStorage.getAllKeys();
     await AsyncStorage.multiRemove(keys.filter((key) => /cache\/\d+$/.test(key)));
     await readTheRest();
 
+    await see('The first sync needs a connection');
+    server.isReachable = true;
+    await press('button', 'Try again');
     await see('Order the survey');
-    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Save task' })).toBeNull();
   });
 
   test('another screen waits for all records, and so does a task ticked off on Home', async () => {
