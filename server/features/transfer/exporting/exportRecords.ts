@@ -1,4 +1,4 @@
-import type { Actor } from '@domain/access';
+import { audienceKeys, type Actor } from '@domain/access';
 import { isLive, type RecordOf } from '@domain/records';
 import type { RecordSource } from '@domain/store/RecordSource';
 import { mayExport, type ExportFormat } from '@domain/transfer/exports';
@@ -25,7 +25,7 @@ interface Order {
 
 /** A file of those of the records that the member may export. */
 export async function exportRecords(db: Database, member: Actor, { kind, format, ids }: Order) {
-  const wanted = uniq(ids ?? (await allIds(db, member.teamId, kind)));
+  const wanted = uniq(ids ?? (await idsInSight(db, member, kind)));
 
   async function mapRecords<Kind extends TransferKind, Item>(
     type: Kind,
@@ -59,10 +59,10 @@ function rowWriter<Kind extends TransferKind>(kind: Kind) {
     columns.map((column) => column(record, records));
 }
 
-async function allIds(db: Database, teamId: string, kind: TransferKind) {
+async function idsInSight(db: Database, member: Actor, kind: TransferKind) {
   const { rows } = await sql<{ id: string }>`
-    select id from ${sql.id(tableOf(kind))} where team_id = ${teamId} order by created_at desc, id`.execute(
-    db,
-  );
+    select id from ${sql.id(tableOf(kind))}
+    where team_id = ${member.teamId} and (audience is null or audience && ${audienceKeys(member)})
+    order by created_at desc, id`.execute(db);
   return rows.map(({ id }) => id);
 }
