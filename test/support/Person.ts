@@ -130,7 +130,7 @@ export class Person {
       const page = await this.ok(`/sync?limit=${limit}&cursor=${all.cursor}`);
       for (const part of ['records', 'removed']) {
         for (const [type, items] of Object.entries(page[part]))
-          all[part][type] = [all[part][type] ?? [], items].flat();
+          (all[part][type] ??= []).push(...items);
       }
       ({ more, cursor: all.cursor } = page);
     }
