@@ -29,6 +29,10 @@ export const peopleOn = (request: CustomerRequest) => [
   ...new Set([request.assigneeId, ...request.sharedWith]),
 ];
 
+/** Whether an edit left the assignee and the list of sharers untouched. */
+export const leavesPeopleAlone = (before: CustomerRequest, after: CustomerRequest) =>
+  before.assigneeId === after.assigneeId && before.sharedWith === after.sharedWith;
+
 export const requestAudience = (request: CustomerRequest | undefined): Audience =>
   request ? [request.teamId, ...peopleOn(request)] : [];
 

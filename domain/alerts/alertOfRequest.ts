@@ -1,5 +1,5 @@
 import difference from 'lodash/difference.js';
-import { peopleOn } from '../access';
+import { leavesPeopleAlone, peopleOn } from '../access';
 import { describeRequest } from '../requests/describeRequest';
 import type { Effect } from '../sync/Effect';
 import { sendAlert, type AlertContent } from './sendAlert';
@@ -23,7 +23,7 @@ const SHARED: News = {
 export const alertOfRequest: Effect = ({ type, before, after }, deed) => {
   if (type !== 'request' || after.deletedAt) return;
   const { id, assigneeId, customerId } = after;
-  if (before?.assigneeId === assigneeId && before.sharedWith === after.sharedWith) return;
+  if (before && leavesPeopleAlone(before, after)) return;
 
   const tell = (recipientIds: string[], { many, ...news }: News) => {
     if (recipientIds.every((recipientId) => recipientId === deed.actorId)) return;

@@ -1,4 +1,4 @@
-import { isInAudience, isLead, peopleOn, type Actor } from '../access';
+import { isInAudience, isLead, leavesPeopleAlone, peopleOn, type Actor } from '../access';
 import { rulesFor, type AnyRecord, type RecordType } from '../records';
 import { parentOf } from '../records/links';
 import type { RecordSource } from '../store/RecordSource';
@@ -17,7 +17,7 @@ export const rememberLostAccess: Effect = ({ type, before, after }, { records, n
     records.put(type, after, { [LEAD_UNTIL]: now });
   }
   if (type !== 'request' || !before) return;
-  if (before.assigneeId === after.assigneeId && before.sharedWith === after.sharedWith) return;
+  if (leavesPeopleAlone(before, after)) return;
   const staying = peopleOn(after);
   for (const userId of peopleOn(before)) {
     if (!staying.includes(userId)) records.put(type, after, { [seenUntil(userId)]: now });

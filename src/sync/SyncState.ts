@@ -35,3 +35,6 @@ export interface SyncState extends LinkStatus {
   /** Records with a change that the server has yet to take. */
   waitingIds: ReadonlySet<string>;
 }
+
+/** Whether Home has all that it shows. */
+export const isHomeFilled = ({ hasCopy, loaded }: SyncState) => hasCopy || loaded === 'home';

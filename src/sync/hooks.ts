@@ -5,7 +5,7 @@ import { createContext, use, useMemo } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { newestFirst } from './SortedLists';
-import type { RecordView, SyncState } from './SyncState';
+import { isHomeFilled, type RecordView, type SyncState } from './SyncState';
 
 export function useSync() {
   const { sync } = useAccount();
@@ -81,9 +81,7 @@ export const useIsFilling = () =>
 /** Whether the records so far are those for Home alone. */
 export const useHasOnlyHome = () => useSyncState(({ loaded }) => loaded === 'home');
 
-/** Whether Home has all that it shows. */
-export const useIsHomeFilled = () =>
-  useSyncState(({ hasCopy, loaded }) => hasCopy || loaded === 'home');
+export const useIsHomeFilled = () => useSyncState(isHomeFilled);
 
 /** What the signed-in user may do to a record, by the rules that the server applies. */
 export function usePermissions<Type extends RecordType>(type: Type, record: RecordOf<Type>) {

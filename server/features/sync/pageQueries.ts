@@ -24,7 +24,9 @@ export interface Part {
 }
 
 const IN_AUDIENCE = '(t.audience is null or t.audience && $2)';
-const VISIBLE = `t.team_id = $1 and ${IN_AUDIENCE}`;
+
+/** Whether the row `t` is in sight of a member, given their team as $1 and `audienceKeys` as $2. */
+export const VISIBLE = `t.team_id = $1 and ${IN_AUDIENCE}`;
 
 const INDEXED_BY_AGENT: readonly RecordType[] = ['request', 'note', 'answer', 'historyEvent'];
 

@@ -22,14 +22,13 @@ export async function pushChanges(
   { changes, ...next }: PageRequest & { changes: unknown[] },
 ) {
   const batch = readBatch(changes);
-  const { results, standing, wasUpToDate, news } = await writeTeam(
+  const { results, standing, wasUpToDate, saved, news } = await writeTeam(
     context,
     sender.teamId,
     (transaction) => applyOnce(transaction, sender, batch, next),
     { tellsRecords: true },
   );
 
-  const saved = (news.at(-1)?.to ?? standing.version) - standing.version;
   const page =
     (wasUpToDate && saved < next.limit && pageFromNews(standing, news)) ||
     // The batch itself ends the cursor if it changes the sender's role.
@@ -60,7 +59,8 @@ async function applyOnce(
   const filed = batch.flatMap(({ receiptId: id }) => (id && !earlier.has(id) ? id : []));
   await correctReceipts(transaction, filed, receipts);
   const wasUpToDate = cursor && isKnownUpToDate(transaction.context, standing, cursor);
-  return { results, standing, wasUpToDate, news: transaction.news };
+  const saved = transaction.version - standing.version;
+  return { results, standing, wasUpToDate, saved, news: transaction.news };
 }
 
 /** Asks for the records that the changes name, which the rules would find missing one by one. */

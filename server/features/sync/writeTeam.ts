@@ -32,6 +32,11 @@ export class TeamTransaction {
     private readonly tellsRecords: boolean,
   ) {}
 
+  /** The last one given so far. */
+  get version() {
+    return this.news.at(-1)?.to ?? this.counter.version;
+  }
+
   /** `foresee` reads the records that `work` will surely need, which saves it a run. */
   async edit<Result>(
     work: (workspace: Workspace) => Result,
@@ -51,7 +56,7 @@ export class TeamTransaction {
       return { result: work({ records, teamId, now, effects }), plan: planSave(records, stored) };
     });
     if (plan.writes.length > 0) {
-      const version = this.news.at(-1)?.to ?? this.counter.version;
+      const { version } = this;
       const news = newsOf({ teamId, from: version }, plan, this.tellsRecords);
       await saveRecords(db, { teamId, version, now, detail: sealNews(context, news) }, plan);
       this.news.push(news);

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/Icon';
-import type { SyncState } from '@/sync/SyncState';
+import { isHomeFilled, type SyncState } from '@/sync/SyncState';
 import type { Tone } from '@/theme/palettes';
 import { countOf } from '@domain/text/plural';
 
@@ -9,7 +9,7 @@ export const countRefused = ({ queue }: SyncState) => queue.filter(({ refusal })
 
 /** The most pressing thing that there is to say about sync. */
 export function syncStatus(state: SyncState): { icon: IconName; tone: Tone; words: string } {
-  const { queue, unreachable, hasCopy, loaded } = state;
+  const { queue, unreachable } = state;
   const refused = countRefused(state);
   if (refused > 0)
     return { icon: 'alert-circle', tone: 'red', words: `${countOf(refused, 'change')} refused` };
@@ -21,7 +21,7 @@ export function syncStatus(state: SyncState): { icon: IconName; tone: Tone; word
     };
   if (unreachable)
     return { icon: 'cloud-offline', tone: 'yellow', words: 'Offline, with nothing to send' };
-  if (!hasCopy && loaded !== 'home')
+  if (!isHomeFilled(state))
     return { icon: 'cloud-download', tone: 'blue', words: 'Fetching records' };
   return { icon: 'cloud-done', tone: 'green', words: 'All changes sent' };
 }

@@ -5,9 +5,10 @@ import { mayExport, type ExportFormat } from '@domain/transfer/exports';
 import { slotLabel, type Slot, type TransferKind } from '@domain/transfer/slots';
 import { toVCard } from '@domain/transfer/toVCard';
 import type { Database } from '@server/db/connect';
-import { sql } from 'kysely';
+import { runSql } from '@server/db/runSql';
 import chunk from 'lodash/chunk.js';
 import uniq from 'lodash/uniq.js';
+import { VISIBLE } from '../../sync/pageQueries';
 import { tableOf } from '../../sync/recordTables';
 import { readTeam } from '../../sync/writeTeam';
 import { workOnFile } from '../files/workOnFile';
@@ -60,9 +61,7 @@ function rowWriter<Kind extends TransferKind>(kind: Kind) {
 }
 
 async function idsInSight(db: Database, member: Actor, kind: TransferKind) {
-  const { rows } = await sql<{ id: string }>`
-    select id from ${sql.id(tableOf(kind))}
-    where team_id = ${member.teamId} and (audience is null or audience && ${audienceKeys(member)})
-    order by created_at desc, id`.execute(db);
+  const text = `select id from ${tableOf(kind)} t where ${VISIBLE} order by created_at desc, id`;
+  const rows = await runSql<{ id: string }>(db, text, [member.teamId, audienceKeys(member)]);
   return rows.map(({ id }) => id);
 }
